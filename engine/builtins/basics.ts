@@ -1,0 +1,3 @@
+import type { Word } from './word';
+
+export const BASIC_WORDS: readonly Word[] = [];

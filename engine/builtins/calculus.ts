@@ -1,0 +1,3 @@
+import type { Word } from './word';
+
+export const CALCULUS_WORDS: readonly Word[] = [];

@@ -1,0 +1,3 @@
+import type { Word } from './word';
+
+export const COMPLEX_WORDS: readonly Word[] = [];

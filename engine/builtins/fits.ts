@@ -1,0 +1,3 @@
+import type { Word } from './word';
+
+export const FIT_WORDS: readonly Word[] = [];

@@ -1,0 +1,3 @@
+import type { Word } from './word';
+
+export const MATRIX_WORDS: readonly Word[] = [];

@@ -1,0 +1,3 @@
+import type { Word } from './word';
+
+export const TRIG_WORDS: readonly Word[] = [];

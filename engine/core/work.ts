@@ -1,0 +1,29 @@
+import type { Answer, Scalar } from './value';
+
+/**
+ * Work that may be long. It yields the fuel it has used since it last yielded, one unit being about one
+ * pass of a simple loop, and the driver may pause it there to let a frame draw.
+ */
+export type Work<Result> = Generator<number, Result, void>;
+
+/** The most fuel to use between two yields: about a millisecond on a phone. */
+export const STRIDE = 4096;
+
+/** A method that yields each x it wants and is sent f(x): NaN where f has no real value. */
+export type Sampler<Result> = Generator<number, Result, number>;
+
+/** Takes a series term by term. It isn't a generator, because a million resumptions would be slow. */
+export interface SeriesAccumulator {
+  /** True once no more terms are wanted. */
+  add(term: Scalar): boolean;
+  /** The total, or a refusal where the terms haven't converged. */
+  finish(): Answer;
+}
+
+/** Runs work to its end without pausing, for inputs known to be small. */
+export function runToEnd<Result>(work: Work<Result>): Result {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
