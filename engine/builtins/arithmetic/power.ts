@@ -1,0 +1,64 @@
+import { nearestWhole } from '../../core/noise';
+import type { Environment } from '../../core/settings';
+import { realPart, type Scalar } from '../../core/value';
+import { modulus, multiplyScalars, squareRoot } from '../../numerics/complex/arithmetic';
+import { argument, exponential, fromPolar, logarithm, wholePower } from '../../numerics/complex/exponential';
+import { fromDecimal } from '../../numerics/real/decimal';
+import { toFraction } from '../../numerics/real/fraction';
+import { cleanProduct } from './product';
+import { checked, DIVISION_BY_ZERO } from './warnings';
+
+const { exp, pow, E } = Math;
+
+/** With larger denominators, irrational exponents would start to pass for fractions. */
+const HIGHEST_ODD_ROOT = 9_999;
+/** How many roundings a whole power of a complex number may be excused. */
+const MOST_ROUNDINGS = 100;
+
+/** The double `e` isn't quite e, which e^700 would magnify; and `pow` misses some powers of ten by a bit. */
+function realPower(base: number, exponent: number): number {
+  if (base === E) return exp(exponent);
+  return base === 10 && (exponent | 0) === exponent ? fromDecimal(1, exponent) : pow(base, exponent);
+}
+
+/** Real where the exponent is whole or an odd root, otherwise the principal value. */
+function powerOfNegative(base: number, exponent: number): Scalar {
+  const whole = nearestWhole(exponent);
+  if (whole !== undefined) return pow(base, whole);
+  const size = realPower(-base, exponent);
+  const fraction = toFraction(exponent, HIGHEST_ODD_ROOT);
+  if (fraction && fraction.denominator % 2 === 1) return fraction.numerator % 2 === 0 ? size : -size;
+  return fromPolar(size, 180 * (exponent % 2), 'deg');
+}
+
+function powerOfZero(exponent: Scalar, env: Environment): number {
+  if (exponent === 0) return 1;
+  const re = realPart(exponent);
+  if (re > 0) return 0;
+  if (re <= 0) env.warn(DIVISION_BY_ZERO);
+  return re < 0 ? Infinity : NaN;
+}
+
+function powerOfNonzero(base: Scalar, exponent: Scalar): Scalar {
+  if (typeof exponent !== 'number') return exponential(multiplyScalars(exponent, logarithm(base)));
+  if (typeof base === 'number') return base < 0 ? powerOfNegative(base, exponent) : realPower(base, exponent);
+  if (exponent === 0.5) return squareRoot(base);
+  const whole = nearestWhole(exponent);
+  const size = pow(modulus(base), exponent);
+  if (size === 0) return 0;
+  if (whole === undefined || !Number.isFinite(whole) || size === Infinity) {
+    return fromPolar(size, argument(base) * exponent, 'rad');
+  }
+  return cleanProduct(wholePower(base, whole), base, 1, Math.min(Math.abs(whole), MOST_ROUNDINGS));
+}
+
+export function power(base: Scalar, exponent: Scalar, env: Environment): Scalar {
+  return base === 0
+    ? powerOfZero(exponent, env)
+    : checked(powerOfNonzero(base, exponent), env, base, exponent);
+}
+
+export function powerOfReals(base: number, exponent: number, env: Environment): Scalar {
+  const result = exponent === 2 ? base * base : realPower(base, exponent);
+  return result - result === 0 ? result : power(base, exponent, env);
+}

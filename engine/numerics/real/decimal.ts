@@ -1,0 +1,55 @@
+// A double that was typed as a decimal of up to 15 digits still tells which decimal that was.
+
+const { abs, floor, log10, round } = Math;
+
+export const DECIMAL_DIGITS = 15;
+/** 10^22 is the last power of ten that a double holds exactly. */
+const LAST_EXACT_POWER = 22;
+/** Parsed, because `10 ** n` is a bit out on some engines. */
+const POWERS_OF_TEN = Array.from({ length: 309 }, (_, power) => Number(`1e${power}`));
+
+/** The double nearest to `whole` × 10^`exponent`. */
+export function fromDecimal(whole: number, exponent: number): number {
+  if (exponent > LAST_EXACT_POWER || exponent < -LAST_EXACT_POWER) return Number(`${whole}e${exponent}`);
+  return exponent < 0 ? whole / POWERS_OF_TEN[-exponent] : whole * POWERS_OF_TEN[exponent];
+}
+
+/** `x` with its decimal point moved right, to within rounding. */
+export function shiftPoint(x: number, places: number): number {
+  if (places > 300) return shiftPoint(x * 1e300, places - 300);
+  return places < 0 ? x / POWERS_OF_TEN[-places] : x * POWERS_OF_TEN[places];
+}
+
+/** The decimal place of the 15th digit of a finite `x` that isn't 0. */
+export function lastPlace(x: number): number {
+  const places = DECIMAL_DIGITS - 1 - floor(log10(abs(x)));
+  // The logarithm of 999999999999999 rounds up to 15.
+  return abs(shiftPoint(x, places)) < 99999999999999.95 ? places + 1 : places;
+}
+
+/** `x` in units of that decimal place, or NaN unless it is a whole number of them. */
+export function decimalUnits(x: number, places: number): number {
+  const shifted = shiftPoint(x, places);
+  const whole = round(shifted);
+  return abs(shifted - whole) <= 3.4e-16 * abs(whole) && fromDecimal(whole, -places) === x ? whole : NaN;
+}
+
+/** The fewest decimal places that write `x`, or NaN if it takes over 15 digits. */
+export function fewestPlaces(x: number): number {
+  let places = lastPlace(x);
+  let units = decimalUnits(x, places);
+  for (; units % 10 === 0; units /= 10) places--;
+  return Number.isNaN(units) ? NaN : places;
+}
+
+/** The exact sum of two decimals of up to 15 digits and like size; NaN if either is no such decimal. */
+export function decimalSum(a: number, b: number): number {
+  const aPlaces = lastPlace(a);
+  const aUnits = decimalUnits(a, aPlaces);
+  if (aUnits !== aUnits) return aUnits;
+  const bPlaces = lastPlace(b);
+  const bUnits = decimalUnits(b, bPlaces);
+  if (bUnits !== bUnits) return bUnits;
+  const places = aPlaces > bPlaces ? aPlaces : bPlaces;
+  return fromDecimal(shiftPoint(aUnits, places - aPlaces) + shiftPoint(bUnits, places - bPlaces), -places);
+}
