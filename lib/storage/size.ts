@@ -1,0 +1,44 @@
+/** Android can't read back a value over about 2 MB. */
+export const MAX_COLLECTION_BYTES = 1_800_000;
+
+/** What the collections besides history share, so that everything fits a browser's 5.2 million characters. */
+export const MAX_SHARED_BYTES = 3_000_000;
+
+interface Encoded {
+  readonly json: string;
+  readonly bytes: number;
+}
+
+const encoder = new TextEncoder();
+
+// Records never change in place, so each is encoded once however often its collection is written.
+const encodings = new WeakMap<object, Encoded>();
+
+function encode(record: object): Encoded {
+  let encoded = encodings.get(record);
+  if (!encoded) {
+    const json = JSON.stringify(record);
+    encoded = { json, bytes: encoder.encode(json).length };
+    encodings.set(record, encoded);
+  }
+  return encoded;
+}
+
+/** A record's UTF-8 size, with the comma or bracket that follows it. */
+export function recordBytes(record: object): number {
+  return encode(record).bytes + 1;
+}
+
+export function collectionBytes(records: readonly object[]): number {
+  let bytes = 1;
+  for (let i = 0; i < records.length; i++) bytes += recordBytes(records[i]);
+  return bytes;
+}
+
+export function collectionJson(records: readonly object[]): string {
+  return `[${records.map((record) => encode(record).json).join(',')}]`;
+}
+
+export function formatMegabytes(bytes: number): string {
+  return `${bytes / 1e6} MB`;
+}

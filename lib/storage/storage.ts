@@ -1,0 +1,24 @@
+/** What the app needs of a device's storage. AsyncStorage fits. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Everything that is stored, and what a message calls it. */
+export const COLLECTION_LABELS = {
+  variables: 'variables',
+  functions: 'functions',
+  datasets: 'datasets',
+  matrices: 'matrices',
+  history: 'history',
+  quizSessions: 'quiz sessions',
+  settings: 'settings',
+  ans: 'last answer',
+} as const;
+
+export type CollectionName = keyof typeof COLLECTION_LABELS;
+
+export function storageKey(collection: CollectionName): string {
+  return `calc.v1.${collection}`;
+}
