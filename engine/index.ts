@@ -4,3 +4,8 @@ export type { AngleUnit, Notation, NumberFormat } from './core/settings';
 export { imaginaryPart, isComplex, isList, isMatrix, isScalar, realPart } from './core/value';
 export type { Complex, Details, List, Matrix, Scalar, Value } from './core/value';
 export type * from './runtime/contract';
+export { otherForms, type OtherForm } from './builtins/other-forms';
+export { valueFromText, valueToText } from './core/text/exact';
+export { formatValue } from './core/text/format';
+export { formatSignificant } from './core/text/number';
+export { UNIT_CATEGORIES, type Unit, type UnitCategory, type UnitCategoryName } from './numerics/units/table';

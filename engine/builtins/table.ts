@@ -8,6 +8,7 @@ import { LIST_WORDS } from './lists';
 import { MATRIX_WORDS } from './matrices';
 import { SPECIAL_WORDS } from './special';
 import { TRIG_WORDS } from './trig';
+import { WHOLE_NUMBER_WORDS } from './whole-numbers';
 import type { Word } from './word';
 
 export const WORDS: ReadonlyMap<string, Word> = new Map(
@@ -15,6 +16,7 @@ export const WORDS: ReadonlyMap<string, Word> = new Map(
     ...BASIC_WORDS,
     ...TRIG_WORDS,
     ...SPECIAL_WORDS,
+    ...WHOLE_NUMBER_WORDS,
     ...COMPLEX_WORDS,
     ...LIST_WORDS,
     ...CALCULUS_WORDS,

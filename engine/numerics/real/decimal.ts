@@ -1,8 +1,10 @@
+import { nearlyEqual } from '../../core/noise';
+
 // A double that was typed as a decimal of up to 15 digits still tells which decimal that was.
 
 const { abs, floor, log10, round } = Math;
 
-export const DECIMAL_DIGITS = 15;
+const DECIMAL_DIGITS = 15;
 /** 10^22 is the last power of ten that a double holds exactly. */
 const LAST_EXACT_POWER = 22;
 /** Parsed, because `10 ** n` is a bit out on some engines. */
@@ -15,13 +17,13 @@ export function fromDecimal(whole: number, exponent: number): number {
 }
 
 /** `x` with its decimal point moved right, to within rounding. */
-export function shiftPoint(x: number, places: number): number {
+function shiftPoint(x: number, places: number): number {
   if (places > 300) return shiftPoint(x * 1e300, places - 300);
   return places < 0 ? x / POWERS_OF_TEN[-places] : x * POWERS_OF_TEN[places];
 }
 
 /** The decimal place of the 15th digit of a finite `x` that isn't 0. */
-export function lastPlace(x: number): number {
+function lastPlace(x: number): number {
   const places = DECIMAL_DIGITS - 1 - floor(log10(abs(x)));
   // The logarithm of 999999999999999 rounds up to 15.
   return abs(shiftPoint(x, places)) < 99999999999999.95 ? places + 1 : places;
@@ -52,4 +54,23 @@ export function decimalSum(a: number, b: number): number {
   if (bUnits !== bUnits) return bUnits;
   const places = aPlaces > bPlaces ? aPlaces : bPlaces;
   return fromDecimal(shiftPoint(aUnits, places - aPlaces) + shiftPoint(bUnits, places - bPlaces), -places);
+}
+
+/** Rounds by the first 15 digits of `x`, halves away from zero, so that 1.005 gives 1.01. */
+export function roundToPlaces(x: number, places: number): number {
+  if (x === 0 || x - x !== 0) return x;
+  if (x < 0) return 0 - roundToPlaces(-x, places);
+  const dropped = lastPlace(x) - places;
+  if (dropped > DECIMAL_DIGITS) return 0;
+  if (dropped < -1) return x;
+  const step = dropped > 0 ? POWERS_OF_TEN[dropped] : 1;
+  const units = round(shiftPoint(x, dropped > 0 ? places + dropped : places));
+  return fromDecimal(round(units / step), -places);
+}
+
+/** The decimal of up to 13 digits that `x` is but for rounding; `x` itself if there is none. */
+export function tidy(x: number): number {
+  if (x === 0 || x - x !== 0) return x;
+  const short = roundToPlaces(x, lastPlace(x) - 2);
+  return nearlyEqual(x, short) ? short : x;
 }
