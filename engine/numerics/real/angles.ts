@@ -1,4 +1,5 @@
-import { isNoise } from '../../core/noise';
+import { isNoise, nearestWhole } from '../../core/noise';
+import { Refusal } from '../../core/refusal';
 import type { AngleUnit } from '../../core/settings';
 
 // Hermes finds a local name much faster than a property of the global Math.
@@ -12,7 +13,9 @@ export function toRadians(degrees: number): number {
 }
 
 export function fromRadians(radians: number, unit: AngleUnit): number {
-  return unit === 'deg' ? (radians / PI) * 180 : radians;
+  if (unit === 'rad') return radians;
+  const degrees = (radians / PI) * 180;
+  return nearestWhole(degrees) ?? degrees;
 }
 
 /** Near its zero a sine or cosine is the distance to that zero, so the noise rule applies to it. */
@@ -38,13 +41,20 @@ function smallSine(degrees: number): number {
 }
 
 export function sine(angle: number, unit: AngleUnit): number {
-  if (unit === 'deg') return sineOfDegrees(angle, 0);
-  const value = sin(angle);
-  return value * value > 1e-18 ? value : zeroIfNoise(value, angle);
+  return unit === 'deg' ? sineOfDegrees(angle, 0) : zeroIfNoise(sin(angle), angle);
 }
 
 export function cosine(angle: number, unit: AngleUnit): number {
-  if (unit === 'deg') return sineOfDegrees(angle, 1);
-  const value = cos(angle);
-  return value * value > 1e-18 ? value : zeroIfNoise(value, angle);
+  return unit === 'deg' ? sineOfDegrees(angle, 1) : zeroIfNoise(cos(angle), angle);
+}
+
+export function tangent(angle: number, unit: AngleUnit): number {
+  const run = cosine(angle, unit);
+  if (run === 0) {
+    throw new Refusal(
+      'domain',
+      `The tangent is undefined at odd multiples of ${unit === 'deg' ? '90°' : 'π/2 (90°)'}`,
+    );
+  }
+  return sine(angle, unit) / run;
 }

@@ -1,0 +1,25 @@
+import { nearestWhole } from '../../core/noise';
+import { Refusal } from '../../core/refusal';
+import type { Environment } from '../../core/settings';
+import type { Scalar } from '../../core/value';
+import { logarithm } from '../../numerics/complex/exponential';
+import { areEqual } from './comparison';
+import { divide } from './product';
+
+const { log, log10, log2 } = Math;
+
+export function naturalLog(z: Scalar, env: Environment): Scalar {
+  if (typeof z !== 'number' || z < 0) return logarithm(z);
+  if (z === 0) env.warn('The logarithm of zero is infinite');
+  return log(z);
+}
+
+export function logToBase(z: Scalar, base: Scalar, env: Environment): Scalar {
+  if (typeof z === 'number' && z > 0) {
+    if (base === 10) return log10(z);
+    if (base === 2) return log2(z);
+  }
+  if (base === 0 || areEqual(base, 1)) throw new Refusal('domain', "The base of a logarithm can't be 0 or 1");
+  const ratio = divide(naturalLog(z, env), naturalLog(base, env), env);
+  return typeof ratio === 'number' ? (nearestWhole(ratio) ?? ratio) : ratio;
+}
