@@ -1,0 +1,21 @@
+import { setStringAsync } from 'expo-clipboard';
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import { useSettings } from '@/stores/settings';
+import { showToast } from '@/stores/toast';
+
+const VIBRATIONS = {
+  press: (): Promise<void> => impactAsync(ImpactFeedbackStyle.Light),
+  right: (): Promise<void> => notificationAsync(NotificationFeedbackType.Success),
+  wrong: (): Promise<void> => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export function vibrate(kind: keyof typeof VIBRATIONS): void {
+  // A device without a motor rejects, which is no fault.
+  if (useSettings.getState().haptics) VIBRATIONS[kind]().catch(() => undefined);
+}
+
+export async function copyText(text: string): Promise<void> {
+  const copied = await setStringAsync(text).catch(() => false);
+  showToast(copied ? { message: 'Copied' } : { message: "Couldn't copy; try again", tone: 'error' });
+}

@@ -1,0 +1,2 @@
+/** Names the browser's tab after the screen in front. A phone has no tab to name. */
+export function usePageTitle(_title: string | undefined): void {}
