@@ -7,10 +7,16 @@ export function requireSquare(m: Matrix, what: string): Matrix {
   return m;
 }
 
-export function requireFinite(cells: List, what: string): void {
+export function allFinite(cells: List): boolean {
+  // Only Infinity and NaN turn into something other than 0.
+  let total = 0;
   for (let at = cells.length - 1; at >= 0; at--) {
     const cell = cells[at];
-    if ((typeof cell === 'number' ? cell * 0 : cell.re * 0 + cell.im * 0) !== 0)
-      throw new Refusal('domain', `${what} must hold only finite numbers`);
+    total += typeof cell === 'number' ? cell * 0 : cell.re * 0 + cell.im * 0;
   }
+  return total === 0;
+}
+
+export function requireFinite(cells: List, what: string): void {
+  if (!allFinite(cells)) throw new Refusal('domain', `${what} must hold only finite numbers`);
 }

@@ -1,7 +1,7 @@
 import { nearlyEqual } from '../../core/noise';
-import { complex, type Scalar } from '../../core/value';
+import { complex, type List, type Scalar } from '../../core/value';
 import { productError, sumError } from './rounding';
-import type { Vector } from './vector';
+import { setEntry, vectorOf, type Vector } from './vector';
 
 type RealDot = (a: readonly number[], b: readonly number[]) => number;
 
@@ -19,7 +19,7 @@ export function noiseFreeDot(a: readonly number[], b: readonly number[]): number
 }
 
 /** As if summed in twice the precision (Ogita, Rump and Oishi), for residuals. */
-export function preciseDot(a: readonly number[], b: readonly number[]): number {
+function preciseDot(a: readonly number[], b: readonly number[]): number {
   let sum = 0;
   let dropped = 0;
   for (let at = 0, end = a.length; at < end; at++) {
@@ -45,4 +45,16 @@ export function dotProducts(dot: RealDot, rows: readonly Vector[], columns: read
     }
   });
   return products;
+}
+
+function extended(v: Vector, last: Scalar): Vector {
+  const longer = { re: v.re.concat(0), im: v.im?.concat(0) };
+  setEntry(longer, v.re.length, last);
+  return longer;
+}
+
+/** A·x − b in twice the precision, as the single product [A b]·[x −1]. */
+export function residual(rows: readonly Vector[], x: Vector, b: List): Vector {
+  const augmented = rows.map((row, at) => extended(row, b[at]));
+  return vectorOf(dotProducts(preciseDot, augmented, [extended(x, -1)]), x.im !== undefined);
 }

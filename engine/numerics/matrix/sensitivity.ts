@@ -1,7 +1,9 @@
 import { MAX_MATRIX_SIDE } from '../../core/limits';
+import type { Matrix } from '../../core/value';
 import type { Work } from '../../core/work';
-import { axisVector, substitute, type Factors } from './lu';
-import { largestSize, sizeAt, sizesOf, subtractMultiple, vectorOf, type Vector } from './vector';
+import { equilibrate } from './equilibrate';
+import { axisVector, factorise, substitute, type Factors } from './lu';
+import { largestSize, rowsOf, sizeAt, sizesOf, subtractMultiple, vectorOf, type Vector } from './vector';
 
 /** At this sensitivity, rounding the entries is enough to move the determinant to 0. */
 const SINGULAR = 1e15;
@@ -47,4 +49,12 @@ export function* sensitivity(factors: Factors): Work<Vector[] | undefined> {
 /** For each entry of a solution, the size that rounding alone could give it. */
 export function noiseLevels(columns: readonly Vector[], x: Vector): number[] {
   return weightedSum(columns, (at) => Number.EPSILON * sizeAt(x, at)).re;
+}
+
+export function* isSingular(m: Matrix): Work<boolean> {
+  const rows = rowsOf(m);
+  equilibrate(rows);
+  const factors = factorise(rows);
+  yield m.rows * m.cells.length;
+  return !factors || (mayLoseDigits(factors) && !(yield* sensitivity(factors)));
 }

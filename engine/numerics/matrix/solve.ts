@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/refusal';
 import type { List, Matrix } from '../../core/value';
 import type { Work } from '../../core/work';
-import { dotProducts, preciseDot } from './dot';
+import { residual } from './dot';
 import { equilibrate } from './equilibrate';
 import { axisVector, factorise, substitute, type Factors } from './lu';
 import { unitScale } from './rounding';
@@ -16,7 +16,6 @@ import {
   rowsOf,
   scaleEntries,
   scaleVector,
-  setEntry,
   subtractMultiple,
   vectorOf,
   type Vector,
@@ -56,23 +55,18 @@ function dropSpecks(x: Vector, levels: readonly number[]): void {
 
 /** Iterative refinement: solves again for the residual, formed in twice the precision, until x settles. */
 function* refine(rows: readonly Vector[], factors: Factors, b: List): Work<Vector> {
-  const size = rows.length;
-  const withImaginary = rows[0].im !== undefined;
-  const x = substitute(factors, vectorOf(b, withImaginary), 0);
-  // With b as one more column, [A b]·[x −1] is the residual in a single precise sum.
-  rows.forEach((row, at) => setEntry(row, size, b[at]));
+  const x = substitute(factors, vectorOf(b, rows[0].im !== undefined), 0);
   for (let pass = 0; pass < MAX_REFINEMENTS; pass++) {
-    const excess = dotProducts(preciseDot, rows, [{ re: x.re.concat(-1), im: x.im?.concat(0) }]);
-    const correction = substitute(factors, vectorOf(excess, withImaginary), 0);
+    const correction = substitute(factors, residual(rows, x, b), 0);
     subtractMultiple(x, correction, 1, 0);
-    yield 8 * size * size;
+    yield 8 * rows.length ** 2;
     if (largestSize(correction) <= 1e-14 * largestSize(x)) break;
   }
   return x;
 }
 
 /** Solves A·x = b for each b, to the last digit. */
-function* solvePrecisely(m: Matrix, rightSides: readonly List[]): Work<List[]> {
+export function* solvePrecisely(m: Matrix, rightSides: readonly List[]): Work<List[]> {
   const withImaginary = hasComplex(m.cells) || rightSides.some(hasComplex);
   const scaled = rowsOf(m, withImaginary);
   const { rowScales, columnScales } = equilibrate(scaled);
@@ -126,8 +120,4 @@ export function* invert(m: Matrix): Work<Matrix> {
   const plain = m.rows > ALWAYS_REFINED ? invertPlainly(m) : undefined;
   yield m.rows * m.cells.length;
   return matrixOfColumns(plain ?? (yield* solvePrecisely(m, rowsOf(identity(m.rows)).map(listOf))));
-}
-
-export function* solveLinear(m: Matrix, b: List): Work<List> {
-  return (yield* solvePrecisely(m, [b]))[0];
 }

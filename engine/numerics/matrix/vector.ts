@@ -70,7 +70,12 @@ export function sizeAt(v: Vector, at: number): number {
 }
 
 export function sizesOf(v: Vector): number[] {
-  return v.re.map((_, at) => sizeAt(v, at));
+  return v.im ? v.re.map((_, at) => sizeAt(v, at)) : v.re.map(Math.abs);
+}
+
+/** The Euclidean length. */
+export function lengthOf({ re, im }: Vector): number {
+  return Math.hypot.apply(null, im ? re.concat(im) : re);
 }
 
 /** The place of the first largest entry at or after `from`. */

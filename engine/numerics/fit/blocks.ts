@@ -1,0 +1,43 @@
+import { STRIDE, type Work } from '../../core/work';
+import { fromDecimal, shiftPoint } from '../real/decimal';
+
+/** Runs `visit` over 0…count a stretch at a time, where each item takes `cost` fuel. */
+export function* inBlocks(
+  count: number,
+  cost: number,
+  visit: (from: number, to: number) => void,
+): Work<void> {
+  const length = Math.ceil(STRIDE / cost);
+  for (let from = 0; from < count; from += length) {
+    const to = Math.min(from + length, count);
+    visit(from, to);
+    yield (to - from) * cost;
+  }
+}
+
+export interface Extent {
+  min: number;
+  max: number;
+}
+
+export function* extentOf(values: readonly number[]): Work<Extent> {
+  const extent = { min: Infinity, max: -Infinity };
+  yield* inBlocks(values.length, 1, (from, to) => {
+    let { min, max } = extent;
+    for (let at = from; at < to; at++) {
+      const value = values[at];
+      if (value < min) min = value;
+      if (value > max) max = value;
+    }
+    Object.assign(extent, { min, max });
+  });
+  return extent;
+}
+
+/** A round number near the middle, such as 2018.5, since it will be read in a formula. */
+export function roundMiddle({ min, max }: Extent): number {
+  const halfWidth = max / 2 - min / 2;
+  if (halfWidth === 0) return min;
+  const exponent = Math.floor(Math.log10(halfWidth / 4));
+  return fromDecimal(Math.round(shiftPoint(min / 2 + max / 2, -exponent)), exponent) + 0;
+}

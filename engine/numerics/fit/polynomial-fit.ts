@@ -1,0 +1,118 @@
+import { Refusal } from '../../core/refusal';
+import type { Work } from '../../core/work';
+import { unitScale } from '../matrix/rounding';
+import { extentOf, inBlocks, roundMiddle } from './blocks';
+import { addPoints, emptyTriangle, meanOfY, spreadOf, zeros, type Frame, type Triangle } from './givens';
+import { expand, refine } from './refine';
+import { measureScatter } from './scatter';
+
+export interface Fit {
+  /** Highest power first; for a model with two parameters, [a, b]. */
+  readonly coefficients: number[];
+  /** The same curve with x measured from `centre`. It loses no digits where x is years or timestamps. */
+  readonly centred: number[];
+  readonly centre: number;
+  readonly r2: number;
+  readonly residuals: number[];
+}
+
+export interface PolynomialFit extends Fit {
+  /** Absent where the curve has as many coefficients as there are points. */
+  readonly standardErrors?: number[];
+  /** The size of the terms in powers of x, over the size of y: what their sum loses to cancellation. */
+  readonly cancellation: number;
+}
+
+function* requireDistinct(xs: readonly number[], needed: number): Work<void> {
+  const seen = new Set<number>();
+  yield* inBlocks(xs.length, 2, (from, to) => {
+    for (let at = from; at < to && seen.size < needed; at++) seen.add(xs[at]);
+  });
+  if (seen.size === needed) return;
+  const points = needed === 1 ? 'point' : 'points';
+  throw new Refusal(
+    'domain',
+    `Need at least ${needed} ${points}${xs.length < needed ? '' : ' with different x values'}`,
+  );
+}
+
+/** How far each coefficient of the powers of (t + shift) moves for each unit of scatter in y. */
+function spreads(triangle: Triangle, shift: number): number[] {
+  return triangle.weights.map((_, power) => {
+    const mix = zeros(triangle.weights.length);
+    mix[power] = 1;
+    for (let from = power + 1; from < mix.length; from++)
+      mix[from] = (mix[from - 1] * -shift * from) / (from - power);
+    return spreadOf(triangle, mix);
+  });
+}
+
+/**
+ * Whether the rounding of y explains a coefficient, whose power reaches `reach` over the data. The line
+ * through (1, 0.1), (2, 0.2), (3, 0.3) has intercept 0, not 2e-17.
+ */
+function isNoise(coefficient: number, reach: number, spread: number): boolean {
+  const size = Math.abs(coefficient);
+  return size * reach < 1e-16 || (size * reach < 1e-12 && size < 2 * Number.EPSILON * spread);
+}
+
+/** From the frame's scale, lowest power first, to the data's own, highest first. */
+function unscaled(coefficients: readonly number[], { xScale, yScale }: Frame): number[] {
+  return coefficients
+    .map((coefficient, power) => {
+      let value = coefficient / yScale;
+      for (let times = 0; times < power; times++) value *= xScale;
+      if (coefficient === 0 || (Math.abs(value) > 1e-307 && Number.isFinite(value))) return value;
+      throw new Refusal('method', 'A coefficient of this fit is too large or too small for a number', {
+        hint: 'Give x or y in other units',
+      });
+    })
+    .reverse();
+}
+
+/** Least squares by QR, on centred and scaled x. */
+export function* fitPolynomial(
+  xs: readonly number[],
+  ys: readonly number[],
+  degree: number,
+): Work<PolynomialFit> {
+  const terms = degree + 1;
+  yield* requireDistinct(xs, terms);
+  const across = yield* extentOf(xs);
+  const up = yield* extentOf(ys);
+  const centre = roundMiddle(across);
+  const xScale = unitScale(Math.max(across.max - centre, centre - across.min));
+  const frame = { xs, ys, centre, xScale, yScale: unitScale(Math.max(up.max, -up.min)) };
+
+  const triangle = emptyTriangle(terms);
+  yield* inBlocks(xs.length, terms * (terms + 3), (from, to) => addPoints(triangle, frame, from, to));
+  const refined = yield* refine(frame, triangle);
+
+  const { high, low } = refined.coefficients;
+  spreads(triangle, 0).forEach((spread, power) => {
+    if (isNoise(high[power], 1, spread)) high[power] = low[power] = 0;
+  });
+  const reach = Math.max(across.max, -across.min) * xScale;
+  const spread = spreads(triangle, centre * xScale);
+  const expanded = expand(refined.coefficients, centre * xScale).map((coefficient, power) =>
+    isNoise(coefficient, reach ** power, spread[power]) ? 0 : coefficient,
+  );
+
+  const { r2, sumOfSquares } = yield* measureScatter(frame, refined, meanOfY(triangle));
+  const scatter = Math.sqrt(sumOfSquares / (xs.length - terms));
+  return {
+    coefficients: unscaled(expanded, frame),
+    centred: unscaled(high, frame),
+    centre,
+    r2,
+    residuals: refined.residuals,
+    standardErrors:
+      xs.length > terms
+        ? unscaled(
+            spread.map((each) => each * scatter),
+            frame,
+          )
+        : undefined,
+    cancellation: expanded.reduceRight((total, coefficient) => total * reach + Math.abs(coefficient), 0),
+  };
+}
