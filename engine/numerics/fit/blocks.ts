@@ -1,5 +1,5 @@
 import { STRIDE, type Work } from '../../core/work';
-import { fromDecimal, shiftPoint } from '../real/decimal';
+import { fromDecimal } from '../real/decimal';
 
 /** Runs `visit` over 0…count a stretch at a time, where each item takes `cost` fuel. */
 export function* inBlocks(
@@ -39,5 +39,5 @@ export function roundMiddle({ min, max }: Extent): number {
   const halfWidth = max / 2 - min / 2;
   if (halfWidth === 0) return min;
   const exponent = Math.floor(Math.log10(halfWidth / 4));
-  return fromDecimal(Math.round(shiftPoint(min / 2 + max / 2, -exponent)), exponent) + 0;
+  return fromDecimal(Math.round((min / 2 + max / 2) / 10 ** exponent), exponent) + 0;
 }
