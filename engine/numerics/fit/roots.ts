@@ -5,14 +5,13 @@ import { unitScale } from '../matrix/rounding';
 import { ascending, centroid, distance, mergeRepeats, withoutSpecks } from '../matrix/spectrum';
 import { hasComplex } from '../matrix/vector';
 import { aberthRoots, derivativeOf } from './aberth';
-import { complexHorner, termSize } from './horner';
+import { complexHorner, polynomialOf } from './horner';
 
 const POLISHING_STEPS = 6;
 
 /** Whether the rounding of the coefficients could make the value 0 here. */
 function vanishes(coefficients: List, z: Scalar): boolean {
-  const noise = Number.EPSILON * termSize(coefficients.map(modulus), modulus(z));
-  return modulus(complexHorner(coefficients, z)) <= noise;
+  return polynomialOf(coefficients)(z) === 0;
 }
 
 /**

@@ -11,8 +11,8 @@ interface Sums {
   explained: number;
 }
 
-/** In the frame's scale, the rounding of y alone leaves residuals up to this. */
-const ROUNDING = 2e-16;
+/** In the frame's scale, the rounding of x and y alone leaves residuals up to this. */
+const ROUNDING = 5e-16;
 
 function settleResiduals(
   frame: Frame,
