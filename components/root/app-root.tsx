@@ -11,7 +11,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { MessageLayer } from '@/components/ui/message-layer';
 import type { Engine } from '@/engine';
 import { ActiveEngine } from '@/hooks/use-evaluate';
-import type { KeyValueStorage } from '@/lib/storage';
+import type { KeyValueStorage } from '@/lib/storage/storage';
 import { loadStores } from '@/stores/load';
 
 import { ChosenTheme } from './chosen-theme';

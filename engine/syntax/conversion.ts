@@ -20,7 +20,12 @@ function missingUnit(reader: Reader, term: Node): Refusal {
   }
   const shown = quote(reader, term.start, term.end) || 'ans';
   const hint = 'End each added term with its unit: 5 ft + 3 in to cm.';
-  return refuseAt(term.end > term.start ? term : reader, 'syntax', `${shown} has no unit to convert from`, hint);
+  return refuseAt(
+    term.end > term.start ? term : reader,
+    'syntax',
+    `${shown} has no unit to convert from`,
+    hint,
+  );
 }
 
 /** Reads `to` and what follows it: a unit, or the name of a display form. */
@@ -32,13 +37,23 @@ function readTarget(reader: Reader): Unit | string {
   const spelling = isForm ? reader.word : matchAt(UNIT_SPELLING, reader.text, start);
   if (!spelling) {
     const kind = reader.token === Token.End ? 'unfinished' : 'syntax';
-    throw refuseAt(keyword, kind, "A unit or a form must follow 'to'", 'Try 5 km to mi, or 0.75 to fraction.');
+    throw refuseAt(
+      keyword,
+      kind,
+      "A unit or a form must follow 'to'",
+      'Try 5 km to mi, or 0.75 to fraction.',
+    );
   }
   const end = start + spelling.length;
   const target = isForm ? spelling : findUnit(spelling);
   if (!target) {
     const { message, hint } = unknownUnit(spelling);
-    throw refuseAt({ start, end }, 'name', message, hint ?? 'Name a unit, or fraction, hex, bin, eng or polar.');
+    throw refuseAt(
+      { start, end },
+      'name',
+      message,
+      hint ?? 'Name a unit, or fraction, hex, bin, eng or polar.',
+    );
   }
   moveTo(reader, end);
   return target;
@@ -48,9 +63,14 @@ function readTarget(reader: Reader): Unit | string {
 export function parseTarget(reader: Reader, operand: Node): Node {
   const target = readTarget(reader);
   const { start } = operand;
-  if (typeof target === 'string') return { kind: 'form', start, end: reader.previousEnd, operand, form: target };
+  if (typeof target === 'string')
+    return { kind: 'form', start, end: reader.previousEnd, operand, form: target };
   if (operand.kind === 'conversion' || operand.kind === 'form') {
-    throw refuseAt({ start: operand.end, end: reader.previousEnd }, 'syntax', "Only the first 'to' can name a unit");
+    throw refuseAt(
+      { start: operand.end, end: reader.previousEnd },
+      'syntax',
+      "Only the first 'to' can name a unit",
+    );
   }
   noteInHindsight(reader, start, 'units');
   return operand;
@@ -67,7 +87,9 @@ export function parseConversion(reader: Reader, parseTerm: (reader: Reader) => N
     const term = parseTerm(reader);
     if (reader.token !== Token.Unit || !reader.unit) throw missingUnit(reader, term);
     const negative = sign === Token.Minus;
-    operands.push(negative ? { kind: 'unary', start: term.start, end: term.end, symbol: '-', operand: term } : term);
+    operands.push(
+      negative ? { kind: 'unary', start: term.start, end: term.end, symbol: '-', operand: term } : term,
+    );
     units.push(reader.unit);
     sign = advance(reader);
     if (sign === Token.To) break;

@@ -31,7 +31,11 @@ export function strayCharacter(reader: Reader): Refusal {
   const character = String.fromCodePoint(text.codePointAt(start) ?? 0);
   const place = { start, end: start + character.length };
   if (character === '.') {
-    return refuseAt(place, place.end === text.length ? 'unfinished' : 'syntax', "A digit or a name must follow '.'");
+    return refuseAt(
+      place,
+      place.end === text.length ? 'unfinished' : 'syntax',
+      "A digit or a name must follow '.'",
+    );
   }
   const hint = CHARACTER_HINTS.find(([characters]) => characters.includes(character))?.[1];
   return refuseAt(place, 'syntax', `'${character}' has no meaning in a line`, hint);
@@ -40,7 +44,12 @@ export function strayCharacter(reader: Reader): Refusal {
 export function missingOperand(reader: Reader): Refusal {
   if (reader.token === Token.Unit) {
     const unit = tokenText(reader);
-    return refuseAt(reader, 'syntax', `A number must come straight before the unit '${unit}'`, `Write 1 ${unit}.`);
+    return refuseAt(
+      reader,
+      'syntax',
+      `A number must come straight before the unit '${unit}'`,
+      `Write 1 ${unit}.`,
+    );
   }
   if (reader.token !== Token.End) {
     const hint = reader.token === Token.Not ? "Put 'not' and its condition in brackets." : undefined;
@@ -83,7 +92,9 @@ export function functionWithoutBrackets(reader: Reader, node: NameNode): Refusal
     node,
     reader.token === Token.End ? 'unfinished' : 'syntax',
     `'${name}' is a function, so brackets must follow it`,
-    raised ? `Write ${name}(x)^2 for a power${inverse}.` : `Write ${name}(${reader.token === Token.Number ? tokenText(reader) : '…'}).`,
+    raised
+      ? `Write ${name}(x)^2 for a power${inverse}.`
+      : `Write ${name}(${reader.token === Token.Number ? tokenText(reader) : '…'}).`,
   );
 }
 
@@ -91,7 +102,12 @@ export function functionWithoutBrackets(reader: Reader, node: NameNode): Refusal
 export function checkSideBySide(reader: Reader, last: Node): void {
   if (reader.text[reader.previousEnd - 1] === '%') {
     const place = { start: reader.previousEnd - 1, end: reader.end };
-    throw refuseAt(place, 'syntax', "'%' means percent; for a remainder use mod", 'Write 7 mod 2, or 10% * 50.');
+    throw refuseAt(
+      place,
+      'syntax',
+      "'%' means percent; for a remainder use mod",
+      'Write 7 mod 2, or 10% * 50.',
+    );
   }
   if (reader.token !== Token.Number) return;
   if (last.kind === 'name' && kindOfName(reader, last.name) === 'function') {
@@ -99,7 +115,12 @@ export function checkSideBySide(reader: Reader, last: Node): void {
   }
   const place = { start: last.start, end: reader.end };
   if (last.kind !== 'number') {
-    throw refuseAt(place, 'syntax', `An operator is missing before ${tokenText(reader)}`, 'Write * to multiply.');
+    throw refuseAt(
+      place,
+      'syntax',
+      `An operator is missing before ${tokenText(reader)}`,
+      'Write * to multiply.',
+    );
   }
   if (last.end === reader.start && reader.text[reader.start] === '.') {
     throw refuseAt(place, 'syntax', `${quote(reader, last.start, reader.end)} has a point too many`);

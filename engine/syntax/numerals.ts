@@ -56,7 +56,9 @@ export function scanSuperscript(reader: Reader): boolean {
   if (!raised) return false;
   const end = start + raised.length;
   reader.end = end;
-  reader.number = Number(raised.replace(/./g, (mark) => PLAIN_CHARACTERS[SUPERSCRIPT_CHARACTERS.indexOf(mark)]));
+  reader.number = Number(
+    raised.replace(/./g, (mark) => PLAIN_CHARACTERS[SUPERSCRIPT_CHARACTERS.indexOf(mark)]),
+  );
   if (!Number.isNaN(reader.number)) return true;
   throw new Refusal(end === text.length ? 'unfinished' : 'syntax', `Raised digits must follow '${raised}'`, {
     span: { start, end },

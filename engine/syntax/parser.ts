@@ -116,7 +116,13 @@ function parseChain(reader: Reader, first: Node, level: Level): Node {
 
 function parsePower(reader: Reader, base: Node): Node {
   const exponent = parseAfterOperator(reader, Level.Sign);
-  return { kind: 'power', start: base.start, end: exponent.end, operands: [base, exponent], superscript: false };
+  return {
+    kind: 'power',
+    start: base.start,
+    end: exponent.end,
+    operands: [base, exponent],
+    superscript: false,
+  };
 }
 
 function parsePostfix(reader: Reader, operand: Node): Node {
@@ -134,8 +140,14 @@ function parsePostfix(reader: Reader, operand: Node): Node {
     const exponent: Node = { kind: 'number', start: place.start, end, value: number };
     return { kind: 'power', start, end, operands: [operand, exponent], superscript: true };
   }
-  if (operand.kind === 'name' || operand.kind === 'call') return { kind: 'member', start, end, operand, name: word };
-  throw refuseAt(place, 'syntax', `'.${word}' must come straight after a call`, 'For example, ttest(d, 5).p.');
+  if (operand.kind === 'name' || operand.kind === 'call')
+    return { kind: 'member', start, end, operand, name: word };
+  throw refuseAt(
+    place,
+    'syntax',
+    `'.${word}' must come straight after a call`,
+    'For example, ttest(d, 5).p.',
+  );
 }
 
 function parseOperand(reader: Reader, floor: Level): Node {
@@ -173,7 +185,8 @@ function parseName(reader: Reader): Node {
   const { word: name, start, end } = reader;
   const kind = kindOfName(reader, name);
   const next = advance(reader);
-  if (kind !== 'value' && next === Token.OpenRound && !reader.startsRow) return parseCall(reader, name, start);
+  if (kind !== 'value' && next === Token.OpenRound && !reader.startsRow)
+    return parseCall(reader, name, start);
   const node: NameNode = { kind: 'name', start, end, name };
   if (kind === 'function') {
     reader.takenForFunctions.push(name);
@@ -187,16 +200,29 @@ function parseCall(reader: Reader, name: string, start: number): Node {
   const callsBefore = reader.takenForFunctions.push(name);
   const lesson = reader.hindsight?.get(bracket);
   reader.equalsCompares = true;
-  const operands = parseItems(reader, Token.CloseRound, typeof lesson === 'object' ? lesson.index : undefined);
+  const operands = parseItems(
+    reader,
+    Token.CloseRound,
+    typeof lesson === 'object' ? lesson.index : undefined,
+  );
   reader.equalsCompares = equalsCompares;
 
   let binds: string | undefined;
   if (operands.length > 1 && operands[1].kind === 'name' && reader.vocabulary.binds(name, operands.length)) {
     binds = operands[1].name;
     if (KEYWORDS.includes(binds)) throw reservedWord(binds, operands[1]);
-    if (reader.takenForFunctions.includes(binds, callsBefore)) noteInHindsight(reader, bracket, { index: binds });
+    if (reader.takenForFunctions.includes(binds, callsBefore))
+      noteInHindsight(reader, bracket, { index: binds });
   }
-  return { kind: 'call', start, end: reader.previousEnd, name, operands, binds, open: reader.unclosed !== '' };
+  return {
+    kind: 'call',
+    start,
+    end: reader.previousEnd,
+    name,
+    operands,
+    binds,
+    open: reader.unclosed !== '',
+  };
 }
 
 /** Reads brackets and the expressions between them. `index` is in scope in the first of those. */

@@ -7,7 +7,8 @@ const MOST_WARNINGS = 4;
 const LONGEST_QUOTE = 40;
 
 function warn(reader: Reader, message: string): void {
-  if (reader.warnings.length < MOST_WARNINGS && !reader.warnings.includes(message)) reader.warnings.push(message);
+  if (reader.warnings.length < MOST_WARNINGS && !reader.warnings.includes(message))
+    reader.warnings.push(message);
 }
 
 /** A piece of the line, short enough for a message. */
@@ -59,7 +60,8 @@ export function warnOfRange(reader: Reader, numeral: string): void {
 
 function isPercentage(node: Node): boolean {
   const inner = withoutBrackets(node);
-  if (inner.kind === 'unary') return inner.symbol === '%' || (inner.symbol === '-' && isPercentage(inner.operand));
+  if (inner.kind === 'unary')
+    return inner.symbol === '%' || (inner.symbol === '-' && isPercentage(inner.operand));
   if (inner.kind !== 'arithmetic' || (inner.symbols[0] !== '+' && inner.symbols[0] !== '-')) return false;
   for (const term of inner.operands) if (!isPercentage(term)) return false;
   return true;

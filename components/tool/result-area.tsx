@@ -1,0 +1,102 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { BlankSlate } from '@/components/ui/blank-slate';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { Fill, Row } from '@/components/ui/row';
+import { useScroller } from '@/components/ui/scroll-pane';
+import type { IconName } from '@/constants/icons';
+import { SPACE } from '@/constants/theme';
+import type { EvaluationError, Success } from '@/engine';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+import type { ToolRun } from '@/hooks/use-tool-run';
+
+/** Most answers come sooner than this, and a spinner for them would only flicker. */
+const PROGRESS_DELAY_MS = 150;
+
+interface ResultAreaProps<Request> {
+  readonly tool: Pick<ToolRun<unknown, Request>, 'running' | 'result' | 'cancel'>;
+  /** What the second pane says before there is a result. */
+  readonly waiting: { readonly icon: IconName; readonly message: string };
+  readonly children: (outcome: Success, request: Request) => ReactNode;
+  /** More to show under a refusal, such as a partial result. */
+  readonly failure?: (error: EvaluationError, request: Request) => ReactNode;
+}
+
+/** Where a tool's progress, refusal or result appears. It scrolls itself into view. */
+export function ResultArea<Request>({
+  tool,
+  waiting,
+  children,
+  failure,
+}: ResultAreaProps<Request>): ReactNode {
+  const { twoPanes } = useLayout();
+  if (tool.running) return <Progress onCancel={tool.cancel} />;
+  if (!tool.result) {
+    return twoPanes ? (
+      <Card>
+        <BlankSlate title="No result yet" {...waiting} />
+      </Card>
+    ) : null;
+  }
+  const { outcome, request } = tool.result;
+  return (
+    <Revealed>
+      {outcome.ok ? children(outcome, request) : <Refused error={outcome.error} />}
+      {!outcome.ok && failure?.(outcome.error, request)}
+    </Revealed>
+  );
+}
+
+function Revealed({ children }: { readonly children: ReactNode }): ReactNode {
+  const scroller = useScroller();
+  const view = useRef<View>(null);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => scroller?.reveal(view.current));
+    return () => cancelAnimationFrame(frame);
+  }, [scroller]);
+  return (
+    <View ref={view} collapsable={false} style={styles.stack}>
+      {children}
+    </View>
+  );
+}
+
+function Refused({ error }: { readonly error: EvaluationError }): ReactNode {
+  useAnnouncement(error.message);
+  return (
+    <View role="status" aria-label="Result">
+      <Notice tone="danger" message={error.message} hint={error.hint} />
+    </View>
+  );
+}
+
+function Progress({ onCancel }: { readonly onCancel: () => void }): ReactNode {
+  const { accent } = useTheme();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PROGRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!slow) return null;
+  return (
+    <Revealed>
+      <Card>
+        <Row>
+          <ActivityIndicator aria-label="Working" color={accent.solid} />
+          <Fill>
+            <AppText tone="muted">Working…</AppText>
+          </Fill>
+          <Button label="Cancel" look="outline" onPress={onCancel} />
+        </Row>
+      </Card>
+    </Revealed>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: SPACE.lg } });

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { FittedText } from '@/components/ui/fitted-text';
+import { MatrixGrid } from '@/components/ui/matrix-grid';
+import { Notice } from '@/components/ui/notice';
+import { SPACE } from '@/constants/theme';
+import { formatValue, isMatrix } from '@/engine';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useNumberFormat } from '@/hooks/use-number-format';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { DetailRows, type Figure } from './detail-rows';
+import { ResultActions, type ResultActionsProps } from './result-actions';
+
+interface ResultCardProps extends ResultActionsProps {
+  /** What the answer is: "Root". */
+  readonly label: string;
+  /** In place of the outcome's value. */
+  readonly answer?: ReactNode;
+  readonly rows?: readonly Figure[];
+  /** Plots and tiles, under the rows. */
+  readonly children?: ReactNode;
+}
+
+export function ResultCard({ label, answer, rows = [], children, ...result }: ResultCardProps): ReactNode {
+  const styles = useStyles();
+  const format = useNumberFormat();
+  const { value = NaN, warnings } = result.outcome;
+  const shown = answer ?? (isMatrix(value) ? <MatrixGrid matrix={value} /> : formatValue(value, format));
+  useAnnouncement(`${label}: ${typeof shown === 'string' ? shown : result.outcome.text}`);
+  return (
+    <Card style={styles.card}>
+      <View role="status" aria-label="Result" style={styles.answer}>
+        <AppText variant="label" tone="muted" headingLevel={2}>
+          {label}
+        </AppText>
+        {typeof shown === 'string' ? (
+          <FittedText tone="accent" selectable>
+            {shown}
+          </FittedText>
+        ) : (
+          shown
+        )}
+      </View>
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
+      {rows.length > 0 && <DetailRows rows={rows} />}
+      {children}
+      <ResultActions {...result} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ accent }) => ({
+  card: { borderColor: accent.line },
+  answer: { gap: SPACE.xs },
+}));
