@@ -27,6 +27,8 @@ export interface PlainWord {
   readonly details?: (args: readonly Value[], env: Environment) => Answer['details'];
   /** The evaluator maps it over arguments that are lists or matrices, so `run` sees only scalars. */
   readonly maps?: boolean;
+  /** It gives one number whatever its arguments, so what is done with the result can stay in a closure. */
+  readonly givesScalar?: boolean;
   readonly angular?: boolean;
   /** Equal arguments may give different values, so calls are neither folded nor remembered. */
   readonly random?: boolean;
@@ -38,6 +40,12 @@ export interface SlicedWord {
   readonly name: string;
   readonly arity: Arity;
   readonly run: (args: readonly Value[], env: Environment) => Work<Answer>;
+  /** Stands in for `run` where every argument is one number, as in `max(x, 0)`. It gives one number. */
+  readonly quick?: PlainWord['run'];
+  /** With two or more arguments, the evaluator maps `quick` over those that are lists or matrices. */
+  readonly maps?: boolean;
+  /** `run` gives one number whatever its arguments. */
+  readonly givesScalar?: boolean;
 }
 
 /** `name(expression, unknown, …)`: a method that samples the expression. */
