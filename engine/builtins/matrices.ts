@@ -11,12 +11,10 @@ import {
   type Value,
 } from '../core/value';
 import { runToEnd, type Work } from '../core/work';
-import { balance } from '../numerics/matrix/balance';
 import { allFinite, requireFinite, requireSquare } from '../numerics/matrix/checks';
 import { determinant } from '../numerics/matrix/determinant';
 import { findPivots, reducedEchelonForm } from '../numerics/matrix/echelon';
-import { eigenvalues } from '../numerics/matrix/eigenvalues';
-import { eigensystem } from '../numerics/matrix/eigenvectors';
+import { eigensystem } from '../numerics/matrix/eigensystem';
 import { crossProduct, euclideanNorm, innerProduct } from '../numerics/matrix/geometry';
 import { diagonalOf } from '../numerics/matrix/shape';
 import { identity, invert, solvePrecisely } from '../numerics/matrix/solve';
@@ -81,14 +79,16 @@ function sliced(
 }
 
 function* eigvals(value: Value): Work<List> {
-  const m = squareMatrix(value, 'An eigenvalue');
-  return yield* eigenvalues(m, yield* balance(m));
+  return (yield* eigensystem(squareMatrix(value, 'Finding eigenvalues'), false)).values;
 }
 
 function* eigvecs(args: readonly Value[], env: Environment): Work<Answer> {
-  const { values, vectors, defective } = yield* eigensystem(squareMatrix(args[0], 'An eigenvector'));
+  const { values, columns, defective } = yield* eigensystem(
+    squareMatrix(args[0], 'Finding eigenvectors'),
+    true,
+  );
   if (defective) env.warn(DEFECTIVE);
-  return { value: vectors, details: { eigenvalues: values } };
+  return { value: matrixOfColumns(columns), details: { eigenvalues: values } };
 }
 
 function* rank(value: Value): Work<number> {

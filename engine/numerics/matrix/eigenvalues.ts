@@ -102,9 +102,12 @@ function* withSmallOnesRestored(m: Matrix, values: Scalar[], norm: number): Work
 }
 
 /** A rational eigenvalue of a matrix of whole numbers is itself whole. */
-function snapToWhole(value: Scalar): Scalar {
-  const whole = complex(Math.round(realPart(value)) + 0, Math.round(imaginaryPart(value)));
-  return distance(value, whole) < 1e-13 * modulus(whole) ? whole : value;
+export function snappedToWhole(m: Matrix, values: Scalar[]): Scalar[] {
+  if (!m.cells.every(Number.isInteger)) return values;
+  return values.map((value) => {
+    const whole = complex(Math.round(realPart(value)), Math.round(imaginaryPart(value)));
+    return distance(value, whole) < 1e-13 * modulus(whole) ? whole : value;
+  });
 }
 
 /** Ascending by real, then imaginary part; the copies of a repeated one are exactly equal. */
@@ -115,6 +118,5 @@ export function* eigenvalues(m: Matrix, balanced: Balanced): Work<Scalar[]> {
   if (values.some((value) => modulus(value) < SMALL * norm))
     values = yield* withSmallOnesRestored(m, values, norm);
   if (isHermitian(m)) values = values.map(realPart);
-  if (m.cells.every(Number.isInteger)) values = values.map(snapToWhole);
-  return values.sort(ascending);
+  return snappedToWhole(m, values).sort(ascending);
 }

@@ -1,29 +1,26 @@
-import { imaginaryPart, realPart, type List, type Matrix, type Scalar } from '../../core/value';
+import { complex, type List, type Matrix, type Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
-import { conjugate, divideScalars, modulus, multiplyScalars } from '../complex/arithmetic';
-import { balance, type Balanced } from './balance';
+import { conjugate, multiplyScalars } from '../complex/arithmetic';
+import type { Balanced } from './balance';
 import { dotProducts, noiseFreeDot } from './dot';
-import { eigenvalues } from './eigenvalues';
+import { axisVector } from './lu';
 import { nullSpace, shifted } from './null-space';
 import { isHermitian } from './shape';
-import { distance, withoutSpecks } from './spectrum';
+import { distance, isSame } from './spectrum';
 import {
   largestSize,
   lengthOf,
   listOf,
-  matrixOfColumns,
   scaleEntries,
   scaleVector,
-  setEntry,
   sizeAt,
   subtractMultiple,
   type Vector,
 } from './vector';
 
-export interface Eigensystem {
-  readonly values: List;
-  /** One unit column for each value. */
-  readonly vectors: Matrix;
+export interface Eigenvectors {
+  /** One unit vector for each eigenvalue. */
+  readonly columns: readonly List[];
   /** A repeated eigenvalue has too few independent eigenvectors, so a column repeats. */
   readonly defective: boolean;
 }
@@ -31,13 +28,9 @@ export interface Eigensystem {
 /** Of the norm: a pivot below this leaves room for one more eigenvector. */
 const NEGLIGIBLE_PIVOT = 1e-11;
 /** Of the norm: rounding mixes the eigenvectors of eigenvalues this close. */
-const CLOSE = 1e-4;
+export const CLOSE = 1e-4;
 const SPECK = 2e-14;
 const TIE = 1e-9;
-
-function isSame(a: Scalar, b: Scalar): boolean {
-  return realPart(a) === realPart(b) && imaginaryPart(a) === imaginaryPart(b);
-}
 
 /** How many times the value at `start` comes in a row. */
 function countFrom(values: List, start: number): number {
@@ -46,9 +39,14 @@ function countFrom(values: List, start: number): number {
   return end - start;
 }
 
-function dropSpecks(x: Vector): void {
+function dropSpeck({ re, im }: Vector, at: number, limit: number): void {
+  if (re[at] < limit && re[at] > -limit) re[at] = 0;
+  if (im && im[at] < limit && im[at] > -limit) im[at] = 0;
+}
+
+export function dropSpecks(x: Vector): void {
   const limit = SPECK * largestSize(x);
-  for (let at = 0; at < x.re.length; at++) if (sizeAt(x, at) < limit) setEntry(x, at, 0);
+  for (let at = x.re.length - 1; at >= 0; at--) dropSpeck(x, at, limit);
 }
 
 /** One step of Gram–Schmidt: gives x unit length, at right angles to some unit vectors. */
@@ -62,15 +60,21 @@ function orthonormalise(x: Vector, others: readonly Vector[]): void {
 }
 
 /** Turns a vector so that its first largest component is real and positive. */
-function facingForward(x: Vector): List {
-  const components = listOf(x);
-  const sizes = components.map(modulus);
-  const nearLargest = (1 - TIE) * Math.max(...sizes);
-  const lead = sizes.findIndex((size) => size >= nearLargest);
-  const turn = divideScalars(sizes[lead], components[lead]);
-  return components.map((component, at) =>
-    withoutSpecks(multiplyScalars(component, turn), SPECK * sizes[at]),
-  );
+export function facingForward(x: Vector): List {
+  const { re, im } = x;
+  let lead = 0;
+  for (let at = 0, largest = 0; at < re.length; at++) {
+    const square = re[at] * re[at] + (im ? im[at] * im[at] : 0);
+    if (square <= largest * (1 + 2 * TIE)) continue;
+    largest = square;
+    lead = at;
+  }
+  if (!im) return re[lead] > 0 ? re : re.map((part) => 0 - part);
+  const size = Math.hypot(re[lead], im[lead]);
+  const turned = axisVector(x, 0, 0);
+  subtractMultiple(turned, x, complex(-re[lead] / size, im[lead] / size), 0);
+  for (let at = 0; at < re.length; at++) dropSpeck(turned, at, SPECK * sizeAt(x, at));
+  return listOf(turned);
 }
 
 /** Up to `count` unit eigenvectors for one eigenvalue, at right angles to each other and to `neighbours`. */
@@ -94,9 +98,8 @@ function eigenspace(
   return basis;
 }
 
-export function* eigensystem(m: Matrix): Work<Eigensystem> {
-  const balanced = yield* balance(m);
-  const values = yield* eigenvalues(m, balanced);
+/** Each is a null vector of A − λ·I. */
+export function* eigenvectors(m: Matrix, balanced: Balanced, values: List): Work<Eigenvectors> {
   const isReal = !balanced.rows[0].im;
   const close = isHermitian(m) ? (CLOSE * balanced.norm) / balanced.scale : 0;
   const found: Vector[] = [];
@@ -119,5 +122,5 @@ export function* eigensystem(m: Matrix): Work<Eigensystem> {
       columns.push(facingForward(basis[Math.min(copy, basis.length - 1)]));
     yield 2 * m.rows * m.cells.length;
   }
-  return { values, vectors: matrixOfColumns(columns), defective };
+  return { columns, defective };
 }

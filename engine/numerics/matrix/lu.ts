@@ -15,7 +15,9 @@ export function pivotRow(rows: readonly Vector[], col: number, from: number): nu
   let best = from;
   let largest = 0;
   for (let row = from, end = rows.length; row < end; row++) {
-    const size = sizeAt(rows[row], col);
+    const candidate = rows[row];
+    const part = candidate.re[col];
+    const size = candidate.im ? sizeAt(candidate, col) : part < 0 ? -part : part;
     if (size > largest) {
       largest = size;
       best = row;

@@ -1,15 +1,21 @@
-import type { Scalar } from '../../core/value';
-import { subtractScalars } from '../complex/arithmetic';
-import { axisVector, eliminateBelow, substituteBack } from './lu';
+import { imaginaryPart, realPart, type Scalar } from '../../core/value';
+import { axisVector, eliminateBelow, pivotRow, substituteBack } from './lu';
 import { copyVector, entry, largestAt, setEntry, sizeAt, swap, type Vector } from './vector';
+
+/** Among entries of at most 1, a pivot this large is plainly not rounding error. */
+const AMPLE_PIVOT = 0.05;
 
 /** A copy of the rows with `value` taken from the diagonal: A − λ·I. */
 export function shifted(rows: readonly Vector[], value: Scalar): Vector[] {
   const zeros = typeof value === 'number' ? undefined : new Array<number>(rows.length).fill(0);
+  const real = realPart(value);
+  const imaginary = imaginaryPart(value);
   return rows.map((row, at) => {
-    const copy = copyVector({ re: row.re, im: row.im ?? zeros });
-    setEntry(copy, at, subtractScalars(entry(row, at), value));
-    return copy;
+    const re = row.re.slice();
+    const im = (row.im ?? zeros)?.slice();
+    re[at] -= real;
+    if (im) im[at] -= imaginary;
+    return { re, im };
   });
 }
 
@@ -37,6 +43,13 @@ function pivotFully(rows: Vector[], columns: number[], step: number): number {
   return largest;
 }
 
+/** Where the rank is known beforehand, an ample pivot in the next column spares the search of the rest. */
+function pivotQuickly(rows: Vector[], columns: number[], step: number): number {
+  swap(rows, step, pivotRow(rows, step, step));
+  const size = sizeAt(rows[step], step);
+  return size > AMPLE_PIVOT ? size : pivotFully(rows, columns, step);
+}
+
 /**
  * Independent solutions of A·x = 0, by elimination with full pivoting, in place: one for each pivot that
  * is `negligible`, but at least `least` and at most `most`.
@@ -46,7 +59,7 @@ export function nullSpace(rows: Vector[], negligible: number, least: number, mos
   const columns = rows.map((_, col) => col);
   let rank = 0;
   for (; rank < size - least; rank++) {
-    const pivot = pivotFully(rows, columns, rank);
+    const pivot = (least === most ? pivotQuickly : pivotFully)(rows, columns, rank);
     if (pivot <= (rank < size - most ? 0 : negligible)) break;
     eliminateBelow(rows, rank);
   }
@@ -55,7 +68,7 @@ export function nullSpace(rows: Vector[], negligible: number, least: number, mos
   return free.slice(0, most).map((col) => {
     const pivoted = substituteBack(rows, axisVector(rows[0], columns.indexOf(col), 1), rank);
     const x = copyVector(pivoted);
-    for (let at = 0; at < size; at++) setEntry(x, columns[at], entry(pivoted, at));
+    for (let at = 0; at < size; at++) if (columns[at] !== at) setEntry(x, columns[at], entry(pivoted, at));
     return x;
   });
 }

@@ -1,4 +1,6 @@
-import { imaginaryPart, realPart, type Matrix, type Scalar } from '../../core/value';
+import type { Matrix, Scalar } from '../../core/value';
+import { conjugate } from '../complex/arithmetic';
+import { isSame } from './spectrum';
 
 // Each of these takes a square matrix.
 
@@ -7,15 +9,26 @@ export function diagonalOf({ rows, cells }: Matrix): Scalar[] {
 }
 
 export function isTriangular({ rows, cells }: Matrix): boolean {
-  const isZeroOn = (side: number): boolean =>
-    cells.every((cell, at) => cell === 0 || side * ((at % rows) - Math.floor(at / rows)) <= 0);
-  return isZeroOn(1) || isZeroOn(-1);
+  let below = false;
+  let above = false;
+  for (let row = 1; row < rows; row++) {
+    for (let col = 0; col < row; col++) {
+      below ||= cells[row * rows + col] !== 0;
+      above ||= cells[col * rows + row] !== 0;
+      if (below && above) return false;
+    }
+  }
+  return true;
 }
 
 /** Symmetric, if real. Its eigenvalues are real, and its eigenvectors at right angles. */
 export function isHermitian({ rows, cells }: Matrix): boolean {
-  return cells.every((cell, at) => {
-    const mirror = cells[(at % rows) * rows + Math.floor(at / rows)];
-    return realPart(cell) === realPart(mirror) && imaginaryPart(cell) === -imaginaryPart(mirror);
-  });
+  for (let row = 0; row < rows; row++) {
+    for (let col = 0; col <= row; col++) {
+      const cell = cells[row * rows + col];
+      const mirror = cells[col * rows + row];
+      if (typeof cell === 'number' ? cell !== mirror : !isSame(conjugate(cell), mirror)) return false;
+    }
+  }
+  return true;
 }

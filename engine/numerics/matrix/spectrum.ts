@@ -20,6 +20,10 @@ export function withoutSpecks(z: Scalar, noise: number): Scalar {
   return complex(re > noise || re < -noise ? re : 0, im > noise || im < -noise ? im : 0);
 }
 
+export function isSame(a: Scalar, b: Scalar): boolean {
+  return realPart(a) === realPart(b) && imaginaryPart(a) === imaginaryPart(b);
+}
+
 export function distance(a: Scalar, b: Scalar): number {
   return Math.hypot(realPart(a) - realPart(b), imaginaryPart(a) - imaginaryPart(b));
 }

@@ -1,5 +1,4 @@
 import { complex, imaginaryPart, realPart, type List, type Matrix, type Scalar } from '../../core/value';
-import { divideScalars } from '../complex/arithmetic';
 
 /**
  * A row or column that a method may change in place. Real ones have no `im`, and only the loops in this
@@ -50,7 +49,9 @@ export function matrixOfColumns(columns: readonly List[]): Matrix {
 }
 
 export function transpose({ rows, cols, cells }: Matrix): Matrix {
-  return matrixOfColumns(Array.from({ length: rows }, (_, row) => cells.slice(row * cols, (row + 1) * cols)));
+  const slices: List[] = [];
+  for (let row = 0; row < rows; row++) slices[row] = cells.slice(row * cols, (row + 1) * cols);
+  return matrixOfColumns(slices);
 }
 
 export function entry(v: Vector, at: number): Scalar {
@@ -115,11 +116,16 @@ export function scaleEntries({ re, im }: Vector, factors: readonly number[]): vo
 
 /** Divides one entry by the entry of `divisor` in the same place, and returns the quotient. */
 export function divideEntry(v: Vector, divisor: Vector, at: number): Scalar {
+  const { re, im } = v;
   // Adding 0 drops the sign of a zero.
-  if (!v.im) return (v.re[at] = v.re[at] / divisor.re[at] + 0);
-  const quotient = divideScalars(entry(v, at), entry(divisor, at));
-  setEntry(v, at, quotient);
-  return quotient;
+  if (!im || !divisor.im) return (re[at] = re[at] / divisor.re[at] + 0);
+  const size = sizeAt(divisor, at);
+  const c = divisor.re[at] / size;
+  const d = divisor.im[at] / size;
+  const denominator = (c * c + d * d) * size;
+  const real = (re[at] * c + im[at] * d) / denominator + 0;
+  im[at] = (im[at] * c - re[at] * d) / denominator;
+  return complex((re[at] = real), im[at]);
 }
 
 /** target −= factor · source, over the entries at and after `from`. */
@@ -132,8 +138,8 @@ export function subtractMultiple(target: Vector, source: Vector, factor: Scalar,
     for (let at = from; at < end; at++) re[at] -= (factor as number) * sourceRe[at];
     return;
   }
-  const a = realPart(factor);
-  const b = imaginaryPart(factor);
+  const a = typeof factor === 'number' ? factor : factor.re;
+  const b = typeof factor === 'number' ? 0 : factor.im;
   for (let at = from; at < end; at++) {
     const c = sourceRe[at];
     const d = sourceIm[at];
