@@ -1,7 +1,9 @@
 import type { HistoryEntry } from './records';
 import { collectionBytes, MAX_COLLECTION_BYTES, recordBytes } from './storage/size';
 
-const MAX_ENTRIES = 5_000;
+export const MAX_HISTORY_ENTRIES = 5_000;
+// Unpinning an entry makes it a byte longer, and must always fit.
+const MAX_BYTES = MAX_COLLECTION_BYTES - MAX_HISTORY_ENTRIES;
 const MAX_INPUT_LENGTH = 2_000;
 const MAX_RESULT_LENGTH = 400;
 
@@ -36,7 +38,7 @@ export function pruneHistory(entries: readonly HistoryEntry[]): Pruned | undefin
   let count = entries.length;
   let bytes = collectionBytes(entries);
   let keptBefore = entries.length;
-  while (count > MAX_ENTRIES || bytes > MAX_COLLECTION_BYTES) {
+  while (count > MAX_HISTORY_ENTRIES || bytes > MAX_BYTES) {
     if (--keptBefore === 0) return undefined;
     if (entries[keptBefore].pinned) continue;
     count--;
@@ -45,11 +47,11 @@ export function pruneHistory(entries: readonly HistoryEntry[]): Pruned | undefin
   const olderPinned = entries.slice(keptBefore).filter((entry) => entry.pinned);
   return {
     entries: entries.slice(0, keptBefore).concat(olderPinned),
-    forSize: count < Math.min(entries.length, MAX_ENTRIES),
+    forSize: count < Math.min(entries.length, MAX_HISTORY_ENTRIES),
   };
 }
 
 /** True when history is close to running out of room before it reaches its count of entries. */
 export function isShortOfRoom(entries: readonly HistoryEntry[]): boolean {
-  return collectionBytes(entries) > 0.9 * MAX_COLLECTION_BYTES;
+  return collectionBytes(entries) > 0.9 * MAX_BYTES;
 }

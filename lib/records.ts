@@ -22,7 +22,7 @@ function wholeNumber(min: number, max: number = Number.MAX_SAFE_INTEGER): v.Gene
 const id = v.string();
 const name = v.pipe(v.string(), v.regex(/^[A-Za-z_]\w*$/), v.maxLength(MAX_NAME_LENGTH));
 const angleUnit = v.picklist(['rad', 'deg']);
-const timestamp = v.custom<string>(
+export const timestampSchema = v.custom<string>(
   (input) => typeof input === 'string' && input[10] === 'T' && !Number.isNaN(Date.parse(input)),
 );
 const valueText = v.custom<string>(
@@ -44,7 +44,7 @@ export const variableSchema = v.object({
   name,
   valueText,
   valueKind: v.picklist(['number', 'matrix', 'list']),
-  updatedAt: timestamp,
+  updatedAt: timestampSchema,
 });
 
 export const functionSchema = v.object({
@@ -54,7 +54,7 @@ export const functionSchema = v.object({
   body: v.string(),
   isRecursive: v.boolean(),
   source: v.picklist(['user', 'fit']),
-  updatedAt: timestamp,
+  updatedAt: timestampSchema,
 });
 
 export const historyEntrySchema = v.object({
@@ -63,14 +63,14 @@ export const historyEntrySchema = v.object({
   resultText: v.string(),
   kind: v.picklist(HISTORY_KINDS),
   pinned: v.boolean(),
-  createdAt: timestamp,
+  createdAt: timestampSchema,
   angleUnit: v.optional(angleUnit),
   /** The input was too long to keep whole, so it can't be run again. */
   inputCut: v.optional(v.boolean()),
 });
 
 export const datasetSchema = v.pipe(
-  v.object({ id, name, values: numbers, pairedY: v.optional(numbers), updatedAt: timestamp }),
+  v.object({ id, name, values: numbers, pairedY: v.optional(numbers), updatedAt: timestampSchema }),
   v.check(({ values, pairedY }) => !pairedY || pairedY.length === values.length, 'Each x needs one y'),
 );
 
@@ -81,7 +81,7 @@ export const matrixSchema = v.pipe(
     rows: wholeNumber(1, MAX_MATRIX_SIDE),
     cols: wholeNumber(1, MAX_MATRIX_SIDE),
     cells: numbers,
-    updatedAt: timestamp,
+    updatedAt: timestampSchema,
   }),
   v.check(({ rows, cols, cells }) => cells.length === rows * cols, 'Every cell needs a value'),
 );
@@ -94,7 +94,7 @@ export const quizSessionSchema = v.pipe(
     total: wholeNumber(1),
     correct: wholeNumber(0),
     durationMs: wholeNumber(0),
-    createdAt: timestamp,
+    createdAt: timestampSchema,
   }),
   v.check(({ correct, total }) => correct <= total),
 );

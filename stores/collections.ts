@@ -1,26 +1,10 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import {
-  datasetSchema,
-  DEFAULT_SETTINGS,
-  functionSchema,
-  historyEntrySchema,
-  matrixSchema,
-  quizSessionSchema,
-  variableSchema,
-} from '@/lib/records';
-import type {
-  Dataset,
-  HistoryEntry,
-  QuizSession,
-  SavedMatrix,
-  Settings,
-  UserFunction,
-  Variable,
-} from '@/lib/records';
-import { lastAnswerFormat, logFormat, recordsFormat, settingsFormat } from '@/lib/storage/formats';
-import type { Format, LastAnswer, Records } from '@/lib/storage/formats';
+import { DEFAULT_SETTINGS } from '@/lib/records';
+import type { Dataset, HistoryEntry, QuizSession, SavedMatrix, UserFunction, Variable } from '@/lib/records';
+import type { LastAnswer, Records } from '@/lib/storage/formats';
 import type { CollectionName } from '@/lib/storage/storage';
+import type { StoredData } from '@/lib/storage/stored-data';
 
 export type RecordStore<Item> = UseBoundStore<StoreApi<Records<Item>>>;
 
@@ -35,31 +19,20 @@ export const useDatasets = createRecordStore<Dataset>();
 export const useMatrices = createRecordStore<SavedMatrix>();
 export const useHistory = createRecordStore<HistoryEntry>();
 export const useQuizSessions = createRecordStore<QuizSession>();
-export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
+export const useSettings = create(() => DEFAULT_SETTINGS);
 export const useLastAnswer = create<LastAnswer>(() => ({}));
 
-/** A store, with the name and format that it is kept under. */
-export interface Collection {
-  readonly name: CollectionName;
-  readonly store: StoreApi<object>;
-  readonly format: Format<object>;
-}
+const STORES: { readonly [Name in CollectionName]: StoreApi<StoredData[Name]> } = {
+  variables: useVariables,
+  functions: useFunctions,
+  datasets: useDatasets,
+  matrices: useMatrices,
+  history: useHistory,
+  quizSessions: useQuizSessions,
+  settings: useSettings,
+  ans: useLastAnswer,
+};
 
-function collection<State extends object>(
-  name: CollectionName,
-  store: StoreApi<State>,
-  format: Format<State>,
-): Collection {
-  return { name, store, format };
+export function storeOf<Name extends CollectionName>(name: Name): StoreApi<StoredData[Name]> {
+  return STORES[name];
 }
-
-export const COLLECTIONS: readonly Collection[] = [
-  collection('variables', useVariables, recordsFormat(variableSchema)),
-  collection('functions', useFunctions, recordsFormat(functionSchema)),
-  collection('datasets', useDatasets, recordsFormat(datasetSchema)),
-  collection('matrices', useMatrices, recordsFormat(matrixSchema)),
-  collection('history', useHistory, logFormat(historyEntrySchema)),
-  collection('quizSessions', useQuizSessions, logFormat(quizSessionSchema)),
-  collection('settings', useSettings, settingsFormat),
-  collection('ans', useLastAnswer, lastAnswerFormat),
-];

@@ -2,10 +2,11 @@ import * as v from 'valibot';
 
 import { withRecord, type Fields } from '@/lib/definitions';
 import type { NamedRecord } from '@/lib/records';
+import type { SharingCollection } from '@/lib/storage/size';
 
 import type { RecordStore } from './collections';
 import { nameProblem } from './names';
-import { roomProblem, type SharingCollection } from './room';
+import { roomProblem } from './room';
 
 /** `save` and `rename` give a message, and change nothing, when they refuse. */
 interface NamedRecordActions<Item extends NamedRecord> {

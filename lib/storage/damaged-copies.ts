@@ -4,7 +4,10 @@ function copyKey(collection: CollectionName, position: number): string {
   return `${storageKey(collection)}.damaged.${position}`;
 }
 
-async function readDamagedCopies(storage: KeyValueStorage, collection: CollectionName): Promise<string[]> {
+export async function readDamagedCopies(
+  storage: KeyValueStorage,
+  collection: CollectionName,
+): Promise<string[]> {
   const copies: string[] = [];
   for (;;) {
     const copy = await storage.getItem(copyKey(collection, copies.length + 1));

@@ -3,8 +3,6 @@ import * as v from 'valibot';
 import { isList, valueFromText, valueToText, type Value } from '@/engine';
 import { DEFAULT_SETTINGS, lastAnswerSchema, settingsSchema, type Settings } from '@/lib/records';
 
-import { collectionJson } from './size';
-
 export interface Reading<State> {
   /** Everything that was valid. */
   readonly state: State;
@@ -15,7 +13,7 @@ export interface Reading<State> {
 /** How a store's state is kept as JSON. */
 export interface Format<State> {
   read(data: unknown): Reading<State>;
-  write(state: State): string;
+  toJson(state: State): object;
   /** Applies the changes that led from `base` to `mine` on top of `theirs`. */
   merge(base: State, mine: State, theirs: State): State;
 }
@@ -74,12 +72,14 @@ export function recordsFormat<Item extends StoredRecord>(
 ): Format<Records<Item>> {
   return {
     read: (data) => readRecords(schema, data),
-    write: (state) => collectionJson(state.records),
+    toJson: (state) => state.records,
     merge: mergeRecords,
   };
 }
 
-function newestFirst<Item extends { readonly createdAt: string }>(state: Records<Item>): Records<Item> {
+export function newestFirst<Item extends { readonly createdAt: string }>(
+  state: Records<Item>,
+): Records<Item> {
   const timed = state.records.map((record) => ({ record, time: Date.parse(record.createdAt) }));
   if (timed.every((item, i) => i === 0 || item.time <= timed[i - 1].time)) return state;
   return { records: timed.sort((a, b) => b.time - a.time).map((item) => item.record) };
@@ -119,7 +119,7 @@ export const settingsFormat: Format<Settings> = {
       fault: invalid && `'${invalid}' isn't valid`,
     };
   },
-  write: (state) => JSON.stringify(state),
+  toJson: (state) => state,
   merge: (base, mine, theirs) => {
     const changed = SETTING_NAMES.filter((name) => mine[name] !== base[name]);
     return withSettings(theirs, mine, changed);
@@ -138,9 +138,9 @@ export const lastAnswerFormat: Format<LastAnswer> = {
     if (!v.is(lastAnswerSchema, data)) return { state: {}, fault: "the value isn't valid" };
     return { state: data.valueText === undefined ? {} : { value: valueFromText(data.valueText) } };
   },
-  write: ({ value }) => {
+  toJson: ({ value }) => {
     const kept = value !== undefined && !(isList(value) && value.length > MAX_STORED_ANSWER_LENGTH);
-    return JSON.stringify(kept ? { valueText: valueToText(value) } : {});
+    return kept ? { valueText: valueToText(value) } : {};
   },
   merge: (_base, mine) => mine,
 };

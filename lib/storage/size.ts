@@ -1,7 +1,16 @@
 /** Android can't read back a value over about 2 MB. */
 export const MAX_COLLECTION_BYTES = 1_800_000;
 
-/** What the collections besides history share, so that everything fits a browser's 5.2 million characters. */
+export const SHARING_COLLECTIONS = [
+  'variables',
+  'functions',
+  'datasets',
+  'matrices',
+  'quizSessions',
+] as const;
+export type SharingCollection = (typeof SHARING_COLLECTIONS)[number];
+
+/** What those collections share, so that beside a full history they fit a browser's 5.2 million characters. */
 export const MAX_SHARED_BYTES = 3_000_000;
 
 interface Encoded {
@@ -36,6 +45,9 @@ export function collectionBytes(records: readonly object[]): number {
 }
 
 export function collectionJson(records: readonly object[]): string {
+  // A save is checked for room beforehand, but unsaved work merged with stored work may still add up to too much.
+  if (collectionBytes(records) > MAX_COLLECTION_BYTES)
+    throw new RangeError('The collection is too large to store');
   return `[${records.map((record) => encode(record).json).join(',')}]`;
 }
 

@@ -1,3 +1,5 @@
+import { joinWithAnd } from '@/lib/phrases';
+
 /** What the app needs of a device's storage. AsyncStorage fits. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -19,6 +21,12 @@ export const COLLECTION_LABELS = {
 
 export type CollectionName = keyof typeof COLLECTION_LABELS;
 
+export const COLLECTION_NAMES = Object.keys(COLLECTION_LABELS) as readonly CollectionName[];
+
 export function storageKey(collection: CollectionName): string {
   return `calc.v1.${collection}`;
+}
+
+export function listCollections(names: readonly CollectionName[]): string {
+  return joinWithAnd(names.map((name) => COLLECTION_LABELS[name]));
 }

@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { PickedFile } from './backup';
+
+/** Safari reads the address only after the user has allowed the download. */
+const DOWNLOAD_LIFE_MS = 60_000;
+
+/** Downloads a file. */
+export async function offerBackupFile(name: string, json: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFE_MS);
+}
+
+export async function pickBackupFile(): Promise<PickedFile | undefined> {
+  const { assets } = await getDocumentAsync({ type: 'application/json', base64: false });
+  return assets?.[0]?.file;
+}
