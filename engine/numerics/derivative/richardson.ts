@@ -1,0 +1,68 @@
+import type { Sampler } from '../../core/work';
+
+/** Not a whole ratio, so that no period fits step after step. */
+const SHRINK = 1.7;
+const LEVELS = 3;
+const MOST_WIDENINGS = 40;
+
+/** What one step size says about the slope. */
+export interface Step {
+  readonly h: number;
+  /** f(x + h) − f(x) and f(x) − f(x − h). */
+  readonly ahead: number;
+  readonly behind: number;
+  /** The larger of those two in size. */
+  readonly rise: number;
+  /** The central difference, then each level of Richardson's extrapolation. */
+  readonly levels: readonly number[];
+  readonly slope: number;
+  readonly error: number;
+}
+
+function stepFrom(
+  x: number,
+  f: number,
+  h: number,
+  before: number,
+  after: number,
+  earlier: readonly Step[],
+): Step {
+  const ahead = after - f;
+  const behind = f - before;
+  const count = earlier.length;
+  const last = earlier[count - 1];
+  const levels = [(after - before) / (2 * h)];
+  for (let level = 0; level < LEVELS && level < count; level++) {
+    const ratio = earlier[count - 1 - level].h / h;
+    levels.push(levels[level] + (levels[level] - last.levels[level]) / (ratio * ratio - 1));
+  }
+  const slope = levels[levels.length - 1];
+  const rise = Math.max(Math.abs(ahead), Math.abs(behind));
+  const rounding = (2e-16 * (2 * Math.abs(f) + 2 * rise + Math.abs(x * slope))) / h;
+  const disagreement =
+    count > LEVELS ? Math.max(Math.abs(slope - last.slope), Math.abs(slope - levels[LEVELS - 1])) : NaN;
+  return { h, ahead, behind, rise, levels, slope, error: disagreement + rounding };
+}
+
+/** `exp(x/1e20)` doesn't change at all within a step of 1. */
+function* widestStep(x: number, f: number): Sampler<number> {
+  let h = Math.max(Math.abs(x), 1);
+  for (let tries = 0; tries < MOST_WIDENINGS; tries++, h *= 10) {
+    const change = Math.max(Math.abs((yield x + h) - f), Math.abs((yield x - h) - f));
+    if (!(change <= Math.abs(f) / 100)) break;
+  }
+  return h;
+}
+
+/** Extrapolated central differences at every step size, widest first, since f's own scale is unknown. */
+export function* differenceSteps(x: number, f: number): Sampler<Step[]> {
+  const steps: Step[] = [];
+  const size = Math.abs(x);
+  const narrowest = 1e-12 * size || 1e-36;
+  for (let wanted = yield* widestStep(x, f); wanted >= narrowest && wanted < Infinity; wanted /= SHRINK) {
+    // The step that x can really take.
+    const h = size + wanted - size;
+    steps.push(stepFrom(x, f, h, yield x - h, yield x + h, steps));
+  }
+  return steps;
+}

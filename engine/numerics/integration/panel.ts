@@ -1,0 +1,102 @@
+import { Refusal } from '../../core/refusal';
+import type { Sampler } from '../../core/work';
+import { roughly } from '../roughly';
+import { isSingular, sampleAll, sampleAt, type Axis, type Sample } from './axis';
+import { climb, sizesOf, standsOut } from './features';
+import { gaussKronrod, LAST, NODES, type Quadrature } from './gauss-kronrod';
+
+/** A pole like 1/x makes the first change between nodes 7.96 times the second; x^−0.95 makes it 7.4. */
+const POLE_STEEPNESS = 7.7;
+
+export interface Panel {
+  readonly axis: Axis;
+  readonly start: Sample;
+  readonly end: Sample;
+  readonly nodes: readonly Sample[];
+  readonly rule: Quadrature;
+  readonly value: number;
+  readonly error: number;
+  /** The outermost node, when most of the error lies between it and the edge. */
+  readonly blindSpot?: Sample;
+  /** Kept while the panel is halved towards a singular edge. */
+  readonly approach?: Approach;
+}
+
+export interface Approach {
+  /** The integral over the first such panel, as known after each halving. */
+  readonly totals: readonly number[];
+  /** Halvings since extrapolation last improved on the error; absent until it has. */
+  readonly stale?: number;
+}
+
+function nodePlaces(from: number, to: number): number[] {
+  const half = (to - from) / 2;
+  return NODES.map((node) => from + half + half * node);
+}
+
+/**
+ * The area that may hide between an edge and the nearest node, where the rule is blind: `exp(-x)` over
+ * 0…1e6 is 0 at every node. A value that belongs to the edge alone, as that of `sign(x)` at 0, hides none.
+ */
+function* hiddenArea(
+  axis: Axis,
+  edge: Sample,
+  node: Sample,
+  predicted: number,
+  noticeable: number,
+): Sampler<number> {
+  const gap = node.t - edge.t;
+  const area = Math.abs(gap * (edge.y - predicted));
+  if (isSingular(edge) || area <= noticeable) return 0;
+  const inside = yield* sampleAt(axis, edge.t + (Math.sign(gap) * 1e-14 * Math.abs(edge.t) || 1e-100 * gap));
+  return isSingular(inside) ? area : Math.min(area, Math.abs(gap * (inside.y - predicted)));
+}
+
+/** However small beside the rest, as in `1e12 + 1/x`, a pole's area is infinite. */
+function risesToPole(edge: Sample, first: Sample, second: Sample, third: Sample): boolean {
+  return isSingular(edge) && (first.y - second.y) / (second.y - third.y) > POLE_STEEPNESS;
+}
+
+/** A node with no value, which may be a hole or an integrable singularity. Three mean a gap in the domain. */
+function holeAmong(axis: Axis, nodes: readonly Sample[]): Sample | undefined {
+  const holes = nodes.filter(isSingular);
+  if (holes.length < 3) return holes[0];
+  throw new Refusal(
+    'domain',
+    `The integrand has no finite real value near ${roughly(axis.place(holes[1].t))}`,
+    {
+      hint: 'Try bounds between which it is defined.',
+    },
+  );
+}
+
+/** Beside a first peak, the skirt of a second is too small to count as error: only its shape gives it away. */
+function* peakAmong(axis: Axis, nodes: readonly Sample[]): Sampler<Sample | undefined> {
+  const sizes = sizesOf(nodes);
+  const at = sizes.findIndex((_, index) => standsOut(sizes, index));
+  if (at < 0) return undefined;
+  const top = yield* climb(axis, nodes, at);
+  return Math.abs(top.y) <= 10 * sizes[at] ? undefined : top;
+}
+
+/** Integrates from one sample to another: as one panel, unless the nodes show a place to split at. */
+export function* measure(axis: Axis, start: Sample, end: Sample): Sampler<Panel[]> {
+  const nodes = yield* sampleAll(axis, nodePlaces(start.t, end.t));
+  const cut = holeAmong(axis, nodes) ?? (yield* peakAmong(axis, [start].concat(nodes, end)));
+  if (cut) return (yield* measure(axis, start, cut)).concat(yield* measure(axis, cut, end));
+
+  const rule = gaussKronrod(
+    nodes.map(({ y }) => y),
+    end.t - start.t,
+  );
+  const noticeable = rule.disagreement + Number.EPSILON * rule.mass;
+  const before = yield* hiddenArea(axis, start, nodes[0], rule.atStart, noticeable);
+  const after = yield* hiddenArea(axis, end, nodes[LAST], rule.atEnd, noticeable);
+  const unbounded =
+    risesToPole(start, nodes[0], nodes[1], nodes[2]) ||
+    risesToPole(end, nodes[LAST], nodes[LAST - 1], nodes[LAST - 2]);
+  const error = unbounded ? Infinity : rule.error + before + after;
+  const oneSided = Math.max(before, after) > 100 * (noticeable + Math.min(before, after));
+  const blindSpot = oneSided ? nodes[before > after ? 0 : LAST] : undefined;
+  return [{ axis, start, end, nodes, rule, value: rule.value, error, blindSpot }];
+}
