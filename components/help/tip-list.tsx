@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Collapsible from 'react-native-collapsible';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconSquare } from '@/components/ui/icon-square';
+import { Fill } from '@/components/ui/row';
+import { ScrollPane } from '@/components/ui/scroll-pane';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACE } from '@/constants/theme';
+import { TIP_PAGES, type TipPage } from '@/constants/tips';
+
+import { Snippet } from './snippet';
+
+export function TipList(): ReactNode {
+  return (
+    <ScrollPane>
+      {TIP_PAGES.map((page) => (
+        <FoldingPage key={page.title} page={page} />
+      ))}
+    </ScrollPane>
+  );
+}
+
+function FoldingPage({ page }: { readonly page: TipPage }): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={page.title}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={styles.header}
+      >
+        <IconSquare icon={page.icon} />
+        <Fill>
+          <AppText variant="heading">{page.title}</AppText>
+        </Fill>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
+      </Touchable>
+      {/* Folded content would otherwise stay in the tab order. */}
+      <Collapsible collapsed={!open} duration={200} renderChildrenCollapsed={false}>
+        <View style={styles.tips}>
+          {page.tips.map(({ text, example }) => (
+            <View key={text} style={styles.tip}>
+              <AppText>{text}</AppText>
+              {example !== undefined && <Snippet code={example} />}
+            </View>
+          ))}
+        </View>
+      </Collapsible>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+  tips: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
+  tip: { gap: SPACE.sm },
+});
