@@ -9,3 +9,6 @@ export { valueFromText, valueToText } from './core/text/exact';
 export { formatValue } from './core/text/format';
 export { formatSignificant } from './core/text/number';
 export { UNIT_CATEGORIES, type Unit, type UnitCategory, type UnitCategoryName } from './numerics/units/table';
+export { evaluate } from './runtime/evaluate';
+export { inspectEquation, inspectExpression, type Inspection } from './runtime/inspect';
+export { checkName, RESERVED_WORDS } from './runtime/vocabulary';

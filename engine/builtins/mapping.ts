@@ -19,11 +19,11 @@ export function cellsOf(collection: Collection): List {
   return isList(collection) ? collection : collection.cells;
 }
 
-function shapedLike(shape: Collection, cells: List): Collection {
+export function shapedLike(shape: Collection, cells: List): Collection {
   return isList(shape) ? cells : { rows: shape.rows, cols: shape.cols, cells };
 }
 
-function checkSameShape(a: Collection, b: Collection): void {
+export function checkSameShape(a: Collection, b: Collection): void {
   const same = isList(a)
     ? isList(b) && a.length === b.length
     : !isList(b) && a.rows === b.rows && a.cols === b.cols;

@@ -1,10 +1,12 @@
-import { nearestWhole, nearlyEqual } from '../core/noise';
+import { nearlyEqual } from '../core/noise';
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
-import { isMatrix, isScalar, type Scalar, type Value } from '../core/value';
+import { isMatrix, isScalar, type Matrix, type Scalar, type Value } from '../core/value';
+import type { Work } from '../core/work';
 import { divideScalars, multiplyScalars, negateScalar, squareRoot } from '../numerics/complex/arithmetic';
 import { toRadians } from '../numerics/real/angles';
 import { doubleFactorial, factorial } from '../numerics/special/factorial';
+import type { BinarySymbol, UnarySymbol } from '../syntax/tree';
 import { realArgument } from './arguments';
 import { areEqual, isTrue, refuseOrder } from './arithmetic/comparison';
 import { matrixProduct, raiseMatrix } from './arithmetic/matrix';
@@ -13,42 +15,35 @@ import { power, powerOfReals } from './arithmetic/power';
 import { divide, divideReals, multiply, multiplyReals } from './arithmetic/product';
 import { add, addReals, subtract, subtractReals } from './arithmetic/sum';
 import { checked } from './arithmetic/warnings';
-import { mapBinary, mapUnary, type BinaryRule, type UnaryRule } from './mapping';
+import { applyCellwise, OPERATOR_STRETCH } from './cellwise';
+import { mapBinary, type BinaryRule, type UnaryRule } from './mapping';
 
-/** `real` takes two plain numbers, `scalar` real or complex ones, and `general` any values. */
+/** `real` takes two plain numbers and `scalar` real or complex ones. Lists and matrices go cell by cell. */
 export interface BinaryOperator {
   readonly real: BinaryRule<number>;
   readonly scalar: BinaryRule;
-  readonly general: (a: Value, b: Value, env: Environment) => Value;
+  /** Its other meaning where a side is a matrix. Where this gives nothing, it goes cell by cell after all. */
+  readonly matrix: MatrixRule | undefined;
 }
 
-export interface UnaryOperator {
-  readonly scalar: UnaryRule;
-  readonly general: (x: Value, env: Environment) => Value;
+type MatrixRule = (a: Value, b: Value, env: Environment) => Value | Work<Value> | undefined;
+
+function binary(real: BinaryRule<number>, scalar: BinaryRule, matrix?: MatrixRule): BinaryOperator {
+  return { real, scalar, matrix };
 }
 
-function binary(real: BinaryRule<number>, scalar: BinaryRule): BinaryOperator {
-  return { real, scalar, general: (a, b, env) => mapBinary(a, b, real, scalar, env) };
-}
+const multiplyWithMatrix: MatrixRule = (a, b, env) =>
+  isScalar(a) || isScalar(b) ? undefined : matrixProduct(a, b, env);
 
-function unary(scalar: UnaryRule): UnaryOperator {
-  return { scalar, general: (x, env) => mapUnary(x, scalar, env) };
-}
-
-function multiplyValues(a: Value, b: Value, env: Environment): Value {
-  if (!isScalar(a) && !isScalar(b) && (isMatrix(a) || isMatrix(b))) return matrixProduct(a, b, env);
-  return mapBinary(a, b, multiplyReals, multiply, env);
-}
-
-function divideValues(a: Value, b: Value, env: Environment): Value {
+const divideWithMatrix: MatrixRule = (_a, b) => {
   if (isMatrix(b)) throw new Refusal('usage', "Can't divide by a matrix", { hint: 'Multiply by inv(A).' });
-  return mapBinary(a, b, divideReals, divide, env);
-}
+  return undefined;
+};
 
-function raiseValue(a: Value, b: Value, env: Environment): Value {
+const raiseWithMatrix: MatrixRule = (a, b, env) => {
   if (isMatrix(b)) throw new Refusal('usage', "An exponent can't be a matrix");
-  return isMatrix(a) ? raiseMatrix(a, b, env) : mapBinary(a, b, powerOfReals, power, env);
-}
+  return raiseMatrix(a as Matrix, b, env);
+};
 
 function byPercent(change: BinaryRule): BinaryOperator {
   const rule: BinaryRule = (a, percent, env) => change(a, divideScalars(multiply(a, percent, env), 100), env);
@@ -61,16 +56,10 @@ function ordering(real: BinaryRule<number>): BinaryOperator {
   );
 }
 
-function logical(holds: (a: boolean, b: boolean) => boolean): BinaryOperator {
-  const rule: BinaryRule = (a, b) => (holds(isTrue(a), isTrue(b)) ? 1 : 0);
-  return binary(rule, rule);
-}
+const bothHold: BinaryRule = (a, b) => (isTrue(a) && isTrue(b) ? 1 : 0);
 
-function counting(count: (n: number) => number): UnaryOperator {
-  return unary((z, env) => {
-    const x = realArgument(z, 'The number before !');
-    return checked(count(nearestWhole(x) ?? x), env, x);
-  });
+function counting(count: (n: number) => number): UnaryRule {
+  return (z, env) => checked(count(realArgument(z, 'The number before !')), env, z);
 }
 
 function degrees(z: Scalar, env: Environment): Scalar {
@@ -78,16 +67,16 @@ function degrees(z: Scalar, env: Environment): Scalar {
   return typeof z === 'number' ? toRadians(z) : multiplyScalars(z, toRadians(1));
 }
 
-export const BINARY_OPERATORS = {
+export const BINARY_OPERATORS: Readonly<Record<BinarySymbol, BinaryOperator>> = {
   '+': binary(addReals, add),
   '-': binary(subtractReals, subtract),
   /** `200 + 10%`, given 200 and 10. */
   '+%': byPercent(add),
   '-%': byPercent(subtract),
-  '*': { real: multiplyReals, scalar: multiply, general: multiplyValues },
-  '/': { real: divideReals, scalar: divide, general: divideValues },
+  '*': binary(multiplyReals, multiply, multiplyWithMatrix),
+  '/': binary(divideReals, divide, divideWithMatrix),
   mod: binary(moduloOfReals, modulo),
-  '^': { real: powerOfReals, scalar: power, general: raiseValue },
+  '^': binary(powerOfReals, power, raiseWithMatrix),
   '==': binary(
     (a, b) => (nearlyEqual(a, b) ? 1 : 0),
     (a, b) => (areEqual(a, b) ? 1 : 0),
@@ -100,17 +89,31 @@ export const BINARY_OPERATORS = {
   '<=': ordering((a, b) => (a <= b || nearlyEqual(a, b) ? 1 : 0)),
   '>': ordering((a, b) => (a > b && !nearlyEqual(a, b) ? 1 : 0)),
   '>=': ordering((a, b) => (a >= b || nearlyEqual(a, b) ? 1 : 0)),
-  /** The evaluator short-circuits these two where the left side is one number. */
-  and: logical((a, b) => a && b),
-  or: logical((a, b) => a || b),
-} satisfies Record<string, BinaryOperator>;
+  /** Joins the comparisons of a chain. The `and` of a line is lazy, so the evaluator makes it a branch. */
+  and: binary(bothHold, bothHold),
+};
 
-export const UNARY_OPERATORS = {
-  '-': unary(negateScalar),
-  '√': unary(squareRoot),
-  not: unary((x) => (isTrue(x) ? 0 : 1)),
+export const UNARY_OPERATORS: Readonly<Record<UnarySymbol, UnaryRule>> = {
+  '-': negateScalar,
+  '√': squareRoot,
+  not: (x) => (isTrue(x) ? 0 : 1),
   '!': counting(factorial),
   '!!': counting(doubleFactorial),
-  '%': unary((x) => divideScalars(x, 100)),
-  '°': unary(degrees),
-} satisfies Record<string, UnaryOperator>;
+  '%': (x) => divideScalars(x, 100),
+  '°': degrees,
+};
+
+/** An operator between two values of any kind. */
+export function applyOperator(
+  operator: BinaryOperator,
+  sides: readonly Value[],
+  env: Environment,
+): Value | Work<Value> {
+  const { real, scalar, matrix } = operator;
+  const whole =
+    matrix && (isMatrix(sides[0]) || isMatrix(sides[1])) ? matrix(sides[0], sides[1], env) : undefined;
+  return (
+    whole ??
+    applyCellwise((parts) => mapBinary(parts[0], parts[1], real, scalar, env), sides, OPERATOR_STRETCH)
+  );
+}

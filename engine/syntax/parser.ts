@@ -61,7 +61,8 @@ function parseAbove(reader: Reader, floor: Level): Node {
   let node = parseOperand(reader, floor);
   let postfixes = 0;
   for (let level = levelAfter(reader, node); level > floor; level = levelAfter(reader, node)) {
-    if (level < Level.Power) node = parseChain(reader, node, level);
+    if (level <= Level.And) node = parseLogic(reader, node, level);
+    else if (level < Level.Power) node = parseChain(reader, node, level);
     else if (level === Level.Power) node = parsePower(reader, node);
     else if (reader.nesting + postfixes++ > MAX_NESTING) throw nestedTooDeep(reader);
     else node = parsePostfix(reader, node);
@@ -72,7 +73,7 @@ function parseAbove(reader: Reader, floor: Level): Node {
 /** The level of the current token as an operator after `left`. */
 function levelAfter(reader: Reader, left: Node): Level {
   const { token } = reader;
-  if (reader.startsRow) {
+  if (reader.startsRow && token !== Token.And && token !== Token.Or) {
     const isCall = token === Token.Mod && reader.text[reader.end] === '(';
     if (isCall || SYMBOL_OF_TOKEN[token] === undefined) return Level.None;
   }
@@ -93,6 +94,16 @@ function parseAfterOperator(reader: Reader, floor: Level): Node {
   return node;
 }
 
+function parseLogic(reader: Reader, first: Node, level: Level): Node {
+  const { token } = reader;
+  const operands = [first];
+  while (reader.token === token) {
+    advance(reader);
+    operands.push(parseAbove(reader, level));
+  }
+  return { kind: token === Token.And ? 'and' : 'or', start: first.start, end: reader.previousEnd, operands };
+}
+
 function parseChain(reader: Reader, first: Node, level: Level): Node {
   const operands = [first];
   const symbols: BinarySymbol[] = [];
@@ -110,7 +121,7 @@ function parseChain(reader: Reader, first: Node, level: Level): Node {
     symbols.push(symbol ?? '*');
   } while (levelAfter(reader, last) === level);
   if (hasPercentage) markRelativePercentages(operands, symbols);
-  const kind = level > Level.Comparison ? 'arithmetic' : level === Level.Comparison ? 'comparison' : 'logic';
+  const kind = level === Level.Comparison ? 'comparison' : 'arithmetic';
   return { kind, start: first.start, end: last.end, operands, symbols };
 }
 

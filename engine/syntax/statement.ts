@@ -128,6 +128,7 @@ export function openLine(text: string, vocabulary: Vocabulary): Reader {
 /** Reads one statement. Run it before reading the next, whose reading may depend on what it defines. */
 export function parseStatement(reader: Reader): Statement {
   const heading = parseHeading(reader);
+  reader.takenForFunctions = [];
   reader.bound = heading?.params ?? [];
   const body = parseBody(reader, !heading && continuesFromAns(reader));
   if (reader.token !== Token.End) {

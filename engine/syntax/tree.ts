@@ -2,8 +2,8 @@ import type { Span } from '../core/refusal';
 import type { Unit } from '../numerics/units/table';
 
 /** `+%` and `-%` add or take a percentage of the left side, as in `200 + 10%`. */
-export type ArithmeticSymbol = '+' | '-' | '+%' | '-%' | '*' | '/' | 'mod' | '^';
-export type BinarySymbol = ArithmeticSymbol | '==' | '!=' | '<' | '<=' | '>' | '>=' | 'and' | 'or';
+type ArithmeticSymbol = '+' | '-' | '+%' | '-%' | '*' | '/' | 'mod' | '^';
+export type BinarySymbol = ArithmeticSymbol | '==' | '!=' | '<' | '<=' | '>' | '>=' | 'and';
 export type UnarySymbol = '-' | '√' | 'not' | '!' | '!!' | '%' | '°';
 
 export interface NumberNode extends Span {
@@ -35,10 +35,15 @@ export interface UnaryNode extends Span {
 
 /** Operators of one level, kept flat so that a long `1+1+…` doesn't make a deep tree. */
 export interface ChainNode extends Span {
-  readonly kind: 'arithmetic' | 'comparison' | 'logic';
+  readonly kind: 'arithmetic' | 'comparison';
   readonly operands: readonly Node[];
   /** `symbols[n]` stands between `operands[n]` and `operands[n + 1]`. */
   readonly symbols: readonly BinarySymbol[];
+}
+
+export interface LogicNode extends Span {
+  readonly kind: 'and' | 'or';
+  readonly operands: readonly Node[];
 }
 
 export interface PowerNode extends Span {
@@ -91,6 +96,7 @@ export type Node =
   | ListNode
   | UnaryNode
   | ChainNode
+  | LogicNode
   | PowerNode
   | CallNode
   | IndexNode

@@ -1,6 +1,7 @@
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import { describeValue, isList, type List, type Matrix, type Value } from '../../core/value';
+import type { Work } from '../../core/work';
 import { matrixPower } from '../../numerics/matrix/power';
 import { multiplyMatrices } from '../../numerics/matrix/product';
 import { wholeArgument } from '../arguments';
@@ -25,12 +26,10 @@ export function matrixProduct(a: List | Matrix, b: List | Matrix, env: Environme
   return isList(a) || isList(b) ? product.cells : product;
 }
 
-export function raiseMatrix(matrix: Matrix, exponent: Value, env: Environment): Matrix {
+export function* raiseMatrix(matrix: Matrix, exponent: Value, env: Environment): Work<Matrix> {
   const power = wholeArgument(exponent, 'The power of a matrix');
   if (!Number.isSafeInteger(power)) throw new Refusal('limit', 'The power of a matrix must be below 2^53');
-  const work = matrixPower(matrix, power);
-  let step = work.next();
-  for (; !step.done; step = work.next()) env.spend(step.value);
-  if (!isFiniteMatrix(step.value) && isFiniteMatrix(matrix)) env.warn(OVERFLOW);
-  return step.value;
+  const result = yield* matrixPower(matrix, power);
+  if (!isFiniteMatrix(result) && isFiniteMatrix(matrix)) env.warn(OVERFLOW);
+  return result;
 }

@@ -1,0 +1,116 @@
+import { isTrue } from '../../builtins/arithmetic/comparison';
+import { applyCellwise, OPERATOR_STRETCH } from '../../builtins/cellwise';
+import { cellsOf, mapArguments } from '../../builtins/mapping';
+import type { Span } from '../../core/refusal';
+import { isScalar, type Scalar, type Value } from '../../core/value';
+import type { CallNode, LogicNode } from '../../syntax/tree';
+import { placed, type Machine, type Step } from '../machine/machine';
+import { placeOf, type Compiler } from './compiler';
+import { closure, constant, QUICK_COST, type Operand } from './operand';
+import { applyUnary } from './operators';
+import { assignStep, compileBlock, hold, linkSteps, liveCell, perform, type Block } from './steps';
+
+type Branch = () => Operand;
+
+const TRUE: Branch = () => constant(1);
+const FALSE: Branch = () => constant(0);
+
+function truthOf(condition: Scalar): number {
+  return isTrue(condition) ? 1 : 0;
+}
+
+function holds(condition: Value, place: Span | undefined): boolean {
+  try {
+    return isTrue(condition);
+  } catch (error) {
+    throw placed(error, place);
+  }
+}
+
+function branchStep(machine: Machine, test: Operand, place: Span | undefined, yes: Step, no: Step): Step {
+  const { run } = test;
+  const cost = test.cost + 1;
+  return () => {
+    machine.fuel -= cost;
+    const condition = run ? run() : test.v;
+    return condition !== 0 && (condition === 1 || holds(condition, place)) ? yes : no;
+  };
+}
+
+function branchClosure(test: Operand, place: Span | undefined, yes: Operand, no: Operand): Operand {
+  const runTest = test.run;
+  const run = (): Value => {
+    const condition = runTest ? runTest() : test.v;
+    const taken = condition !== 0 && (condition === 1 || holds(condition, place)) ? yes : no;
+    return taken.run ? taken.run() : taken.v;
+  };
+  return closure(run, yes.scalar && no.scalar, test.cost + Math.max(yes.cost, no.cost) + 1);
+}
+
+/** Runs one of two branches, by a condition that is one number. */
+function chooseOne(compiler: Compiler, test: Operand, node: Span, ifTrue: Branch, ifFalse: Branch): Operand {
+  if (test.constant && (test.v === 1 || test.v === 0)) return test.v === 1 ? ifTrue() : ifFalse();
+  const { machine } = compiler;
+  const place = placeOf(compiler, node);
+  const yes = compileBlock(compiler, ifTrue);
+  const no = compileBlock(compiler, ifFalse);
+  if (yes.links.length + no.links.length === 0) return branchClosure(test, place, yes.result, no.result);
+
+  const target = liveCell(compiler, yes.result.scalar && no.result.scalar);
+  compiler.links.push((next) => {
+    const enter = (block: Block): Step =>
+      linkSteps(block.links, assignStep(machine, target, block.result, next));
+    return branchStep(machine, test, place, enter(yes), enter(no));
+  });
+  return target;
+}
+
+/** By a condition that may be a list: runs each branch that some cell asks for, and picks cell by cell. */
+function chooseByCell(
+  compiler: Compiler,
+  test: Operand,
+  node: Span,
+  ifTrue: Branch,
+  ifFalse: Branch,
+): Operand {
+  const { machine } = compiler;
+  const truths = hold(compiler, applyUnary(compiler, test, node, truthOf));
+  const ifAnyIs = (truth: number, branch: Branch): Operand => {
+    const isWanted = perform(compiler, [truths], node, true, ([all]) =>
+      Number(isScalar(all) ? all === truth : cellsOf(all).includes(truth)),
+    );
+    return chooseOne(compiler, isWanted, node, branch, FALSE);
+  };
+  const pick = (args: readonly Value[]): Value => (args[0] === 1 ? args[1] : args[2]);
+  const pickEach = (args: readonly Value[]): Value => mapArguments(args, pick, machine);
+  return perform(compiler, [truths, ifAnyIs(1, ifTrue), ifAnyIs(0, ifFalse)], node, false, (args) =>
+    isScalar(args[0]) ? pick(args) : applyCellwise(pickEach, args, OPERATOR_STRETCH),
+  );
+}
+
+function choose(compiler: Compiler, test: Operand, node: Span, ifTrue: Branch, ifFalse: Branch): Operand {
+  return (test.scalar ? chooseOne : chooseByCell)(compiler, test, node, ifTrue, ifFalse);
+}
+
+export function compileIf(compiler: Compiler, { operands }: CallNode): Operand {
+  const branch =
+    (at: number): Branch =>
+    () =>
+      compiler.compile(compiler, operands[at]);
+  return choose(compiler, compiler.compile(compiler, operands[0]), operands[0], branch(1), branch(2));
+}
+
+/** `a and b` is `if(a, b, 0)`, and `a or b` is `if(a, 1, b)`, with `b` made 1 or 0. */
+export function compileLogic(compiler: Compiler, node: LogicNode): Operand {
+  const { operands } = node;
+  let result = compiler.compile(compiler, operands[0]);
+  for (let at = 1; at < operands.length; at++) {
+    const next = operands[at];
+    const left = { start: node.start, end: operands[at - 1].end };
+    const right: Branch = () => applyUnary(compiler, compiler.compile(compiler, next), next, truthOf);
+    const isAnd = node.kind === 'and';
+    result = choose(compiler, result, left, isAnd ? right : TRUE, isAnd ? FALSE : right);
+    if (result.cost > QUICK_COST) result = hold(compiler, result);
+  }
+  return result;
+}

@@ -1,0 +1,117 @@
+import type { Range } from '../../builtins/ranges';
+import type { Span } from '../../core/refusal';
+import type { Answer, Value } from '../../core/value';
+import type { CallNode } from '../../syntax/tree';
+import type { Cell } from '../machine/frames';
+import type { Machine, Step } from '../machine/machine';
+import { placeOf, type Compiler } from './compiler';
+import type { Delivery } from './details';
+import { compileTerm, type Term } from './loops';
+import { costOf, read, readInto, type Operand } from './operand';
+import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
+
+/** Takes a loop's terms one by one. */
+export interface Collector {
+  /** True once no more terms are wanted. */
+  add(term: Value): boolean;
+  finish(): Answer;
+}
+
+/** One run of a loop. It lives in a cell, because a recursion may start the same loop again before it ends. */
+export interface Pass {
+  readonly range: Range;
+  readonly collector: Collector;
+  done: number;
+}
+
+export interface LoopPlan<State extends Pass> {
+  /** Starts a run, given the arguments after the index. */
+  begin(args: readonly Value[]): State;
+  term(state: Cell<State>): Operand;
+  end(pass: State): Answer;
+  /** Asked once the term is compiled. */
+  givesScalar(): boolean;
+}
+
+interface Loop {
+  readonly machine: Machine;
+  readonly state: Cell<Pass>;
+  readonly term: Term;
+  readonly place: Span | undefined;
+  readonly finish: Step;
+}
+
+const START_COST = 32;
+
+/** The hottest loop of the evaluator. It takes terms until the fuel runs out, and says whether any are left. */
+function takeTerms(machine: Machine, pass: Pass, { index, result }: Term): boolean {
+  const { first, stride, scale, count } = pass.range;
+  const { collector } = pass;
+  const { run } = result;
+  const cost = result.cost + 1;
+  for (let done = pass.done; done < count;) {
+    index.v = (first + done * stride) / scale;
+    if (collector.add(run ? run() : result.v)) return false;
+    done += 1;
+    if ((machine.fuel -= cost) <= 0) {
+      pass.done = done;
+      return true;
+    }
+  }
+  return false;
+}
+
+function quickLoop({ machine, state, term, place, finish }: Loop): Step {
+  const loop: Step = stepAt(place, () => (takeTerms(machine, state.v, term) ? loop : finish));
+  return loop;
+}
+
+/** One step sets the index, the term's own steps follow, and one more collects its value. */
+function steppedLoop({ machine, state, term, place, finish }: Loop): Step {
+  const head: Step = () => {
+    const { range, done } = state.v;
+    if (done >= range.count) return finish;
+    term.index.v = (range.first + done * range.stride) / range.scale;
+    return body;
+  };
+  const tail = stepAt(place, () => {
+    const pass = state.v;
+    machine.fuel -= term.result.cost + 2;
+    pass.done++;
+    return pass.collector.add(read(term.result)) ? finish : head();
+  });
+  const body = linkSteps(term.links, tail);
+  return head;
+}
+
+/** Compiles `name(term, index, from, to, …)`. */
+export function compileCountedLoop<State extends Pass>(
+  compiler: Compiler,
+  node: CallNode,
+  delivery: Delivery,
+  plan: LoopPlan<State>,
+): Operand {
+  const { machine } = compiler;
+  const place = placeOf(compiler, node);
+  const bounds = compileAll(compiler, node.operands.slice(2));
+  const { live } = compiler;
+  const state = liveState<State>(compiler);
+  const term = compileTerm(compiler, node, () => plan.term(state));
+  compiler.live = live;
+  const target = liveCell(compiler, plan.givesScalar());
+  const cost = costOf(bounds) + START_COST;
+
+  compiler.links.push((next) => {
+    const finish = stepAt(place, () => {
+      target.v = delivery.take(plan.end(state.v));
+      return next;
+    });
+    const loop = (term.links.length > 0 ? steppedLoop : quickLoop)({ machine, state, term, place, finish });
+    return stepAt(place, () => {
+      machine.fuel -= cost;
+      state.v = plan.begin(readInto([], bounds));
+      return loop;
+    });
+  });
+  return target;
+}

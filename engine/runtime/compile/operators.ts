@@ -1,0 +1,127 @@
+import { applyCellwise, OPERATOR_STRETCH } from '../../builtins/cellwise';
+import { mapUnary, type UnaryRule } from '../../builtins/mapping';
+import {
+  applyOperator,
+  BINARY_OPERATORS,
+  UNARY_OPERATORS,
+  type BinaryOperator,
+} from '../../builtins/operators';
+import type { Span } from '../../core/refusal';
+import type { Scalar, Value } from '../../core/value';
+import type { BinarySymbol, ChainNode, Node, PowerNode, UnaryNode } from '../../syntax/tree';
+import { placed } from '../machine/machine';
+import { applyToScalar, fold } from './closures';
+import { placeOf, type Compiler } from './compiler';
+import { binaryClosure } from './fast-paths';
+import { closure, QUICK_COST, type Operand } from './operand';
+import { hold, perform } from './steps';
+
+const DEGREES_IN_EXPONENT = 'An exponential takes radians, but in degree mode ° leaves the angle in degrees';
+
+function onScalars(compiler: Compiler, symbol: BinarySymbol, a: Operand, b: Operand, node: Span): Operand {
+  const { machine } = compiler;
+  const { real, scalar }: BinaryOperator = BINARY_OPERATORS[symbol];
+  const place = placeOf(compiler, node);
+  const meaning = (x: Value, y: Value): Value => {
+    try {
+      if (typeof x === 'number' && typeof y === 'number') return real(x, y, machine);
+      return scalar(x as Scalar, y as Scalar, machine);
+    } catch (error) {
+      throw placed(error, place);
+    }
+  };
+  const result = closure(binaryClosure(symbol, a, b, meaning), true, a.cost + b.cost + 1);
+  return result.cost > QUICK_COST ? hold(compiler, result) : result;
+}
+
+function onAnyValues(compiler: Compiler, symbol: BinarySymbol, a: Operand, b: Operand, node: Span): Operand {
+  const operator = BINARY_OPERATORS[symbol];
+  return perform(compiler, [a, b], node, false, (args) => applyOperator(operator, args, compiler.machine));
+}
+
+/** A constant where both sides are, a closure where both are one number, and otherwise a step. */
+export function applyBinary(
+  compiler: Compiler,
+  symbol: BinarySymbol,
+  a: Operand,
+  b: Operand,
+  start: number,
+  end: number,
+): Operand {
+  if (!a.scalar || !b.scalar) return onAnyValues(compiler, symbol, a, b, { start, end });
+  if (a.constant && b.constant) {
+    const operator: BinaryOperator = BINARY_OPERATORS[symbol];
+    const x = a.v as Scalar;
+    const y = b.v as Scalar;
+    const folded =
+      typeof x === 'number' && typeof y === 'number'
+        ? fold(compiler.machine, operator.real, x, y)
+        : fold(compiler.machine, operator.scalar, x, y);
+    if (folded) return folded;
+  }
+  return onScalars(compiler, symbol, a, b, { start, end });
+}
+
+function mapOverCells(compiler: Compiler, operand: Operand, node: Span, rule: UnaryRule): Operand {
+  const map = (args: readonly Value[]): Value => mapUnary(args[0], rule, compiler.machine);
+  return perform(compiler, [operand], node, false, (args) => applyCellwise(map, args, OPERATOR_STRETCH));
+}
+
+/** Applies a function of one number to an operand, or to each of its cells. */
+export function applyUnary(
+  compiler: Compiler,
+  operand: Operand,
+  node: Span,
+  rule: UnaryRule,
+  real: UnaryRule<number> = rule,
+): Operand {
+  return operand.scalar
+    ? applyToScalar(compiler, operand, node, real, rule)
+    : mapOverCells(compiler, operand, node, rule);
+}
+
+export function compileUnary(compiler: Compiler, node: UnaryNode): Operand {
+  if (node.symbol === '°') compiler.degreeSigns++;
+  return applyUnary(compiler, compiler.compile(compiler, node.operand), node, UNARY_OPERATORS[node.symbol]);
+}
+
+export function compileArithmetic(compiler: Compiler, node: ChainNode): Operand {
+  const { operands, symbols, start } = node;
+  const { compile } = compiler;
+  let result = compile(compiler, operands[0]);
+  for (let at = 1; at < operands.length; at++) {
+    const next = operands[at];
+    result = applyBinary(compiler, symbols[at - 1], result, compile(compiler, next), start, next.end);
+  }
+  return result;
+}
+
+/** Compiles the argument of `exp`, or the exponent of `e`. */
+export function compileExponent(compiler: Compiler, node: Node): Operand {
+  const { degreeSigns, machine } = compiler;
+  const exponent = compiler.compile(compiler, node);
+  if (compiler.degreeSigns > degreeSigns && machine.angleUnit === 'deg') machine.insist(DEGREES_IN_EXPONENT);
+  return exponent;
+}
+
+export function compilePower(compiler: Compiler, node: PowerNode): Operand {
+  const base = compiler.compile(compiler, node.operands[0]);
+  const compile = base.constant && base.v === Math.E ? compileExponent : compiler.compile;
+  return applyBinary(compiler, '^', base, compile(compiler, node.operands[1]), node.start, node.end);
+}
+
+/** `a < b <= c` is `a < b and b <= c`, with `b` worked out once. */
+export function compileComparison(compiler: Compiler, node: ChainNode): Operand {
+  const { operands, symbols } = node;
+  let left = compiler.compile(compiler, operands[0]);
+  let result = left;
+  for (let at = 1; at < operands.length; at++) {
+    const { end } = operands[at];
+    const compiled = compiler.compile(compiler, operands[at]);
+    const right = at < symbols.length ? hold(compiler, compiled) : compiled;
+    const pair = applyBinary(compiler, symbols[at - 1], left, right, operands[at - 1].start, end);
+    result = at === 1 ? pair : applyBinary(compiler, 'and', result, pair, node.start, end);
+    left = right;
+  }
+  return result;
+}

@@ -1,0 +1,133 @@
+import { OVERFLOW } from '../../builtins/arithmetic/warnings';
+import { assemble, checkItem } from '../../builtins/collections';
+import { applyOperator, BINARY_OPERATORS } from '../../builtins/operators';
+import { sequenceRange, seriesRange } from '../../builtins/ranges';
+import { Refusal, type ErrorKind } from '../../core/refusal';
+import { describeValue, isScalar, type Answer, type Value } from '../../core/value';
+import { createSeries } from '../../numerics/series/accumulators';
+import { mentionsOf } from '../../syntax/mentions';
+import type { CallNode } from '../../syntax/tree';
+import type { Cell } from '../machine/frames';
+import type { Machine } from '../machine/machine';
+import { applyToScalar } from './closures';
+import { findBinding, placeOf, type Compiler } from './compiler';
+import { compileCountedLoop, type Collector, type Pass } from './counted-loop';
+import type { Delivery } from './details';
+import { compileSample } from './loops';
+import { closure, failing, read, type Operand } from './operand';
+import { hold, perform } from './steps';
+
+interface SeriesPass extends Pass {
+  readonly infinite: boolean;
+  /** The running total by the language's own operator, kept only where the terms may be lists or matrices. */
+  total: Value;
+}
+
+/** A table has a gap where a method gives up, too: the slope of abs(x) at 0. */
+const TABLE_EXCUSES: readonly ErrorKind[] = ['domain', 'method'];
+
+/** `sum(a, b, c, d)` could be four values, or a series whose term doesn't use its index. */
+function isAmbiguous(compiler: Compiler, node: CallNode): boolean {
+  const index = node.binds as string;
+  const hasValue =
+    findBinding(compiler, index) || (index !== 'i' && compiler.workspace.kindOf(index) === 'value');
+  return Boolean(hasValue) && !mentionsOf(node.operands[0], []).uses.some((use) => use.name === index);
+}
+
+function ambiguity({ name, binds }: CallNode): Refusal {
+  return new Refusal('usage', `This ${name} could be of four values or over the index '${binds}'`, {
+    hint: `For four values write ${name}([a, b, c, d]); for a series, use an index that isn't defined.`,
+  });
+}
+
+/** Keeps a running total of terms that may be lists or matrices, and passes on only those that are numbers. */
+function divertCollections(
+  compiler: Compiler,
+  node: CallNode,
+  state: Cell<SeriesPass>,
+  term: Operand,
+): Operand {
+  const operator = BINARY_OPERATORS[node.name === 'sum' ? '+' : '*'];
+  const held = hold(compiler, term);
+  const before = closure(() => state.v.total, false, 1);
+  const after = perform(compiler, [before, held], node, false, (args) => {
+    if (!state.v.infinite || isScalar(args[1])) return applyOperator(operator, args, compiler.machine);
+    throw new Refusal(
+      'usage',
+      `A term of an infinite series must be a number, not ${describeValue(args[1])}`,
+    );
+  });
+  const divert = (): Value => {
+    state.v.total = read(after);
+    return isScalar(held.v) ? held.v : 1;
+  };
+  return closure(divert, true, 2);
+}
+
+function endSeries(machine: Machine, { collector, total }: SeriesPass): Answer {
+  const answer = collector.finish();
+  if (!isScalar(total)) return { ...answer, value: total };
+  const isInfinite = answer.value === Infinity || answer.value === -Infinity;
+  // An infinite term has warned already, so this is a total that overflowed.
+  if (isInfinite && machine.warnings.length === 0) machine.warn(OVERFLOW);
+  return answer;
+}
+
+/** `sum(term, k, from, to)` and `prod`. */
+export function compileSeries(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
+  if (isAmbiguous(compiler, node)) return failing(() => ambiguity(node), placeOf(compiler, node));
+  const isSum = node.name === 'sum';
+  let isOfNumbers = true;
+  return compileCountedLoop<SeriesPass>(compiler, node, delivery, {
+    begin: (args) => {
+      const infinite = args[1] === Infinity;
+      const collector = createSeries(isSum ? 'sum' : 'product', infinite);
+      return { range: seriesRange(args[0], args[1]), collector, done: 0, infinite, total: isSum ? 0 : 1 };
+    },
+    term: (state) => {
+      const term = compiler.compile(compiler, node.operands[0]);
+      isOfNumbers = term.scalar;
+      return isOfNumbers ? term : divertCollections(compiler, node, state, term);
+    },
+    end: (pass) => endSeries(compiler.machine, pass),
+    givesScalar: () => isOfNumbers,
+  });
+}
+
+function createSequence(): Collector {
+  const items: Value[] = [];
+  return {
+    add: (item) => {
+      const count = items.push(item);
+      if (typeof item !== 'number' || typeof items[0] !== 'number') checkItem(item, items[0], count - 1);
+      return false;
+    },
+    finish: () => ({ value: assemble(items) }),
+  };
+}
+
+function compileTableEntry(compiler: Compiler, node: CallNode): Operand {
+  const sample = compileSample(compiler, node.operands[0], TABLE_EXCUSES);
+  return applyToScalar(
+    compiler,
+    sample,
+    node,
+    (y) => (y - y === 0 ? y : NaN),
+    () => NaN,
+  );
+}
+
+/** `seq(term, k, from, to, [step])` and `tabulate`. */
+export function compileSequence(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
+  return compileCountedLoop<Pass>(compiler, node, delivery, {
+    begin: (args) => ({
+      range: sequenceRange(args[0], args[1], args[2]),
+      collector: createSequence(),
+      done: 0,
+    }),
+    term: () =>
+      node.name === 'seq' ? compiler.compile(compiler, node.operands[0]) : compileTableEntry(compiler, node),
+    end: (pass) => pass.collector.finish(),
+    givesScalar: () => false,
+  });
+}

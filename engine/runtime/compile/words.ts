@@ -1,0 +1,88 @@
+import { realArgument } from '../../builtins/arguments';
+import { applyCellwise, WORD_STRETCH } from '../../builtins/cellwise';
+import { mapArguments, type UnaryRule } from '../../builtins/mapping';
+import type { PlainWord, ScalarWord, SlicedWord } from '../../builtins/word';
+import type { Answer, Value } from '../../core/value';
+import type { Work } from '../../core/work';
+import type { CallNode } from '../../syntax/tree';
+import { applyQuickly, runEachTime, type QuickRule } from './closures';
+import type { Compiler } from './compiler';
+import { VALUE_ONLY, type Delivery } from './details';
+import { allAre, type Operand } from './operand';
+import { applyUnary, compileExponent } from './operators';
+import { compileAll, perform } from './steps';
+
+function ruleOf(word: ScalarWord): UnaryRule {
+  return (z, env) => {
+    if (typeof z === 'number') return word.real(z, env);
+    return word.complex ? word.complex(z, env) : realArgument(z, `The argument of ${word.name}`);
+  };
+}
+
+export function compileScalarWord(compiler: Compiler, word: ScalarWord, node: CallNode): Operand {
+  const { degreeSigns } = compiler;
+  const operand = (word.name === 'exp' ? compileExponent : compiler.compile)(compiler, node.operands[0]);
+  if (word.angular) {
+    compiler.angularCalls++;
+    // The ° of exp(sin(30°)) belongs to the sine.
+    compiler.degreeSigns = degreeSigns;
+  }
+  return applyUnary(compiler, operand, node, ruleOf(word), word.real);
+}
+
+/** A rule of single numbers, mapped over any arguments that are lists or matrices. */
+function applyMapped(compiler: Compiler, args: readonly Operand[], node: CallNode, rule: QuickRule): Operand {
+  if (allAre(args, 'scalar')) return applyQuickly(compiler, args, node, true, rule);
+  const map = (values: readonly Value[]): Value => mapArguments(values, rule, compiler.machine);
+  return perform(compiler, args, node, false, (values) => applyCellwise(map, values, WORD_STRETCH));
+}
+
+export function compilePlainWord(
+  compiler: Compiler,
+  word: PlainWord,
+  node: CallNode,
+  delivery: Delivery,
+): Operand {
+  const args = compileAll(compiler, node.operands);
+  if (word.angular) compiler.angularCalls++;
+  // The details of one cell aren't those of the whole list.
+  const isMapped = word.maps && !allAre(args, 'scalar');
+  const rule: QuickRule =
+    delivery === VALUE_ONLY || (isMapped && !delivery.picks)
+      ? word.run
+      : (values, env) =>
+          delivery.take({ value: word.run(values, env), details: word.details?.(values, env) });
+  if (word.maps) return applyMapped(compiler, args, node, rule);
+  return (word.random ? runEachTime : applyQuickly)(
+    compiler,
+    args,
+    node,
+    word.givesScalar === true || word.random === true,
+    rule,
+  );
+}
+
+function* delivered(work: Work<Answer>, delivery: Delivery): Work<Value> {
+  return delivery.take(yield* work);
+}
+
+export function compileSlicedWord(
+  compiler: Compiler,
+  word: SlicedWord,
+  node: CallNode,
+  delivery: Delivery,
+): Operand {
+  const args = compileAll(compiler, node.operands);
+  const { quick } = word;
+  if (quick && (allAre(args, 'scalar') || (word.maps && args.length > 1))) {
+    const rule: QuickRule = !delivery.picks
+      ? quick
+      : (values, env) => delivery.take({ value: quick(values, env) });
+    return applyMapped(compiler, args, node, rule);
+  }
+  // A detail may be a list although the value isn't.
+  const scalar = word.givesScalar === true && !delivery.picks;
+  return perform(compiler, args, node, scalar, (values) =>
+    delivered(word.run(values, compiler.machine), delivery),
+  );
+}

@@ -1,0 +1,103 @@
+import type { Value } from '../core/value';
+import type { Reader } from '../syntax/reader';
+import { closedText, openLine, parseStatement } from '../syntax/statement';
+import type { Statement } from '../syntax/tree';
+import { createCompiler } from './compile/compiler';
+import { compileExpression, compileResult } from './compile/expression';
+import { read } from './compile/operand';
+import { linkSteps } from './compile/steps';
+import type { Context, EvaluateOptions, Success } from './contract';
+import { checkBody, checkHeading } from './definitions';
+import { FUEL_PER_CHARACTER, loadFunctions } from './functions';
+import { awaitWork, Machine, type Step } from './machine/machine';
+import { unitOf, writeResult } from './result-text';
+import { Workspace } from './workspace';
+
+// A line's own stages are steps too, so the driver can pause between any two of them:
+// read a statement → load the functions it calls → compile → run → store → the next statement, or the text.
+
+export interface Line {
+  readonly reader: Reader;
+  readonly workspace: Workspace;
+  readonly machine: Machine;
+  readonly options: EvaluateOptions;
+  /** The value of the latest statement that defines nothing. */
+  ans: Value | undefined;
+  /** Set by the last step. */
+  outcome: Success | undefined;
+}
+
+export function createLine(text: string, context: Context, options: EvaluateOptions): Line {
+  const workspace = new Workspace(context);
+  const machine = new Machine(options.angleUnit);
+  return {
+    reader: openLine(text, workspace),
+    workspace,
+    machine,
+    options,
+    ans: undefined,
+    outcome: undefined,
+  };
+}
+
+function succeed(line: Line, text: string, value?: Value, unit?: string): undefined {
+  const { machine, reader } = line;
+  line.outcome = {
+    ok: true,
+    value,
+    text,
+    unit,
+    details: machine.details,
+    warnings: reader.warnings.length > 0 ? reader.warnings.concat(machine.warnings) : machine.warnings,
+    definitions: line.workspace.definitionsMade(),
+    ans: line.ans,
+  };
+}
+
+function storeValue(line: Line, { heading, body, isLast }: Statement, value: Value): Step | undefined {
+  if (heading) line.workspace.define({ kind: 'variable', name: heading.name, value });
+  else line.ans = line.workspace.ans = value;
+  if (!isLast) return () => runStatement(line);
+  const text = writeResult(value, body, line.options);
+  if (typeof text === 'string') return succeed(line, text, value, unitOf(body));
+  return awaitWork(line.machine, text, body, (longText) => succeed(line, longText, value, unitOf(body)));
+}
+
+function compileStatement(line: Line, statement: Statement): Step {
+  const { machine } = line;
+  const compiler = createCompiler(machine, line.workspace, compileExpression);
+  const result = (statement.isLast ? compileResult : compileExpression)(compiler, statement.body);
+  return linkSteps(compiler.links, () => {
+    machine.fuel -= result.cost;
+    return storeValue(line, statement, read(result));
+  });
+}
+
+function callsUserFunction({ reader, workspace }: Line): boolean {
+  const names = reader.takenForFunctions;
+  for (let at = 0; at < names.length; at++) if (workspace.find(names[at])) return true;
+  return false;
+}
+
+/** The first step of the line's next statement. */
+export function runStatement(line: Line): Step | undefined {
+  const { reader, workspace, machine } = line;
+  const { start } = reader;
+  const statement = parseStatement(reader);
+  const { heading, body } = statement;
+  machine.fuel -= (reader.start - start) * FUEL_PER_CHARACTER;
+  if (heading) checkHeading(heading, workspace);
+  if (!heading?.params) {
+    const compile = (): Step => compileStatement(line, statement);
+    if (!callsUserFunction(line)) return compile;
+    return awaitWork(machine, loadFunctions(reader.takenForFunctions, workspace), undefined, () => compile);
+  }
+
+  const { name, params } = heading;
+  checkBody(body, params, workspace);
+  const text = closedText(reader, body);
+  workspace.define({ kind: 'function', name, params, body: text });
+  return statement.isLast
+    ? succeed(line, `${name}(${params.join(', ')}) = ${text}`)
+    : () => runStatement(line);
+}

@@ -1,0 +1,50 @@
+import { TIMEOUT_MS } from '../../core/limits';
+import { Refusal } from '../../core/refusal';
+import type { EvaluateOptions } from '../contract';
+import { recover } from './guards';
+import { TANK, type Machine, type Step } from './machine';
+import { afterTurn } from './turn';
+
+/** Half a frame at 60 Hz, which leaves the other half for drawing. */
+const SLICE_MS = 8;
+
+/** Runs steps until the fuel is spent, and returns the next one. */
+function burnTank(machine: Machine, first: Step): Step | undefined {
+  let step: Step | undefined = first;
+  machine.fuel = TANK;
+  try {
+    do step = step();
+    while (step && machine.fuel > 0);
+    return step;
+  } catch (error) {
+    return recover(machine, error);
+  }
+}
+
+/** Runs steps for one slice of time from `start`, and returns the next one. */
+export function runSlice(
+  machine: Machine,
+  first: Step,
+  start: number,
+  options: EvaluateOptions,
+): Step | undefined {
+  if (options.signal?.aborted) throw new Refusal('cancelled', 'Evaluation cancelled');
+  let step: Step | undefined = first;
+  do step = burnTank(machine, step);
+  while (step && Math.abs(Date.now() - start) < SLICE_MS);
+  return step;
+}
+
+/** Runs the rest of an evaluation that began at `start`, with a turn of the event loop before each slice. */
+export async function runRemainingSlices(
+  machine: Machine,
+  first: Step,
+  start: number,
+  options: EvaluateOptions,
+): Promise<void> {
+  const deadline = start + (options.timeoutMs ?? TIMEOUT_MS);
+  for (let step: Step | undefined = first; step; step = runSlice(machine, step, Date.now(), options)) {
+    if (Date.now() >= deadline) throw new Refusal('timeout', 'Evaluation timed out');
+    await new Promise<void>(afterTurn);
+  }
+}

@@ -1,0 +1,86 @@
+import { Refusal, type Span } from '../../core/refusal';
+import type { AngleUnit, Environment } from '../../core/settings';
+import type { Details, Value } from '../../core/value';
+import type { Work } from '../../core/work';
+import type { Frame } from './frames';
+import type { Guard } from './guards';
+
+/** A short piece of an evaluation. It returns the piece to run next, or nothing at the end. */
+export type Step = () => Step | undefined;
+
+/** The fuel between two looks at the clock: little enough that a poor estimate of cost still pauses in time. */
+export const TANK = 1024;
+const MOST_REMEMBERED_CALLS = 100_000;
+const MOST_KEPT_CELLS = 1_000_000;
+const NO_DETAILS: Details = {};
+
+/** The state of one evaluation that its steps share. */
+export class Machine implements Environment {
+  readonly angleUnit: AngleUnit;
+  readonly warnings: string[] = [];
+  details = NO_DETAILS;
+  fuel = TANK;
+
+  /** The innermost call to a user's function, and how many are open. */
+  frame: Frame | undefined = undefined;
+  depth = 0;
+  /** The innermost sample being taken. */
+  guard: Guard | undefined = undefined;
+
+  /** While this is above 0, warnings are only counted: a solver's probes aren't the user's concern. */
+  muted = 0;
+  mutedWarnings = 0;
+
+  /** How many more calls may be remembered, and how many more list values kept for loops. */
+  memoRoom = MOST_REMEMBERED_CALLS;
+  keepRoom = MOST_KEPT_CELLS;
+
+  constructor(angleUnit: AngleUnit) {
+    this.angleUnit = angleUnit;
+  }
+
+  warn(message: string): void {
+    if (this.muted > 0) this.mutedWarnings++;
+    else this.insist(message);
+  }
+
+  /** Warns even while muted, of something in how the line is written. */
+  insist(message: string): void {
+    if (!this.warnings.includes(message)) this.warnings.push(message);
+  }
+
+  spend(fuel: number): void {
+    this.fuel -= fuel;
+  }
+}
+
+/** Gives a refusal its place in the line, unless it has one. */
+export function placed(error: unknown, place: Span | undefined): unknown {
+  if (place && error instanceof Refusal) error.span ??= { start: place.start, end: place.end };
+  return error;
+}
+
+export function isWork(result: Value | Work<Value>): result is Work<Value> {
+  return typeof result === 'object' && 'next' in result;
+}
+
+/** A step that runs work for as long as the fuel lasts, again and again, and then goes on with its result. */
+export function awaitWork<Result>(
+  machine: Machine,
+  work: Work<Result>,
+  place: Span | undefined,
+  then: (result: Result) => Step | undefined,
+): Step {
+  const resume: Step = () => {
+    try {
+      let progress = work.next();
+      for (; !progress.done; progress = work.next()) {
+        if ((machine.fuel -= progress.value + 1) <= 0) return resume;
+      }
+      return then(progress.value);
+    } catch (error) {
+      throw placed(error, place);
+    }
+  };
+  return resume;
+}
