@@ -1,0 +1,10 @@
+const LONGEST_QUOTE = 32;
+
+/** Text that can't be read without guessing. The message is shown to the user as it is. */
+export class Unreadable extends Error {}
+
+/** Some of the user's text, on one short line, for a message. */
+export function quote(text: string): string {
+  const start = text.slice(0, LONGEST_QUOTE).trim().replace(/\t+/g, ', ');
+  return `'${start}${text.length > LONGEST_QUOTE ? '…' : ''}'`;
+}
