@@ -1,8 +1,10 @@
 // Answers one JSON request a line from standard input, for trying the engine from a shell:
 //   echo '{"lines": ["a = 3", "a*2"], "angle": "rad", "digits": 10, "notation": "auto"}' | npm run -s calc
+//   echo '{"paste": "1,5; 2,5", "box": "values"}' | npm run -s calc
 import { createInterface } from 'node:readline';
 
 import { isList, isMatrix, type AngleUnit, type Notation, type Value } from '@/engine';
+import { readData } from '@/lib/paste/read-data';
 
 import { commitLines } from './commit-lines';
 
@@ -11,6 +13,11 @@ interface LinesRequest {
   readonly angle?: AngleUnit;
   readonly digits?: number;
   readonly notation?: Notation;
+}
+
+interface PasteRequest {
+  readonly paste: string;
+  readonly box: Parameters<typeof readData>[1];
 }
 
 function toJson(value: Value): unknown {
@@ -40,9 +47,16 @@ async function answerLines({
   };
 }
 
+function answerPaste({ paste, box }: PasteRequest): object {
+  const reading = readData(paste, box);
+  return reading.ok ? { ok: true, value: reading.value, warnings: reading.warnings } : reading;
+}
+
 async function serve(): Promise<void> {
   for await (const line of createInterface({ input: process.stdin })) {
-    if (line.trim()) console.log(JSON.stringify(await answerLines(JSON.parse(line))));
+    if (!line.trim()) continue;
+    const request: LinesRequest | PasteRequest = JSON.parse(line);
+    console.log(JSON.stringify('lines' in request ? await answerLines(request) : answerPaste(request)));
   }
 }
 
