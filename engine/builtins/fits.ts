@@ -21,14 +21,14 @@ const MAX_COEFFICIENTS = 1000;
 const HEAVY_CANCELLATION = 1e9;
 
 function* pointsArgument(args: readonly Value[]): Work<{ xs: readonly number[]; ys: readonly number[] }> {
-  const xs = yield* dataArgument(args[0], 'The list of x');
-  const ys = yield* dataArgument(args[1], 'The list of y');
+  const xs = yield* dataArgument(args[0], 'The x data');
+  const ys = yield* dataArgument(args[1], 'The y data');
   if (xs.length !== ys.length)
     throw new Refusal('usage', `Each x needs one y, but there are ${xs.length} x and ${ys.length} y values`);
   return { xs, ys };
 }
 
-/** `.centre` and `.centred` can be picked, but aren't enumerable, so no screen lists them unasked. */
+/** `centre` and `centred` are for the Curve Fit screen. They aren't enumerable, so nothing else lists them. */
 function answerOf(fit: Fit, more?: Details): Answer {
   const details = { r2: fit.r2, residuals: fit.residuals, ...more };
   Object.defineProperties(details, { centre: { value: fit.centre }, centred: { value: fit.centred } });

@@ -142,17 +142,17 @@ function transposed(value: Value): Matrix {
 }
 
 export const MATRIX_WORDS: readonly Word[] = [
-  sliced('det', 1, (value) => determinant(squareMatrix(value, 'A determinant'))),
+  { ...sliced('det', 1, (value) => determinant(squareMatrix(value, 'A determinant'))), givesScalar: true },
   sliced('inv', 1, (value) => invert(squareMatrix(value, 'An inverse'))),
   plain('transpose', 1, transposed),
   sliced('eigvals', 1, eigvals),
   { kind: 'sliced', name: 'eigvecs', arity: [1, 1], run: eigvecs },
-  plain('trace', 1, trace),
-  sliced('rank', 1, rank),
+  { ...plain('trace', 1, trace), givesScalar: true },
+  { ...sliced('rank', 1, rank), givesScalar: true },
   sliced('rref', 1, (value) => reducedEchelonForm(finiteMatrix(value))),
   plain('identity', 1, (value) => identity(sideArgument(wholeArgument(value, 'The size')))),
-  sliced('dot', 2, dot),
+  { ...sliced('dot', 2, dot), givesScalar: true },
   plain('cross', 2, cross),
-  sliced('norm', 1, (value) => euclideanNorm(cellsOf(value))),
+  { ...sliced('norm', 1, (value) => euclideanNorm(cellsOf(value))), givesScalar: true },
   sliced('linsolve', 2, linsolve),
 ];
