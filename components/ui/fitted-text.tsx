@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { TYPE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -12,18 +12,54 @@ const FIGURE_WIDTH = 0.64;
 /** Text with spaces shrinks to this share of its size before it wraps. */
 const WRAP_SHARE = 0.6;
 const SMALLEST_SIZE = 10;
+/** The gap between groups of digits, in figures. */
+const GROUP_GAP = 0.3;
+
+interface FittedTextProps extends AppTextProps {
+  readonly children: string;
+  /** In place of the variant's font size. */
+  readonly size?: number;
+  /** The width that it will have, if known, so that even its first frame fits. */
+  readonly width?: number;
+  /** Sets a long whole part in threes. The gaps are only drawn: the text itself gains no separator. */
+  readonly grouped?: boolean;
+}
+
+function digitGroups(text: string): string[] {
+  const [, whole, rest = ''] = /^(-?\d{5,})([. ].*)?$/.exec(text) ?? [];
+  return whole ? (whole.replace(/\d(?=(\d{3})+$)/g, '$&\n') + rest).split('\n') : [text];
+}
+
+function spaced(groups: readonly string[], letterSpacing: number): ReactNode[] {
+  return groups.flatMap((group, index) =>
+    index === groups.length - 1
+      ? group
+      : [
+          group.slice(0, -1),
+          <Text key={index} style={{ letterSpacing }}>
+            {group.slice(-1)}
+          </Text>,
+        ],
+  );
+}
 
 /** Shrinks until no number in it has to break, and wraps only at spaces. */
 export function FittedText({
   children,
   variant = 'answer',
+  size = TYPE_SCALE[variant].size,
+  width: knownWidth = 0,
+  grouped,
   style,
   ...props
-}: AppTextProps & { readonly children: string }): ReactNode {
-  const [width, measure] = useWidth();
-  const { size, leading } = TYPE_SCALE[variant];
+}: FittedTextProps): ReactNode {
+  const [measuredWidth, measure] = useWidth();
+  const width = measuredWidth || knownWidth;
+  const { leading } = TYPE_SCALE[variant];
+  const groups = grouped ? digitGroups(children) : [children];
+  const gaps = (groups.length - 1) * GROUP_GAP;
   const full = size * useTheme().textScale;
-  const sizeFor = (characters: number): number => width / (characters * FIGURE_WIDTH);
+  const sizeFor = (characters: number): number => width / ((characters + gaps) * FIGURE_WIDTH);
   const longestWord = children.split(' ').reduce((most, word) => Math.max(most, word.length), 1);
   const onOneLine = Math.max(sizeFor(children.length), full * WRAP_SHARE);
   const fontSize =
@@ -35,7 +71,7 @@ export function FittedText({
         style={[{ fontSize, lineHeight: Math.ceil(fontSize * leading) }, style]}
         {...props}
       >
-        {children}
+        {gaps > 0 ? spaced(groups, fontSize * FIGURE_WIDTH * GROUP_GAP) : children}
       </AppText>
     </View>
   );

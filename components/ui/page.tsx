@@ -11,7 +11,7 @@ import { SymbolDock } from './symbol-dock';
 interface PageProps {
   /** For the browser's tab. */
   readonly title?: string;
-  readonly header: ReactNode;
+  readonly header?: ReactNode;
   readonly children: ReactNode;
 }
 
@@ -28,10 +28,12 @@ export function Page({ title, header, children }: PageProps): ReactNode {
         <View style={[styles.circle, styles.upperCircle]} />
         <View style={[styles.circle, styles.lowerCircle]} />
       </View>
-      <View role="banner" style={[styles.header, sides, { paddingTop: top }]}>
-        {header}
-      </View>
-      <View role="main" style={[styles.main, sides, { paddingBottom: bottom }]}>
+      {header && (
+        <View role="banner" style={[styles.header, sides, { paddingTop: top }]}>
+          {header}
+        </View>
+      )}
+      <View role="main" style={[styles.main, sides, { paddingTop: header ? 0 : top, paddingBottom: bottom }]}>
         <SymbolDock>{children}</SymbolDock>
       </View>
     </KeyboardAvoidingView>
