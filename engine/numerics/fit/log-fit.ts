@@ -65,8 +65,7 @@ export function* fitLogModel(model: LogModel, xs: readonly number[], ys: readonl
       'method',
       "x is so far from 0 that this fit's a is too large or too small for a number",
       {
-        hint: `Fit against x ${logX ? '/' : centre < 0 ? '+' : '-'} ${abs(centre)}`,
-        details: { centre },
+        hint: `Fit against x ${logX ? '/' : centre < 0 ? '+' : '-'} ${abs(centre)}.`,
       },
     );
   }

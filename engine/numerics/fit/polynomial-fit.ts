@@ -64,7 +64,7 @@ function unscaled(coefficients: readonly number[], { xScale, yScale }: Frame): n
       for (let times = 0; times < power; times++) value *= xScale;
       if (coefficient === 0 || (Math.abs(value) > 1e-307 && Number.isFinite(value))) return value;
       throw new Refusal('method', 'A coefficient of this fit is too large or too small for a number', {
-        hint: 'Give x or y in other units',
+        hint: 'Give x or y in other units.',
       });
     })
     .reverse();

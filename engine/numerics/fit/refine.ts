@@ -114,6 +114,6 @@ export function* refine(frame: Frame, triangle: Triangle): Work<Refined> {
   }
   if (change < 1e-10) return fit;
   throw new Refusal('method', `The x values are too bunched to fit degree ${terms - 1}`, {
-    hint: 'Try a lower degree, or fit against ln(x)',
+    hint: 'Try a lower degree, or fit against ln(x).',
   });
 }

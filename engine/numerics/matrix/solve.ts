@@ -29,7 +29,7 @@ const ALWAYS_REFINED = 6;
 
 function singular(): Refusal {
   return new Refusal('domain', 'Matrix is singular', {
-    hint: 'Its determinant is 0: a row is a combination of the others',
+    hint: 'Its determinant is 0: a row is a combination of the others.',
   });
 }
 
