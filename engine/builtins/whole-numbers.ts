@@ -1,16 +1,19 @@
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
-import { isList, type Answer, type Scalar, type Value } from '../core/value';
-import type { Work } from '../core/work';
-import { greatestCommonDivisor, multiplyModulo } from '../numerics/whole/modular';
+import { isScalar, type Answer, type Scalar, type Value } from '../core/value';
+import { STRIDE, type Work } from '../core/work';
+import { beginCommonDivisor, beginCommonMultiple, type Fold } from '../numerics/whole/common';
 import { isPrime, primalityFuel, primeFactors } from '../numerics/whole/primes';
 import { wholeArgument } from './arguments';
 import { modulo } from './arithmetic/modulo';
 import { checked } from './arithmetic/warnings';
-import { mapArguments } from './mapping';
-import type { PlainWord, Word } from './word';
+import { cellsOf, mapArguments } from './mapping';
+import type { SlicedWord, Word } from './word';
 
+const { abs } = Math;
 const { isSafeInteger } = Number;
+
+const FUEL_PER_NUMBER = 16;
 
 /** A whole number whose last digit is known. Even 2^53 isn't one: 2^53 + 1 rounds to it. */
 export function exactWholeArgument(value: Value, what: string): number {
@@ -21,42 +24,31 @@ export function exactWholeArgument(value: Value, what: string): number {
   });
 }
 
-function commonDivisor(numbers: readonly number[]): number {
-  return numbers.reduce(greatestCommonDivisor);
-}
-
-/** Kept as a list of factors, so that it stays right to 15 digits after it passes 2^53. */
-function commonMultiple(numbers: readonly number[]): number {
-  if (numbers.includes(0)) return 0;
-  const factors: number[] = [];
-  let multiple = 1;
-  for (let at = 0; at < numbers.length && multiple < Infinity; at++) {
-    const n = numbers[at];
-    const rest = isSafeInteger(multiple)
-      ? multiple % n
-      : factors.reduce((product, factor) => multiplyModulo(product, factor % n, n), 1 % n);
-    if (rest === 0) continue;
-    factors.push(n / greatestCommonDivisor(n, rest));
-    multiple *= factors[factors.length - 1];
-  }
-  return multiple;
-}
-
 /** Takes loose arguments or one list; a list beside other arguments is mapped over. */
-function combining(name: string, combine: (numbers: readonly number[]) => number): PlainWord {
+function combining(name: string, begin: () => Fold): SlicedWord {
   const what = `Each number in ${name}`;
-  const run = (values: readonly Value[], env: Environment): Scalar => {
-    if (values.length === 0) throw new Refusal('domain', `The list in ${name} is empty`);
-    env.spend(8 * values.length);
-    return checked(combine(values.map((value) => Math.abs(exactWholeArgument(value, what)))), env, 0);
-  };
-  return {
-    kind: 'plain',
-    name,
-    arity: [1, Infinity],
-    run: (args, env) =>
-      args.length === 1 && isList(args[0]) ? run(args[0], env) : mapArguments(args, run, env),
-  };
+  function feed(fold: Fold, values: readonly Value[]): number {
+    let total = 0;
+    for (let at = 0; at < values.length; at++) total = fold(abs(exactWholeArgument(values[at], what)));
+    return total;
+  }
+  function quick(args: readonly Value[], env: Environment): Scalar {
+    env.spend(FUEL_PER_NUMBER * args.length);
+    return checked(feed(begin(), args), env, 0);
+  }
+  function* run(args: readonly Value[], env: Environment): Work<Answer> {
+    if (args.length > 1 || isScalar(args[0])) return { value: mapArguments(args, quick, env) };
+    const cells = cellsOf(args[0]);
+    if (cells.length === 0) throw new Refusal('domain', `The list in ${name} is empty`);
+    const fold = begin();
+    let total = 0;
+    for (let start = 0; start < cells.length; start += STRIDE / FUEL_PER_NUMBER) {
+      total = feed(fold, cells.slice(start, start + STRIDE / FUEL_PER_NUMBER));
+      yield STRIDE;
+    }
+    return { value: checked(total, env, 0) };
+  }
+  return { kind: 'sliced', name, arity: [1, Infinity], maps: true, quick, run };
 }
 
 function primality(x: number, env: Environment): number {
@@ -72,8 +64,8 @@ function* factor(args: readonly Value[]): Work<Answer> {
 }
 
 export const WHOLE_NUMBER_WORDS: readonly Word[] = [
-  combining('gcd', commonDivisor),
-  combining('lcm', commonMultiple),
+  combining('gcd', beginCommonDivisor),
+  combining('lcm', beginCommonMultiple),
   {
     kind: 'plain',
     name: 'mod',
