@@ -8,9 +8,9 @@ const MAX_INPUT_LENGTH = 2_000;
 const MAX_RESULT_LENGTH = 400;
 
 /** Ends at a comma or a space, because half a number reads as another number. */
-function shortenResult(text: string): string {
-  if (text.length <= MAX_RESULT_LENGTH) return text;
-  const start = text.slice(0, MAX_RESULT_LENGTH - 2);
+export function shortenResult(text: string, limit: number = MAX_RESULT_LENGTH): string {
+  if (text.length <= limit) return text;
+  const start = text.slice(0, limit - 2);
   const end = start.lastIndexOf(',') + 1 || start.lastIndexOf(' ');
   return `${end > 0 ? start.slice(0, end) : start} …`;
 }
