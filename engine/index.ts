@@ -12,3 +12,4 @@ export { UNIT_CATEGORIES, type Unit, type UnitCategory, type UnitCategoryName } 
 export { evaluate } from './runtime/evaluate';
 export { inspectEquation, inspectExpression, type Inspection } from './runtime/inspect';
 export { checkName, RESERVED_WORDS } from './runtime/vocabulary';
+export { afterTurn } from './runtime/machine/turn';

@@ -1,3 +1,5 @@
+import { afterTurn } from '@/engine';
+
 /** Work that may be long. It yields wherever it can be paused to let a frame draw. */
 export type Sliced<Result> = Generator<void, Result, void>;
 
@@ -24,4 +26,13 @@ export function runSlice<Result>(work: Sliced<Result>): IteratorResult<void, Res
   let step = work.next();
   while (!step.done && Date.now() < deadline) step = work.next();
   return step;
+}
+
+/** Finishes the work between frames. */
+export async function runInSlices<Result>(work: Sliced<Result>): Promise<Result> {
+  for (;;) {
+    const step = runSlice(work);
+    if (step.done) return step.value;
+    await new Promise<void>(afterTurn);
+  }
 }
