@@ -1,9 +1,9 @@
-import { create } from 'zustand';
-
 import { insertApart, lineOf, type Line } from '@/lib/editor/edits';
 
+import { createDraft } from './drafts';
+
 /** The Calculator's line. It lives outside the screen, so rotating or leaving keeps it. */
-export const useLine = create<Line>(() => lineOf(''));
+export const useLine = createDraft<Line>(lineOf(''));
 
 /** Inserts text at the Calculator's caret. */
 export function insertIntoLine(text: string): void {

@@ -1,3 +1,4 @@
+import type { EditAction } from '@/constants/keypads';
 import { WORD_REFERENCE, type WordEntry } from '@/constants/reserved-words';
 import { MAX_NAME_LENGTH, type Span } from '@/engine';
 
@@ -20,7 +21,7 @@ export function beforeCaret({ text, selection }: Line): string {
 }
 
 /** Replaces the selection, leaving the caret between `head` and `tail`. */
-export function insertText({ text, selection }: Line, head: string, tail: string = ''): Line {
+function insertText({ text, selection }: Line, head: string, tail: string = ''): Line {
   const upToCaret = text.slice(0, selection.start) + head;
   return lineOf(upToCaret + tail + text.slice(selection.end), upToCaret.length);
 }
@@ -34,12 +35,13 @@ export function insertApart(line: Line, head: string, tail: string = ''): Line {
   return insertText(line, (afterName || afterNumber ? ' ' : '') + head, tail + (beforeName ? ' ' : ''));
 }
 
-export function insertCall(line: Line, name: string): Line {
-  return insertApart(line, `${name}(`, ')');
+/** Whatever is selected becomes the argument. */
+function insertCall(line: Line, name: string): Line {
+  return insertApart(line, `${name}(${line.text.slice(line.selection.start, line.selection.end)}`, ')');
 }
 
 /** Inserts an operator that needs something on its left: on an empty line, that is the last answer. */
-export function insertOperator(line: Line, operator: string): Line {
+function insertOperator(line: Line, operator: string): Line {
   if (line.text === '') return lineOf(`ans${operator}`);
   return insertText(line, beforeCaret(line).endsWith(' ') ? operator.trimStart() : operator);
 }
@@ -53,14 +55,14 @@ export function insertWord(line: Line, { word, signature }: Pick<WordEntry, 'wor
 }
 
 /** Steps over the bracket that a function key left, unless the line still needs another. */
-export function closeBracket(line: Line): Line {
+function closeBracket(line: Line): Line {
   const { text, selection } = line;
   const atBracket = selection.start === selection.end && text[selection.end] === ')';
   const stepsOver = atBracket && text.split('(').length <= text.split(')').length;
   return stepsOver ? lineOf(text, selection.end + 1) : insertText(line, ')');
 }
 
-export function moveCaret({ text, selection }: Line, direction: -1 | 1): Line {
+function moveCaret({ text, selection }: Line, direction: -1 | 1): Line {
   const edge = direction < 0 ? selection.start : selection.end;
   if (selection.start !== selection.end) return lineOf(text, edge);
   const stride = SURROGATE_PAIR.test(text.substring(edge, edge + 2 * direction)) ? 2 : 1;
@@ -75,9 +77,33 @@ function emptyCallAround(line: Line): Span | undefined {
   return { start: caret - name.length - 1, end: caret + 1 };
 }
 
-export function deleteBackward(line: Line): Line {
+function deleteBackward(line: Line): Line {
   const { text, selection } = line;
   if (selection.start !== selection.end) return insertText(line, '');
   const span = emptyCallAround(line) ?? { start: moveCaret(line, -1).selection.start, end: selection.end };
   return insertText({ text, selection: span }, '');
+}
+
+/** What a key does to the line. */
+export function applyEdit(line: Line, action: EditAction): Line {
+  switch (action.kind) {
+    case 'text':
+      return insertText(line, action.text);
+    case 'name':
+      return insertApart(line, action.text);
+    case 'operator':
+      return insertOperator(line, action.text);
+    case 'call':
+      return insertCall(line, action.text);
+    case 'close':
+      return closeBracket(line);
+    case 'exponent':
+      return /[\d.]$/.test(beforeCaret(line)) ? insertText(line, 'E') : insertApart(line, '1E');
+    case 'backspace':
+      return deleteBackward(line);
+    case 'left':
+      return moveCaret(line, -1);
+    case 'right':
+      return moveCaret(line, 1);
+  }
 }

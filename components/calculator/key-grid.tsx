@@ -1,0 +1,34 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { KeyAction, KeyRows } from '@/constants/keypads';
+
+import { CappedText } from './capped-text';
+import { Key } from './key';
+import { useCalculatorLayout } from './use-calculator-layout';
+
+const MAX_LABEL_SCALE = 1.3;
+const MOST_WIDE_KEYS = 5;
+
+interface KeyGridProps {
+  readonly label: string;
+  readonly rows: KeyRows;
+  readonly onKey: (action: KeyAction) => void;
+}
+
+export const KeyGrid = memo(function KeyGrid({ label, rows, onKey }: KeyGridProps): ReactNode {
+  const { rowHeight } = useCalculatorLayout();
+  return (
+    <CappedText maxScale={MAX_LABEL_SCALE}>
+      <View role="group" aria-label={label}>
+        {rows.map((keys, row) => (
+          <View key={row} style={{ flexDirection: 'row', height: rowHeight }}>
+            {keys.map((spec, column) => (
+              <Key key={column} spec={spec} narrow={keys.length > MOST_WIDE_KEYS} onKey={onKey} />
+            ))}
+          </View>
+        ))}
+      </View>
+    </CappedText>
+  );
+});

@@ -1,0 +1,109 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KEEP_FOCUS } from '@/components/ui/browser-props';
+import type { Choice } from '@/components/ui/choice';
+import { Fill } from '@/components/ui/row';
+import { Segmented } from '@/components/ui/segmented';
+import { CAPITAL_LETTERS, CARET_KEYS, KEYPADS, type KeyAction, type KeypadName } from '@/constants/keypads';
+import { SPACE, TOUCH_SIZE } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+import { applyEdit } from '@/lib/editor/edits';
+import { createDraft } from '@/stores/drafts';
+import { clearLine } from '@/stores/entered-lines';
+import { useLine } from '@/stores/line';
+
+import { CappedText } from './capped-text';
+import { Key } from './key';
+import { KeyGrid } from './key-grid';
+import { useEnter } from './use-enter';
+import { WordsSheet } from './words-sheet';
+
+const TABS: readonly Choice<KeypadName>[] = [
+  { value: 'basic', label: 'Basic' },
+  { value: 'functions', label: 'Functions' },
+  { value: 'letters', label: 'Letters' },
+];
+
+const MAX_TAB_SCALE = 1.15;
+
+const useChosenTab = createDraft<{ readonly tab: KeypadName }>({ tab: 'basic' });
+
+/** It writes to the line but never reads it, so typing redraws no key. A tablet always shows the Basic keys too. */
+export function Keypad(): ReactNode {
+  const { isTablet } = useLayout();
+  const chosen = useChosenTab().tab;
+  const tab = isTablet && chosen === 'basic' ? 'functions' : chosen;
+  const [shifted, setShifted] = useState(false);
+  const [showsWords, setShowsWords] = useState(false);
+  const enter = useEnter();
+
+  const onKey = useCallback(
+    (action: KeyAction): void => {
+      if (shifted) setShifted(false);
+      switch (action.kind) {
+        case 'shift':
+          return setShifted(!shifted);
+        case 'more':
+          return setShowsWords(true);
+        case 'clear':
+          return clearLine();
+        case 'enter':
+          return enter();
+        default:
+          return useLine.setState((line) => applyEdit(line, action));
+      }
+    },
+    [enter, shifted],
+  );
+
+  const rows = tab === 'letters' && shifted ? CAPITAL_LETTERS : KEYPADS[tab];
+  const tabbed = [styles.share, isTablet && styles.fitsLetters];
+  return (
+    <>
+      <View style={[styles.keypad, isTablet && styles.roomy]} {...KEEP_FOCUS}>
+        <CappedText maxScale={MAX_TAB_SCALE}>
+          <View style={[styles.row, isTablet && styles.apart]}>
+            <View style={tabbed}>
+              <View style={styles.tabs}>
+                <Segmented
+                  label="Keypads"
+                  choices={isTablet ? TABS.slice(1) : TABS}
+                  value={tab}
+                  onChange={(next) => useChosenTab.setState({ tab: next })}
+                />
+              </View>
+            </View>
+            <View style={[styles.row, isTablet ? styles.share : styles.carets]}>
+              {CARET_KEYS.map((spec) => (
+                <Key key={spec.name} spec={spec} onKey={onKey} />
+              ))}
+            </View>
+          </View>
+        </CappedText>
+        <View style={[styles.row, styles.apart]}>
+          <View style={tabbed}>
+            <KeyGrid label="Keys" rows={rows} onKey={onKey} />
+          </View>
+          {isTablet && (
+            <Fill>
+              <KeyGrid label="Basic keys" rows={KEYPADS.basic} onKey={onKey} />
+            </Fill>
+          )}
+        </View>
+      </View>
+      {showsWords && <WordsSheet onClose={() => setShowsWords(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: 2, paddingHorizontal: 5, paddingBottom: SPACE.xs },
+  roomy: { paddingHorizontal: 13, paddingBottom: 13 },
+  row: { flexDirection: 'row' },
+  apart: { gap: SPACE.md },
+  share: { flex: 1 },
+  fitsLetters: { minWidth: 320 },
+  tabs: { paddingHorizontal: 3 },
+  carets: { width: 2 * TOUCH_SIZE },
+});

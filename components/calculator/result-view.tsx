@@ -1,0 +1,78 @@
+import { memo, type ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+
+import { KEEP_FOCUS } from '@/components/ui/browser-props';
+import { Row } from '@/components/ui/row';
+import { TYPE_SCALE } from '@/constants/theme';
+import type { Outcome } from '@/engine';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTheme } from '@/hooks/use-theme';
+import { useWidth } from '@/hooks/use-width';
+
+import { Answer, answerText } from './answer';
+import { DisplayText } from './display-text';
+import { Flagged, ResultNotes } from './result-notes';
+import { useCalculatorLayout } from './use-calculator-layout';
+import type { Reading } from './use-reading';
+
+function spoken(outcome: Outcome): string {
+  return outcome.ok ? [answerText(outcome), ...outcome.warnings].join('. ') : outcome.error.message;
+}
+
+/** The result and its notes. They take the tape's height as they need it, then scroll. */
+export const ResultView = memo(function ResultView(reading: Reading): ReactNode {
+  const { textScale } = useTheme();
+  const { answerSize } = useCalculatorLayout();
+  const [width, measure] = useWidth();
+  const { stage, outcome } = reading;
+  const isWorthSaying = stage === 'entered' || (stage === 'preview' && outcome?.ok);
+  useAnnouncement(outcome && isWorthSaying ? spoken(outcome) : undefined);
+  const minHeight = Math.ceil(answerSize * textScale * TYPE_SCALE.answer.leading);
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="always"
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      contentContainerStyle={[styles.content, { minHeight }]}
+    >
+      <View
+        role="status"
+        aria-label="Result"
+        aria-busy={stage === 'stale'}
+        onLayout={measure}
+        {...KEEP_FOCUS}
+      >
+        <Headline {...reading} width={width} />
+      </View>
+      <ResultNotes {...reading} />
+    </ScrollView>
+  );
+});
+
+function Headline({ stage, outcome, width }: Reading & { readonly width: number }): ReactNode {
+  const { display } = useTheme();
+  if (stage === 'working') {
+    return (
+      <Row style={styles.working}>
+        <ActivityIndicator aria-hidden color={display.muted} />
+        <DisplayText variant="body">Working…</DisplayText>
+      </Row>
+    );
+  }
+  if (!outcome) return null;
+  if (outcome.ok) return <Answer success={outcome} isStale={stage === 'stale'} width={width} />;
+  if (stage === 'entered') return <Flagged ink="danger" message={outcome.error.message} />;
+  // Until it is entered, a line may only be half typed.
+  return (
+    <DisplayText variant="body" style={styles.quiet}>
+      {outcome.error.message}
+    </DisplayText>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
+  working: { justifyContent: 'flex-end' },
+  quiet: { textAlign: 'right' },
+});

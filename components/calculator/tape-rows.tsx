@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/row';
+import { Touchable } from '@/components/ui/touchable';
+import { CORNER, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { shortenResult } from '@/lib/history-limits';
+import type { HistoryEntry } from '@/lib/records';
+import { dismissFailedLine, type FailedLine } from '@/stores/entered-lines';
+import { insertIntoLine } from '@/stores/line';
+import { reuseEntry } from '@/stores/reuse-entry';
+
+const LONGEST_RESULT = 60;
+const LONGEST_INPUT = 200;
+
+function onOneLine(input: string): string {
+  return input.slice(0, LONGEST_INPUT).replace(/\s*\n\s*/g, '; ');
+}
+
+export function EntryRow({ entry }: { readonly entry: HistoryEntry }): ReactNode {
+  const styles = useStyles();
+  const input = onOneLine(entry.input);
+  // A function's result text is its definition over again.
+  const isFunction = entry.resultText.includes(') = ');
+  const result = isFunction ? 'defined' : `= ${shortenResult(entry.resultText, LONGEST_RESULT)}`;
+  return (
+    <Touchable aria-label={`Reuse ${input} ${result}`} onPress={() => reuseEntry(entry)} style={styles.entry}>
+      <AppText tone="muted" numberOfLines={1} style={isFunction ? styles.fill : styles.input}>
+        {input}
+      </AppText>
+      <AppText
+        variant={isFunction ? 'label' : 'heading'}
+        tone={isFunction ? 'accent' : 'text'}
+        style={styles.result}
+      >
+        {result}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function FailedRow({ failed: { id, line, message } }: { readonly failed: FailedLine }): ReactNode {
+  const styles = useStyles();
+  const input = onOneLine(line);
+  const edit = (): void => {
+    insertIntoLine(line);
+    dismissFailedLine(id);
+  };
+  return (
+    <Row style={styles.failed}>
+      <Touchable
+        aria-label={`Edit ${input}: ${message}`}
+        onPress={edit}
+        style={[styles.fill, styles.failedLine]}
+      >
+        <AppText numberOfLines={1}>{input}</AppText>
+        <AppText variant="label" tone="danger">
+          {message}
+        </AppText>
+      </Touchable>
+      <IconButton icon="close" label={`Discard ${input}`} look="bare" onPress={() => dismissFailedLine(id)} />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  entry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACE.md,
+    marginHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  input: { flexShrink: 1 },
+  fill: { flex: 1 },
+  result: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  failed: {
+    marginTop: SPACE.xs,
+    borderRadius: CORNER.lg,
+    borderWidth: 1,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerTint,
+  },
+  failedLine: { paddingLeft: SPACE.lg, paddingVertical: SPACE.xs },
+}));

@@ -1,0 +1,65 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useLayoutEffect, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+import { applyEdit } from '@/lib/editor/edits';
+import { clearLine } from '@/stores/entered-lines';
+import { useLine } from '@/stores/line';
+import { recallLine } from '@/stores/recall';
+
+/** Typing goes to the editor wherever the focus is, but a focused control keeps the keys that work it. */
+function isForEditor({ key, target, ctrlKey, metaKey }: KeyboardEvent): boolean {
+  if (document.querySelector('[aria-modal="true"]')) return false;
+  if (ctrlKey || metaKey) return key === 'v';
+  if (/^(\S|Backspace|Escape)$/.test(key)) return true;
+  return target === document.body && /^( |Enter|Arrow\w+)$/.test(key);
+}
+
+function commandFor(
+  { key, shiftKey, isComposing }: KeyboardEvent,
+  enter: () => void,
+): (() => void) | undefined {
+  if (isComposing) return undefined;
+  const { text, selection } = useLine.getState();
+  const [before, after] = [text.slice(0, selection.start), text.slice(selection.end)];
+  if (key === ')' && after.startsWith(')'))
+    return () => useLine.setState((line) => applyEdit(line, { kind: 'close' }));
+  if (shiftKey) return undefined;
+  if (key === 'ArrowUp' && !before.includes('\n')) return () => recallLine('older');
+  if (key === 'ArrowDown' && !after.includes('\n')) return () => recallLine('newer');
+  if (key === 'Escape') return clearLine;
+  return key === 'Enter' ? enter : undefined;
+}
+
+function fitToText(area: HTMLTextAreaElement): void {
+  const { scrollTop } = area;
+  area.style.height = '0';
+  area.style.height = `${area.scrollHeight}px`;
+  area.scrollTop = area.selectionEnd === area.value.length ? area.scrollHeight : scrollTop;
+}
+
+/** What a browser's text area lacks: growing with its text, and the calculator's keyboard commands. */
+export function useBrowserEditor(editorRef: RefObject<TextInput | null>, enter: () => void): void {
+  useLayoutEffect(() => {
+    // A screen that another one covers has no size to measure.
+    if (editorRef.current instanceof HTMLTextAreaElement && editorRef.current.offsetParent)
+      fitToText(editorRef.current);
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      const onKeyDown = (event: KeyboardEvent): void => {
+        if (!(event.target instanceof HTMLTextAreaElement)) {
+          if (!isForEditor(event)) return;
+          editorRef.current?.focus();
+        }
+        const command = commandFor(event, enter);
+        if (!command) return;
+        event.preventDefault();
+        command();
+      };
+      document.addEventListener('keydown', onKeyDown, true);
+      return () => document.removeEventListener('keydown', onKeyDown, true);
+    }, [editorRef, enter]),
+  );
+}

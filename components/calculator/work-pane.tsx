@@ -1,0 +1,68 @@
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { KEEP_FOCUS } from '@/components/ui/browser-props';
+import { Card } from '@/components/ui/card';
+import { SPACE } from '@/constants/theme';
+import { OWN_GROUP } from '@/lib/editor/vocabulary';
+
+import { Tape } from './tape';
+import { useVocabulary } from './use-vocabulary';
+import { WordRow } from './word-row';
+
+const WIDTH_BESIDE = 320;
+
+/** A tablet's history and definitions: two cards beside the calculator, or above it. */
+export const WorkPane = memo(function WorkPane({ place }: { readonly place: 'beside' | 'above' }): ReactNode {
+  return (
+    <View style={[styles.pane, styles[place]]}>
+      <PaneCard title="Recent">
+        <Tape />
+      </PaneCard>
+      <PaneCard title={OWN_GROUP}>
+        <OwnWords />
+      </PaneCard>
+    </View>
+  );
+});
+
+function PaneCard({ title, children }: { readonly title: string; readonly children: ReactNode }): ReactNode {
+  return (
+    <Card style={styles.card} {...KEEP_FOCUS}>
+      <AppText variant="overline" tone="muted" headingLevel={2} style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+function OwnWords(): ReactNode {
+  const words = [...useVocabulary().values()].filter(({ group }) => group === OWN_GROUP);
+  return (
+    <FlatList
+      data={words}
+      keyExtractor={({ word }) => word}
+      renderItem={({ item }) => <WordRow entry={item} />}
+      keyboardShouldPersistTaps="always"
+      windowSize={3}
+      contentContainerStyle={styles.words}
+      ListEmptyComponent={
+        <AppText tone="muted" centered style={styles.none}>
+          Enter a{'\u00A0'}={'\u00A0'}3 to define your first variable.
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { gap: SPACE.md, paddingTop: SPACE.md, paddingLeft: SPACE.lg },
+  beside: { width: WIDTH_BESIDE, paddingBottom: SPACE.lg },
+  above: { flex: 1, flexDirection: 'row', paddingRight: SPACE.lg },
+  card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  title: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  words: { flexGrow: 1, paddingHorizontal: SPACE.lg },
+  none: { marginVertical: 'auto' },
+});

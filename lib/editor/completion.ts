@@ -1,0 +1,67 @@
+import { WORD_REFERENCE, type WordEntry } from '@/constants/reserved-words';
+import { UNIT_CATEGORIES } from '@/engine';
+
+import { beforeCaret, insertWord, lineOf, type Line } from './edits';
+import type { Vocabulary } from './vocabulary';
+
+export type Completion = Pick<WordEntry, 'word' | 'signature'>;
+
+const MOST_NAMES = 6;
+const NAME_AT_END = /[A-Za-z_][\w.]*$/;
+/** `2E` and `0xF` end in letters that belong to the number. */
+const NUMBER_AT_END = /(^|[^\w.])([\d.]+E|0x[\da-fA-F]*)$/;
+const CONVERSION_AT_END = /([^\s\d.)\]][^\s)\]]*)?\s+to\s+\w*$/;
+
+const DISPLAY_FORMS = WORD_REFERENCE.filter(({ word }) => word.startsWith('to ')).map(({ word }) =>
+  word.slice('to '.length),
+);
+
+function typedName(line: Line): string {
+  const before = beforeCaret(line);
+  return NUMBER_AT_END.test(before) ? '' : (NAME_AT_END.exec(before)?.[0] ?? '');
+}
+
+function isInComment({ text, selection }: Line): boolean {
+  return text.lastIndexOf('#', selection.start - 1) > text.lastIndexOf('\n', selection.start - 1);
+}
+
+/** What can follow `to`: the source unit's relatives or, with no unit, the display forms. */
+function conversionTargets(source: string): string[] {
+  for (const { units } of UNIT_CATEGORIES) {
+    const from = units.find((unit) => [unit.id, unit.symbol, ...unit.otherSpellings].includes(source));
+    if (from) return units.filter((unit) => unit !== from).map((unit) => unit.id);
+  }
+  return DISPLAY_FORMS;
+}
+
+function namesStartingWith(typed: string, vocabulary: Vocabulary): Completion[] {
+  const start = typed.toLowerCase();
+  const found: Completion[] = [];
+  vocabulary.forEach((entry) => {
+    if (found.length === MOST_NAMES || entry.signature === typed || entry.word.includes(' ')) return;
+    if (entry.word.toLowerCase().startsWith(start)) found.push(entry);
+  });
+  return found;
+}
+
+/** Ways to finish the name that ends at the caret, the user's own first. */
+export function completionsAt(line: Line, vocabulary: Vocabulary): Completion[] {
+  const { text, selection } = line;
+  if (selection.start !== selection.end || /[\w(]/.test(text.charAt(selection.end))) return [];
+  if (isInComment(line)) return [];
+  const typed = typedName(line);
+  const conversion = CONVERSION_AT_END.exec(beforeCaret(line));
+  if (conversion) {
+    return conversionTargets(conversion[1])
+      .filter((word) => word.startsWith(typed) && word !== typed)
+      .map((word) => ({ word, signature: word }));
+  }
+  // One letter is nearly always a whole name, such as x, and would hide the signature of the call that it is in.
+  return typed.length < 2 ? [] : namesStartingWith(typed, vocabulary);
+}
+
+export function applyCompletion(line: Line, completion: Completion): Line {
+  const { text, selection } = line;
+  const start = selection.start - typedName(line).length;
+  return insertWord(lineOf(text.slice(0, start) + text.slice(selection.end), start), completion);
+}
