@@ -1,4 +1,12 @@
-import { isList, isMatrix, valueFromText, valueToText, type Definition, type Value } from '@/engine';
+import {
+  isList,
+  isMatrix,
+  valueFromText,
+  valueToText,
+  type Definition,
+  type Value,
+  type VariableDefinition,
+} from '@/engine';
 
 import { newId, type NamedRecord, type Variable } from './records';
 
@@ -42,4 +50,8 @@ export function definitionOf(record: NamedRecord): Definition {
     definitions.set(record, definition);
   }
   return definition;
+}
+
+export function valueOfVariable(variable: Variable): Value {
+  return (definitionOf(variable) as VariableDefinition).value;
 }

@@ -1,0 +1,1 @@
+export { DefinitionsScreen as default } from '@/components/definitions/definitions-screen';

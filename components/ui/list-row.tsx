@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+
+import { useCardStyles } from './card';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'style'> {
+  readonly chosen?: boolean;
+  /** Buttons at its end, beside the part that is pressed. */
+  readonly actions?: ReactNode;
+}
+
+/** A card in a virtualised list. */
+export function ListRow({ chosen, actions, ...props }: ListRowProps): ReactNode {
+  const cardStyles = useCardStyles();
+  return (
+    <View style={styles.cell}>
+      <View style={[cardStyles.card, styles.card, chosen && cardStyles.chosen]}>
+        <Touchable style={styles.body} {...props} />
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A gap or a margin would throw the list's measurements off.
+  cell: { paddingBottom: SPACE.sm },
+  card: { flexDirection: 'row', gap: 0, padding: 0 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    paddingRight: SPACE.xs,
+  },
+});
