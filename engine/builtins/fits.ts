@@ -1,7 +1,7 @@
 import { MAX_MATRIX_SIDE } from '../core/limits';
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
-import { isList, isMatrix, type Answer, type Details, type List, type Value } from '../core/value';
+import { isList, isMatrix, type Answer, type List, type Value } from '../core/value';
 import type { Work } from '../core/work';
 import { inBlocks } from '../numerics/fit/blocks';
 import { polynomialOf } from '../numerics/fit/horner';
@@ -29,8 +29,12 @@ function* pointsArgument(args: readonly Value[]): Work<{ xs: readonly number[]; 
 }
 
 /** `centre` and `centred` are for the Curve Fit screen. They aren't enumerable, so nothing else lists them. */
-function answerOf(fit: Fit, more?: Details): Answer {
-  const details = { r2: fit.r2, residuals: fit.residuals, ...more };
+function answerOf(fit: Fit): Answer {
+  const details = {
+    r2: fit.r2,
+    residuals: fit.residuals,
+    ...(fit.standardErrors && { stderr: fit.standardErrors }),
+  };
   Object.defineProperties(details, { centre: { value: fit.centre }, centred: { value: fit.centred } });
   return { value: fit.coefficients, details };
 }
@@ -45,7 +49,7 @@ function* polyfit(args: readonly Value[], env: Environment): Work<Answer> {
     env.warn(
       `These coefficients lose digits when their terms are added; measure x from ${fit.centre} to keep them`,
     );
-  return answerOf(fit, fit.standardErrors && { stderr: fit.standardErrors });
+  return answerOf(fit);
 }
 
 function logFitWord(name: string, model: LogModel): SlicedWord {

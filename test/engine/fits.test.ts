@@ -96,6 +96,13 @@ describe('fits on logarithms', () => {
     expectNumbers([...value, details.r2], [...expected, 1]);
   });
 
+  test("carry their straight line's standard errors over to a and b", async () => {
+    const data = 'x = [10, 12, 15, 19]; y = [3.1, 3.3, 4.2, 4.6]';
+    const [slope, intercept] = await valueOf([data, 'polyfit(ln(x), ln(y), 1).stderr']);
+    const { value, details } = await successOf([data, 'powerfit(x, y)']);
+    expectNumbers(details.stderr, [value[0] * intercept, slope]);
+  });
+
   test('give residuals in y', async () => {
     const ys = [3, 5, 12, 19];
     const {

@@ -69,5 +69,15 @@ export function* fitLogModel(model: LogModel, xs: readonly number[], ys: readonl
       },
     );
   }
-  return { ...line, coefficients: [a, b], centred: [toY(logX ? intercept : line.centred[1]), b], centre };
+  const standardErrors = line.standardErrors && [
+    line.errorAt(-log(across.unit)) * (logY ? a : 1),
+    line.standardErrors[0],
+  ];
+  return {
+    ...line,
+    coefficients: [a, b],
+    centred: [toY(logX ? intercept : line.centred[1]), b],
+    centre,
+    standardErrors,
+  };
 }

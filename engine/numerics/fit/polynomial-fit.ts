@@ -14,13 +14,15 @@ export interface Fit {
   readonly centre: number;
   readonly r2: number;
   readonly residuals: number[];
+  /** Absent where the curve has as many coefficients as there are points. */
+  readonly standardErrors?: number[];
 }
 
 export interface PolynomialFit extends Fit {
-  /** Absent where the curve has as many coefficients as there are points. */
-  readonly standardErrors?: number[];
   /** The size of the terms in powers of x, over the size of y: what their sum loses to cancellation. */
   readonly cancellation: number;
+  /** The standard error of the fitted value at an x. */
+  readonly errorAt: (x: number) => number;
 }
 
 function* requireDistinct(xs: readonly number[], needed: number): Work<void> {
@@ -113,6 +115,13 @@ export function* fitPolynomial(
             frame,
           )
         : undefined,
+    errorAt: (x) =>
+      (spreadOf(
+        triangle,
+        high.map((_, power) => ((x - centre) * xScale) ** power),
+      ) *
+        scatter) /
+      frame.yScale,
     cancellation: expanded.reduceRight((total, coefficient) => total * reach + Math.abs(coefficient), 0),
   };
 }
