@@ -19,7 +19,7 @@ export const TOOL_REGISTRY = {
   },
   series: {
     title: 'Series',
-    summary: 'Sums and products, to infinity',
+    summary: 'Finite and infinite sums',
     icon: 'infinite-outline',
     accent: 'fuchsia',
   },

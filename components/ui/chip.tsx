@@ -51,7 +51,7 @@ export function ChipRow({ scroll, ...props }: ChipRowProps): ReactNode {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
     >
-      <View style={styles.row} {...props} />
+      <View style={[styles.row, styles.inset]} {...props} />
     </ScrollView>
   );
 }
@@ -75,5 +75,7 @@ const useStyles = themedStyles(({ colors, accent }) => ({
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', columnGap: SPACE.sm },
   wrap: { flexWrap: 'wrap' },
-  strip: { flexGrow: 0, flexShrink: 0 },
+  // Runs through the padding of its pane or card, so chips scroll out at the edge.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
+  inset: { paddingHorizontal: SPACE.lg },
 }));

@@ -1,0 +1,27 @@
+import { screen } from 'expo-router/testing-library';
+
+import { fill, launchApp, press } from '../support/phone';
+
+test('a word is found by what it does, and its example goes to the Calculator', async () => {
+  await launchApp('/help');
+  await fill('Search words', 'determinant');
+  expect(screen.getByRole('heading', { name: /^det\(/ })).toBeOnTheScreen();
+  await press(/^Insert det\(/);
+  expect(screen).toHavePathname('/');
+  expect(screen.getByLabelText('Expression')).toHaveDisplayValue(/^det\(/);
+});
+
+test('a search that finds nothing offers the whole list again', async () => {
+  await launchApp('/help');
+  await fill('Search words', 'zzz');
+  await press('Show all words');
+  expect(screen.getByLabelText('Search words')).toHaveDisplayValue('');
+});
+
+test('samples are filtered by topic', async () => {
+  await launchApp('/help');
+  await press('Samples', 'tab');
+  await press('Chemistry', 'radio');
+  expect(screen.getByText('pH of a weak acid')).toBeOnTheScreen();
+  expect(screen.queryByText('Fibonacci numbers')).toBeNull();
+});
