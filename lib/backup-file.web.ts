@@ -14,7 +14,11 @@ export async function offerBackupFile(name: string, json: string): Promise<void>
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFE_MS);
 }
 
-export async function pickBackupFile(): Promise<PickedFile | undefined> {
+export async function pickBackupFile(onPick: (file: PickedFile) => Promise<void>): Promise<void> {
   const { assets } = await getDocumentAsync({ type: 'application/json', base64: false });
-  return assets?.[0]?.file;
+  const file = assets?.[0]?.file;
+  if (file) await onPick(file);
 }
+
+/** A download leaves the app no copy to remove. */
+export function removeBackupCopy(): void {}
