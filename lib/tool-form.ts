@@ -8,6 +8,11 @@ import {
   type Outcome,
 } from '@/engine';
 
+import { createDataPlacer, type DataInLine } from './data-in-line';
+import { readOnce } from './paste/recent';
+import type { BoxData } from './paste/shapes';
+import { runInSlices } from './slices';
+
 /** What a tool's form comes to. */
 export interface ToolRequest {
   readonly line: string;
@@ -41,11 +46,16 @@ export interface NumberEntry {
   readonly value: number;
 }
 
+type ListBox = 'values' | 'pairs';
+export type DataEntry<Box extends ListBox> = BoxData[Box] & DataInLine;
+
 /** Checks a form's fields one by one. Each check throws a `FieldProblem`, which ends up under its field. */
 export interface FieldReader {
   /** The formula, safe as one argument of a call. */
   formula(field: string, typed: string, rules?: FormulaRules): string;
   number(field: string, typed: string, rules?: NumberRules): Promise<NumberEntry>;
+  /** The numbers in a data box, and how the line refers to them. Its `definitions` go in the request. */
+  data<Box extends ListBox>(field: string, typed: string, box: Box): Promise<DataEntry<Box>>;
 }
 
 export function describeError({ message, hint }: EvaluationError): string {
@@ -100,5 +110,13 @@ export function createFieldReader(
     return { text, value: Math.round(value) };
   }
 
-  return { formula, number };
+  const place = createDataPlacer(context);
+
+  async function data<Box extends ListBox>(field: string, typed: string, box: Box): Promise<DataEntry<Box>> {
+    const reading = await runInSlices(readOnce(typed, box));
+    if (!reading.ok) throw new FieldProblem(field, reading.error);
+    return { ...reading.data, ...place(reading.data) };
+  }
+
+  return { data, formula, number };
 }
