@@ -1,10 +1,11 @@
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { complex, imaginaryPart, realPart, type Scalar, type Value } from '../core/value';
+import { cleanSum } from '../numerics/real/clean-sum';
 import { tidy } from '../numerics/real/decimal';
 import type { Unit } from '../numerics/units/table';
 import { realArgument } from './arguments';
-import { add, addReals, cleanSum } from './arithmetic/sum';
+import { add, addReals } from './arithmetic/sum';
 import { checked } from './arithmetic/warnings';
 import { mapBinary, mapUnary, type UnaryRule } from './mapping';
 

@@ -1,9 +1,8 @@
-import { nearestWhole } from '../../core/noise';
+import { nearestWhole, nearlyEqual } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar } from '../../core/value';
 import { logarithm } from '../../numerics/complex/exponential';
-import { areEqual } from './comparison';
 import { divide } from './product';
 
 const { log, log10, log2 } = Math;
@@ -19,7 +18,8 @@ export function logToBase(z: Scalar, base: Scalar, env: Environment): Scalar {
     if (base === 10) return log10(z);
     if (base === 2) return log2(z);
   }
-  if (base === 0 || areEqual(base, 1)) throw new Refusal('domain', "The base of a logarithm can't be 0 or 1");
+  if (base === 0 || (typeof base === 'number' && nearlyEqual(base, 1)))
+    throw new Refusal('domain', "The base of a logarithm can't be 0 or 1");
   const ratio = divide(naturalLog(z, env), naturalLog(base, env), env);
   return typeof ratio === 'number' ? (nearestWhole(ratio) ?? ratio) : ratio;
 }

@@ -2,10 +2,13 @@ import { nearestWhole, nearlyEqual } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar } from '../../core/value';
-import { decimalUnits, fewestPlaces, fromDecimal } from '../../numerics/real/decimal';
+import { cleanSum } from '../../numerics/real/clean-sum';
+import { decimalUnits, fromDecimal, lastPlace } from '../../numerics/real/decimal';
+import { multiplyModulo, powerModulo } from '../../numerics/whole/modular';
 import { realArgument } from '../arguments';
 import { checked, DIVISION_BY_ZERO } from './warnings';
 
+const { abs, round } = Math;
 const { isSafeInteger, MAX_SAFE_INTEGER } = Number;
 
 /** A dividend past 2^53 has been rounded; up to this quotient, ten digits of the remainder survive that. */
@@ -24,24 +27,26 @@ function lostRemainder(): Refusal {
   });
 }
 
-/** Exact for short decimals, such as 5.3 mod 1; NaN for other numbers. */
-function decimalRemainder(a: number, b: number): number {
-  const places = Math.max(fewestPlaces(a), fewestPlaces(b));
-  if (Number.isNaN(places)) return NaN;
-  const aUnits = decimalUnits(a, places);
-  const bUnits = decimalUnits(b, places);
-  return isSafeInteger(aUnits) && isSafeInteger(bUnits)
-    ? fromDecimal(remainder(aUnits, bUnits), -places)
-    : NaN;
+/** Exact for decimals of up to 15 digits, as in 5.3 mod 1; undefined for others. `a` is the larger in size. */
+function decimalRemainder(a: number, b: number): number | undefined {
+  const places = lastPlace(b);
+  const divisor = decimalUnits(abs(b), places);
+  if (divisor !== divisor) return undefined;
+  const ownPlaces = lastPlace(a);
+  const dividend = decimalUnits(abs(a), ownPlaces);
+  if (dividend !== dividend) return undefined;
+  const rest = multiplyModulo(dividend % divisor, powerModulo(10, places - ownPlaces, divisor), divisor);
+  return fromDecimal(remainder(a < 0 ? -rest : rest, b < 0 ? -divisor : divisor), -places);
 }
 
 function inexactRemainder(a: number, b: number): number {
-  const quotient = Math.round(a / b);
-  if (Math.abs(a) > MAX_SAFE_INTEGER && Math.abs(quotient) > LARGEST_ROUNDED_QUOTIENT) throw lostRemainder();
-  const decimal = decimalRemainder(a, b);
-  if (!Number.isNaN(decimal)) return decimal;
-  if (Math.abs(quotient) > LARGEST_QUOTIENT && !isSafeInteger(b)) throw lostRemainder();
-  return nearlyEqual(a, quotient * b) ? 0 : remainder(a, b);
+  const quotient = abs(a / b);
+  if (abs(a) > MAX_SAFE_INTEGER && quotient > LARGEST_ROUNDED_QUOTIENT) throw lostRemainder();
+  const decimal = quotient >= 1 ? decimalRemainder(a, b) : undefined;
+  if (decimal !== undefined) return decimal;
+  if (quotient > LARGEST_QUOTIENT && !isSafeInteger(b)) throw lostRemainder();
+  if (nearlyEqual(a, round(a / b) * b)) return 0;
+  return quotient < 1 && a < 0 !== b < 0 ? cleanSum(a, b) : remainder(a, b);
 }
 
 /** The remainder, with the divisor's sign. */

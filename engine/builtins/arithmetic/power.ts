@@ -1,31 +1,46 @@
 import { nearestWhole } from '../../core/noise';
+import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import { realPart, type Scalar } from '../../core/value';
 import { modulus, multiplyScalars, squareRoot } from '../../numerics/complex/arithmetic';
 import { argument, exponential, fromPolar, logarithm, wholePower } from '../../numerics/complex/exponential';
-import { fromDecimal } from '../../numerics/real/decimal';
+import { powerOfTen } from '../../numerics/real/decimal';
 import { toFraction } from '../../numerics/real/fraction';
+import { positiveRoot } from '../../numerics/real/root';
 import { cleanProduct } from './product';
 import { checked, DIVISION_BY_ZERO } from './warnings';
 
 const { exp, pow, E } = Math;
+const { MAX_SAFE_INTEGER } = Number;
 
 /** With larger denominators, irrational exponents would start to pass for fractions. */
 const HIGHEST_ODD_ROOT = 9_999;
 /** How many roundings a whole power of a complex number may be excused. */
 const MOST_ROUNDINGS = 100;
 
+/** 3^40 is odd, but the nearest double is even, which would give (−1)^(3^40) the wrong sign. */
+function checkExact(exponent: number): void {
+  if ((exponent > MAX_SAFE_INTEGER || exponent < -MAX_SAFE_INTEGER) && Number.isFinite(exponent)) {
+    throw new Refusal('domain', 'The exponent of a negative or complex number must be below 2^53 in size');
+  }
+}
+
 /** The double `e` isn't quite e, which e^700 would magnify; and `pow` misses some powers of ten by a bit. */
 function realPower(base: number, exponent: number): number {
   if (base === E) return exp(exponent);
-  return base === 10 && (exponent | 0) === exponent ? fromDecimal(1, exponent) : pow(base, exponent);
+  if (base === 10 && (exponent | 0) === exponent) return powerOfTen(exponent);
+  if (base === -1) checkExact(exponent);
+  const degree = 1 / exponent;
+  return degree > 2 && (degree | 0) === degree ? positiveRoot(base, degree) : pow(base, exponent);
 }
 
 /** Real where the exponent is whole or an odd root, otherwise the principal value. */
 function powerOfNegative(base: number, exponent: number): Scalar {
-  const whole = nearestWhole(exponent);
-  if (whole !== undefined) return pow(base, whole);
   const size = realPower(-base, exponent);
+  if (size === 0) return 0;
+  checkExact(exponent);
+  const whole = nearestWhole(exponent);
+  if (whole !== undefined) return Number.isFinite(whole) ? pow(base, whole) : NaN;
   const fraction = toFraction(exponent, HIGHEST_ODD_ROOT);
   if (fraction && fraction.denominator % 2 === 1) return fraction.numerator % 2 === 0 ? size : -size;
   return fromPolar(size, 180 * (exponent % 2), 'deg');
@@ -46,6 +61,7 @@ function powerOfNonzero(base: Scalar, exponent: Scalar): Scalar {
   const whole = nearestWhole(exponent);
   const size = pow(modulus(base), exponent);
   if (size === 0) return 0;
+  checkExact(exponent);
   if (whole === undefined || !Number.isFinite(whole) || size === Infinity) {
     return fromPolar(size, argument(base) * exponent, 'rad');
   }

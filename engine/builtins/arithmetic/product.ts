@@ -17,9 +17,11 @@ function dropFaintPart(z: Scalar, roundings: number): Scalar {
  * operand has so faint a part itself, as 1 + 1e-20i does, the result's is real and stays.
  */
 export function cleanProduct(result: Scalar, a: Scalar, b: Scalar, roundings: number = 1): Scalar {
-  const clean = dropFaintPart(result, roundings);
-  if (clean === result) return result;
-  return dropFaintPart(a, roundings) === a && dropFaintPart(b, roundings) === b ? clean : result;
+  if (typeof result === 'number') return result;
+  const slope = result.im / result.re;
+  if (slope * slope > 1e-24 && slope * slope < 1e24) return result;
+  const inherited = dropFaintPart(a, roundings) !== a || dropFaintPart(b, roundings) !== b;
+  return inherited ? result : dropFaintPart(result, roundings);
 }
 
 // `x - x === 0` is the cheapest test on Hermes that x is finite.

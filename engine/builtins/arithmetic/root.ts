@@ -2,16 +2,8 @@ import { nearestWhole } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar } from '../../core/value';
+import { positiveRoot } from '../../numerics/real/root';
 import { power } from './power';
-
-const { pow } = Math;
-
-/** One Newton step mends the rounding of 1/n, which would cost the cube root of 1e300 two digits. */
-function positiveRoot(x: number, n: number): number {
-  const guess = pow(x, 1 / n);
-  const step = (x / pow(guess, n - 1) - guess) / n;
-  return step - step === 0 ? guess + step : guess;
-}
 
 /** The principal root, but real for an odd root of a negative number. */
 export function nthRoot(z: Scalar, degree: number, env: Environment): Scalar {

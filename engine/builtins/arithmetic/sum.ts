@@ -1,25 +1,11 @@
-import { nearlyEqual } from '../../core/noise';
 import type { Environment } from '../../core/settings';
 import { complex, imaginaryPart, realPart, type Scalar } from '../../core/value';
 import { negateScalar } from '../../numerics/complex/arithmetic';
-import { decimalSum } from '../../numerics/real/decimal';
+import { cleanSum } from '../../numerics/real/clean-sum';
 import { checked } from './warnings';
 
-const { abs } = Math;
-const { isSafeInteger } = Number;
-
-/** a + b, rid of the rounding noise that is laid bare when leading digits cancel. */
-export function cleanSum(a: number, b: number): number {
-  const sum = a + b;
-  const cancels = abs(sum) < 0.45 * abs(a - b);
-  if (!cancels || sum === 0 || (isSafeInteger(a) && isSafeInteger(b))) return sum;
-  const decimal = decimalSum(a, b);
-  if (decimal === decimal) return decimal;
-  return nearlyEqual(a, -b) ? 0 : sum;
-}
-
-// The next two are the hottest functions in the engine. Their margin is positive and finite only if nothing
-// overflowed and no leading digit cancelled: the terms add up, or one is over 2.6 times the other.
+// The margin below is positive and finite only if nothing overflowed and no leading digit cancelled: the terms
+// add up, or one is over 2.6 times the other.
 
 export function addReals(a: number, b: number, env: Environment): Scalar {
   const sum = a + b;

@@ -40,9 +40,11 @@ export function logarithm(z: Scalar): Scalar {
 export function wholePower(z: Scalar, power: number): Scalar {
   let result: Scalar = 1;
   let square = power < 0 ? divideScalars(1, z) : z;
-  for (let rest = Math.abs(power); rest > 0; rest = Math.floor(rest / 2)) {
-    if (rest % 2 === 1) result = multiplyScalars(result, square);
-    square = multiplyScalars(square, square);
+  for (let rest = power < 0 ? -power : power; rest > 0;) {
+    const bit = rest & 1;
+    if (bit) result = multiplyScalars(result, square);
+    rest = (rest - bit) / 2;
+    if (rest > 0) square = multiplyScalars(square, square);
   }
   return result;
 }

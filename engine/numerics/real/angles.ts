@@ -1,6 +1,7 @@
 import { isNoise, nearestWhole } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { AngleUnit } from '../../core/settings';
+import { cleanSum } from './clean-sum';
 
 // Hermes finds a local name much faster than a property of the global Math.
 const { abs, cos, round, sin, PI, SQRT1_2 } = Math;
@@ -28,7 +29,8 @@ function sineOfDegrees(degrees: number, quarters: number): number {
   const turn = degrees % 360;
   const nearest = round(turn / 90);
   const offset = turn - 90 * nearest;
-  const rest = abs(offset) < 1 && isNoise(abs(offset), abs(degrees)) ? 0 : offset;
+  // Leading digits cancel in 89.999999 − 90, so that follows the rule for any such difference.
+  const rest = abs(offset) < 1 ? cleanSum(degrees, offset - degrees) : offset;
   const quadrant = (nearest + quarters) & 3;
   const value = quadrant & 1 ? cos(toRadians(rest)) : smallSine(rest);
   return quadrant & 2 ? 0 - value : value;

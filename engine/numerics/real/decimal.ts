@@ -2,46 +2,53 @@ import { nearlyEqual } from '../../core/noise';
 
 // A double that was typed as a decimal of up to 15 digits still tells which decimal that was.
 
-const { abs, floor, log10, round } = Math;
+const { floor, log10, round } = Math;
 
 const DECIMAL_DIGITS = 15;
+const NOT_DECIMAL = NaN;
 /** 10^22 is the last power of ten that a double holds exactly. */
 const LAST_EXACT_POWER = 22;
+const SMALLEST_POWER = -324;
+const LARGEST_POWER = 308;
 /** Parsed, because `10 ** n` is a bit out on some engines. */
-const POWERS_OF_TEN = Array.from({ length: 309 }, (_, power) => Number(`1e${power}`));
+const POWERS_OF_TEN = Array.from({ length: LARGEST_POWER - SMALLEST_POWER + 1 }, (_, at) =>
+  Number(`1e${SMALLEST_POWER + at}`),
+);
 
-/** The double nearest to `whole` × 10^`exponent`. */
-export function fromDecimal(whole: number, exponent: number): number {
-  if (exponent > LAST_EXACT_POWER || exponent < -LAST_EXACT_POWER) return Number(`${whole}e${exponent}`);
-  return exponent < 0 ? whole / POWERS_OF_TEN[-exponent] : whole * POWERS_OF_TEN[exponent];
+export function powerOfTen(exponent: number): number {
+  if (exponent > LARGEST_POWER) return Infinity;
+  return exponent < SMALLEST_POWER ? 0 : POWERS_OF_TEN[exponent - SMALLEST_POWER];
 }
 
 /** `x` with its decimal point moved right, to within rounding. */
 function shiftPoint(x: number, places: number): number {
   if (places > 300) return shiftPoint(x * 1e300, places - 300);
-  return places < 0 ? x / POWERS_OF_TEN[-places] : x * POWERS_OF_TEN[places];
+  return places < 0
+    ? x / POWERS_OF_TEN[-places - SMALLEST_POWER]
+    : x * POWERS_OF_TEN[places - SMALLEST_POWER];
+}
+
+/** The double nearest to `whole` × 10^`exponent`. */
+export function fromDecimal(whole: number, exponent: number): number {
+  const exact = exponent <= LAST_EXACT_POWER && exponent >= -LAST_EXACT_POWER;
+  return exact ? shiftPoint(whole, exponent) : Number(`${whole}e${exponent}`);
 }
 
 /** The decimal place of the 15th digit of a finite `x` that isn't 0. */
-function lastPlace(x: number): number {
-  const places = DECIMAL_DIGITS - 1 - floor(log10(abs(x)));
+export function lastPlace(x: number): number {
+  const size = x < 0 ? -x : x;
+  const exponent = floor(log10(size));
   // The logarithm of 999999999999999 rounds up to 15.
-  return abs(shiftPoint(x, places)) < 99999999999999.95 ? places + 1 : places;
+  return DECIMAL_DIGITS - exponent - (size < POWERS_OF_TEN[exponent - SMALLEST_POWER] ? 0 : 1);
 }
 
 /** `x` in units of that decimal place, or NaN unless it is a whole number of them. */
 export function decimalUnits(x: number, places: number): number {
   const shifted = shiftPoint(x, places);
   const whole = round(shifted);
-  return abs(shifted - whole) <= 3.4e-16 * abs(whole) && fromDecimal(whole, -places) === x ? whole : NaN;
-}
-
-/** The fewest decimal places that write `x`, or NaN if it takes over 15 digits. */
-export function fewestPlaces(x: number): number {
-  let places = lastPlace(x);
-  let units = decimalUnits(x, places);
-  for (; units % 10 === 0; units /= 10) places--;
-  return Number.isNaN(units) ? NaN : places;
+  const miss = shifted - whole;
+  // Three roundings, squared. Most numbers fail this cheap test, and skip the exact one.
+  return miss * miss <= 1.2e-31 * whole * whole && fromDecimal(whole, -places) === x ? whole : NOT_DECIMAL;
 }
 
 /** The exact sum of two decimals of up to 15 digits and like size; NaN if either is no such decimal. */
@@ -60,10 +67,14 @@ export function decimalSum(a: number, b: number): number {
 export function roundToPlaces(x: number, places: number): number {
   if (x === 0 || x - x !== 0) return x;
   if (x < 0) return 0 - roundToPlaces(-x, places);
+  const shifted = x * powerOfTen(places);
+  const nearest = round(shifted);
+  const clearOfTie = shifted < 1e12 && shifted - nearest < 0.49 && nearest - shifted < 0.49;
+  if (clearOfTie) return nearest === 0 ? 0 : fromDecimal(nearest, -places);
   const dropped = lastPlace(x) - places;
   if (dropped > DECIMAL_DIGITS) return 0;
   if (dropped < -1) return x;
-  const step = dropped > 0 ? POWERS_OF_TEN[dropped] : 1;
+  const step = dropped > 0 ? powerOfTen(dropped) : 1;
   const units = round(shiftPoint(x, dropped > 0 ? places + dropped : places));
   return fromDecimal(round(units / step), -places);
 }
