@@ -4,6 +4,7 @@ import { isList, type Answer, type Value } from '../core/value';
 import type { Sampler } from '../core/work';
 import { derivative } from '../numerics/derivative/derivative';
 import { integrate } from '../numerics/integration/integrate';
+import type { Estimate } from '../numerics/series/extrapolation';
 import { findRoot } from '../numerics/solver/solve';
 import { finiteArgument, realArgument } from './arguments';
 import type { Word } from './word';
@@ -27,9 +28,11 @@ function bracketArgument(args: readonly Value[]): [number, number] {
   return a < b ? [a, b] : [b, a];
 }
 
-function certainDigits(value: number, error: number): string {
+/** Says so where an error reaches digits that would be shown as if they were right. */
+function warnOfDoubt(what: string, { value, error }: Estimate, allowed: number, env: Environment): void {
+  if (value === 0 || error <= allowed * Math.abs(value)) return;
   const digits = Math.max(Math.floor(Math.log10(Math.abs(value) / error)), 1);
-  return digits === 1 ? 'about 1 digit' : `about ${digits} digits`;
+  env.warn(`${what} is certain to only about ${digits} ${digits === 1 ? 'digit' : 'digits'}`);
 }
 
 function* solveWord([start, ...bracket]: readonly Value[], env: Environment): Sampler<Answer> {
@@ -37,9 +40,7 @@ function* solveWord([start, ...bracket]: readonly Value[], env: Environment): Sa
   const [lower, upper] = bracketArgument(bracket);
   if (guess < lower || guess > upper) throw new Refusal('domain', 'The guess must lie inside the bracket');
   const { x, f, error, iterations } = yield* findRoot(guess, lower, upper);
-  if (error > VISIBLE_ERROR * Math.abs(x)) {
-    env.warn(`The equation is so flat at this root that it is certain to only ${certainDigits(x, error)}`);
-  }
+  warnOfDoubt('The root', { value: x, error }, VISIBLE_ERROR, env);
   return { value: x, details: { iterations, residual: Math.abs(f) } };
 }
 
@@ -51,14 +52,14 @@ function* integrateWord(args: readonly Value[], env: Environment): Sampler<Answe
     throw new Refusal('domain', 'The tolerance must be above 0 and below 1');
   if (from === to) return { value: 0, details: { error: 0, evaluations: 0 } };
   const { value, error, evaluations } = yield* integrate(Math.min(from, to), Math.max(from, to), tolerance);
-  if (value !== 0 && error > Math.max(tolerance, VISIBLE_ERROR) * Math.abs(value)) {
-    env.warn(`The integral is certain to only ${certainDigits(value, error)}`);
-  }
+  warnOfDoubt('The integral', { value, error }, Math.max(tolerance, VISIBLE_ERROR), env);
   return { value: from < to ? value : 0 - value, details: { error, evaluations } };
 }
 
-function* diffWord([at]: readonly Value[]): Sampler<Answer> {
-  return { value: yield* derivative(finiteArgument(at, 'The point')) };
+function* diffWord([at]: readonly Value[], env: Environment): Sampler<Answer> {
+  const slope = yield* derivative(finiteArgument(at, 'The point'));
+  warnOfDoubt('The derivative', slope, VISIBLE_ERROR, env);
+  return { value: slope.value };
 }
 
 export const CALCULUS_WORDS: readonly Word[] = [

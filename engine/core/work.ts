@@ -16,8 +16,8 @@ export type Sampler<Result> = Generator<number, Result, number>;
 export interface SeriesAccumulator {
   /** True once no more terms are wanted. */
   add(term: Scalar): boolean;
-  /** The total, or a refusal where the terms haven't converged. */
-  finish(): Answer;
+  /** The total, or a refusal where the terms haven't converged. `overflowed`: a part of some term did. */
+  finish(overflowed?: boolean): Answer;
 }
 
 /** Runs work to its end without pausing, for inputs known to be small. */

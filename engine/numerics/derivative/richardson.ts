@@ -58,8 +58,10 @@ function* widestStep(x: number, f: number): Sampler<number> {
 export function* differenceSteps(x: number, f: number): Sampler<Step[]> {
   const steps: Step[] = [];
   const size = Math.abs(x);
+  // The first few steps only feed the extrapolation.
+  const widest = (yield* widestStep(x, f)) * SHRINK ** LEVELS;
   const narrowest = 1e-12 * size || 1e-36;
-  for (let wanted = yield* widestStep(x, f); wanted >= narrowest && wanted < Infinity; wanted /= SHRINK) {
+  for (let wanted = widest; wanted >= narrowest && wanted < Infinity; wanted /= SHRINK) {
     // The step that x can really take.
     const h = size + wanted - size;
     steps.push(stepFrom(x, f, h, yield x - h, yield x + h, steps));

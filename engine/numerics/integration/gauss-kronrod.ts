@@ -32,6 +32,8 @@ export interface Quadrature {
   readonly mass: number;
   /** How far the two rules are apart. */
   readonly disagreement: number;
+  /** The same as a share of how much f varies: tiny where f is smooth. */
+  readonly roughness: number;
   /** What the nodes predict for f at the two edges. */
   readonly atStart: number;
   readonly atEnd: number;
@@ -59,12 +61,14 @@ export function gaussKronrod(heights: readonly number[], width: number): Quadrat
   }
   const half = width / 2;
   const apart = Math.abs(kronrod - gauss);
-  const error = spread && spread * Math.min(1, (200 * apart) / spread) ** 1.5;
+  const roughness = spread && apart / spread;
+  const error = spread * Math.min(1, 200 * roughness) ** 1.5;
   return {
     value: kronrod * half,
     error: error * half,
     mass: mass * half,
     disagreement: apart * half,
+    roughness,
     atStart,
     atEnd,
   };

@@ -1,6 +1,6 @@
 import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
-import { roughly } from '../roughly';
+import { roughly } from '../decimals';
 import { isSingular } from './axis';
 import type { Panel } from './panel';
 import { combedPart, finitePart, infinitePart, SWEEPS } from './parts';

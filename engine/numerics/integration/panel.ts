@@ -1,12 +1,12 @@
 import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
-import { roughly } from '../roughly';
+import { roughly } from '../decimals';
 import { isSingular, sampleAll, sampleAt, type Axis, type Sample } from './axis';
-import { climb, sizesOf, standsOut } from './features';
+import { climb, sizesOf, standsOut } from './peaks';
 import { gaussKronrod, LAST, NODES, type Quadrature } from './gauss-kronrod';
 
-/** A pole like 1/x makes the first change between nodes 7.96 times the second; x^−0.95 makes it 7.4. */
-const POLE_STEEPNESS = 7.7;
+/** Each change between nodes over the next, from an edge inwards, for a pole just milder than 1/x. */
+const POLE_RATIOS = [7.7, 3.35, 2.35];
 
 export interface Panel {
   readonly axis: Axis;
@@ -53,8 +53,9 @@ function* hiddenArea(
 }
 
 /** However small beside the rest, as in `1e12 + 1/x`, a pole's area is infinite. */
-function risesToPole(edge: Sample, first: Sample, second: Sample, third: Sample): boolean {
-  return isSingular(edge) && (first.y - second.y) / (second.y - third.y) > POLE_STEEPNESS;
+function risesToPole(inwards: readonly Sample[]): boolean {
+  const change = (at: number): number => inwards[at].y - inwards[at + 1].y;
+  return POLE_RATIOS.every((ratio, at) => change(at) / change(at + 1) > ratio);
 }
 
 /** A node with no value, which may be a hole or an integrable singularity. Three mean a gap in the domain. */
@@ -93,8 +94,7 @@ export function* measure(axis: Axis, start: Sample, end: Sample): Sampler<Panel[
   const before = yield* hiddenArea(axis, start, nodes[0], rule.atStart, noticeable);
   const after = yield* hiddenArea(axis, end, nodes[LAST], rule.atEnd, noticeable);
   const unbounded =
-    risesToPole(start, nodes[0], nodes[1], nodes[2]) ||
-    risesToPole(end, nodes[LAST], nodes[LAST - 1], nodes[LAST - 2]);
+    (isSingular(start) && risesToPole(nodes)) || (isSingular(end) && risesToPole(nodes.slice().reverse()));
   const error = unbounded ? Infinity : rule.error + before + after;
   const oneSided = Math.max(before, after) > 100 * (noticeable + Math.min(before, after));
   const blindSpot = oneSided ? nodes[before > after ? 0 : LAST] : undefined;

@@ -1,14 +1,17 @@
 import type { Sampler } from '../../core/work';
 import { extrapolate } from '../series/extrapolation';
 import { isSingular, sampleAt, type Sample } from './axis';
-import { climb, findJump, sizesOf } from './features';
-import { CENTRE, LAST } from './gauss-kronrod';
+import { findCorner, findJump } from './breaks';
+import { CENTRE } from './gauss-kronrod';
 import { measure, type Panel } from './panel';
 
 const NARROWEST = 1e-12;
 const MOST_STALE_HALVINGS = 4;
 const EXTRAPOLATION_MARGIN = 10;
 const WIDE_RATIO = 100;
+const TRUSTED = 1e-6;
+const SMOOTH = 1e-4;
+const MOST_TURNS = 4;
 
 /** Past these, rounding in x or in f only makes a panel worse. */
 export function canSubdivide({ start, end, approach }: Panel): boolean {
@@ -16,29 +19,40 @@ export function canSubdivide({ start, end, approach }: Panel): boolean {
   return wide && (approach?.stale ?? 0) < MOST_STALE_HALVINGS;
 }
 
-/** The singularity of `1/sqrt(abs(x - 0.3))` must become an edge before it can be extrapolated. */
-function* findPole({ axis, nodes }: Panel): Sampler<Sample | undefined> {
-  const sizes = sizesOf(nodes);
-  const at = sizes.indexOf(Math.max(...sizes));
-  const isCusp = (side: number): boolean =>
-    !(sizes[at + 2 * side] > sizes[at + side]) && !(sizes[at + 3 * side] > sizes[at + 2 * side]);
-  if (at === 0 || at === LAST || !isCusp(-1) || !isCusp(1)) return undefined;
-  const top = yield* climb(axis, nodes, at);
-  return isSingular(top) ? top : undefined;
+/** The middle by exponent, where the ends differ by more than a ratio: `1/x^2` over 1…1e30 takes 100 halvings. */
+function* geometricMiddle({ axis, start, end }: Panel, leastRatio: number): Sampler<Sample | undefined> {
+  const ratio = end.t / start.t;
+  const isWide = ratio > 0 && ratio < Infinity && Math.max(ratio, 1 / ratio) > leastRatio;
+  return isWide ? yield* sampleAt(axis, start.t * Math.sqrt(ratio)) : undefined;
 }
 
-/** The centre, but by exponent where the ends are of unlike size: `1/x^2` over 1…1e30 would take 100 halvings. */
-function* middleOf({ axis, start, end, nodes }: Panel): Sampler<Sample> {
-  const ratio = end.t / start.t;
-  const wide = ratio > 0 && ratio < Infinity && (ratio > WIDE_RATIO || ratio < 1 / WIDE_RATIO);
-  return wide ? yield* sampleAt(axis, start.t * Math.sqrt(ratio)) : nodes[CENTRE];
+/** Good enough that a worse result nearer its singular edge is rounding, as in `(1 - cos(x))/x^2` at 0. */
+function isTrusted({ start, end, error, rule, approach }: Panel): boolean {
+  const isAtEdge = isSingular(start) !== isSingular(end);
+  return isAtEdge && (approach?.stale !== undefined || error < TRUSTED * rule.mass);
+}
+
+/** A search for a jump or a kink is wasted where f is smooth, or swings too fast for the nodes to follow. */
+function mayHoldBreak({ nodes, rule }: Panel): boolean {
+  let turns = 0;
+  for (let at = 2; at < nodes.length; at++) {
+    if (Math.sign(nodes[at].y - nodes[at - 1].y) * (nodes[at - 1].y - nodes[at - 2].y) < 0) turns++;
+  }
+  return rule.roughness > SMOOTH && turns <= MOST_TURNS;
 }
 
 /** Where to cut a panel: the end of its first part and the start of its second. */
 function* chooseCut(panel: Panel): Sampler<[Sample, Sample]> {
-  const jump = yield* findJump(panel.axis, panel.nodes);
+  const { axis, nodes, blindSpot } = panel;
+  if (isTrusted(panel)) return [nodes[CENTRE], nodes[CENTRE]];
+  const isBroken = mayHoldBreak(panel);
+  const jump = isBroken && (yield* findJump(axis, nodes));
   if (jump) return jump;
-  const cut = panel.blindSpot ?? (yield* findPole(panel)) ?? (yield* middleOf(panel));
+  const cut =
+    (yield* geometricMiddle(panel, blindSpot ? WIDE_RATIO ** 2 : WIDE_RATIO)) ??
+    blindSpot ??
+    (isBroken ? yield* findCorner(axis, nodes) : undefined) ??
+    nodes[CENTRE];
   return [cut, cut];
 }
 
@@ -47,16 +61,17 @@ function* chooseCut(panel: Panel): Sampler<[Sample, Sample]> {
  * approach their limit geometrically, so the half at the singular edge takes its value from that limit.
  */
 function extrapolated(parent: Panel, inner: Panel, outer: Panel): Panel {
-  const { totals: earlier = [parent.rule.value], stale } = parent.approach ?? {};
+  const { totals: earlier = [parent.rule.value], stale = 0 } = parent.approach ?? {};
   const total = earlier[earlier.length - 1] + (inner.value + outer.value - parent.rule.value);
   const totals = [...earlier, total];
-  const inherited = stale === undefined ? Infinity : parent.error + outer.error;
+  const inherited = isTrusted(parent) ? parent.error + outer.error : Infinity;
   const limit = extrapolate(totals);
   if (limit && EXTRAPOLATION_MARGIN * limit.error < Math.min(inner.error, inherited)) {
     const value = inner.value + (limit.value - total);
     return { ...inner, value, error: EXTRAPOLATION_MARGIN * limit.error, approach: { totals, stale: 0 } };
   }
-  if (stale === undefined || inner.error <= inherited) return { ...inner, approach: { totals } };
+  // The error beside a faint pole neither shrinks nor grows, and must not be put down to rounding.
+  if (inner.error <= 1.2 * inherited || inner.error === Infinity) return { ...inner, approach: { totals } };
   return {
     ...inner,
     value: parent.value - outer.value,

@@ -1,22 +1,28 @@
 import { MAX_SERIES_TERMS } from '../../core/limits';
 import { complex, type Scalar } from '../../core/value';
-import { modulus } from '../complex/arithmetic';
-import { extrapolate, isSettling } from './extrapolation';
+import { addScalars, modulus } from '../complex/arithmetic';
+import { blockEndAfter, limitOfBlocks, type Block } from './blocks';
+import { createSmoother, type Smoother } from './waves';
 
-const NEGLIGIBLE = 1e-15;
+// All relative to the sum.
+const NEGLIGIBLE_TERM = 1e-15;
+/** Terms too small to count still add up: `1/k^4` has 2e-12 to go when they reach 1e-15. */
+const NEGLIGIBLE_TAIL = 1e-13;
+const LIMIT_TOLERANCE = 1e-11;
+
 const NEGLIGIBLE_RUN = 10;
-/** With each block twice the last, signs that repeat every 2, 3, 4, 5, 6, 8, 10 or 12 terms fit whole. */
-const FIRST_BLOCK = 30;
 /** Late enough that a cut-off such as `if(k < 5000, 1/k^2, 0)` has shown itself. */
 const EXTRAPOLATE_FROM = 15_000;
-const EXTRAPOLATION_TOLERANCE = 1e-11;
+const SMOOTH_FROM = 3_000;
 
 export interface Verdict {
-  readonly ending: 'converged' | 'extrapolated' | 'not finite' | 'unsettled';
+  readonly ending: 'converged' | 'extrapolated' | 'ran out' | 'not finite' | 'unsettled';
   /** The limit, or the partial sum where there is none. */
   readonly total: Scalar;
+  /** For a series that ran out, only those before its zeros. */
   readonly terms: number;
-  readonly largestTerm: number;
+  readonly firstSize: number;
+  readonly largestSize: number;
 }
 
 export interface WatchedSum {
@@ -25,84 +31,90 @@ export interface WatchedSum {
   verdict(): Verdict;
 }
 
-function limitOf(totals: readonly number[], tolerance: number): number {
-  const last = totals[totals.length - 1];
-  if (totals.slice(-4).every((total) => total === last)) return last;
-  const estimate = extrapolate(totals);
-  return estimate && estimate.error <= tolerance ? estimate.value : NaN;
-}
-
 /** A compensated sum that watches for its own limit. Tolerances are relative to at least `leastScale`. */
-export function watchSum(leastScale: number): WatchedSum {
+export function watchSum(firstIndex: number, leastScale: number): WatchedSum {
   let sum = 0;
   let carry = 0;
   let imaginary = 0;
+  let otherScale = leastScale;
   let terms = 0;
-  let run = 0;
-  let zeros = 0;
+  let lastNoticed = 0;
+  let runStart = 0;
+  let firstSize = 0;
   let peak = 0;
-  let blockEnd = FIRST_BLOCK;
-  let ending: Verdict['ending'] = 'unsettled';
+  let termsAtBlockEnd = blockEndAfter(firstIndex) - firstIndex + 1;
+  let smoother: Smoother | undefined;
+  let block: Block = { re: 0, im: 0, peak: 0 };
+  const blocks: Block[] = [];
   let limit: Scalar | undefined;
-  const reals: number[] = [];
-  const imaginaries: number[] = [];
-  const peaks: number[] = [];
+  let broken = false;
 
   function endBlock(): boolean {
-    reals.push(sum + carry);
-    imaginaries.push(imaginary);
-    peaks.push(peak);
+    const before = block;
+    const smoothed = smoother && addScalars(complex(before.re, before.im), smoother.mean());
+    blocks.push((block = { re: sum + carry, im: imaginary, peak, smoothed }));
+    const length = firstIndex + terms - 1;
+    const swinging = Math.hypot(block.re - before.re, block.im - before.im) < (peak * length) / 50;
+    smoother = swinging && terms >= SMOOTH_FROM ? createSmoother(length) : undefined;
+    termsAtBlockEnd += length;
     peak = 0;
-    blockEnd *= 2;
-    if (terms < EXTRAPOLATE_FROM || !isSettling(peaks)) return false;
-    const tolerance = EXTRAPOLATION_TOLERANCE * Math.max(Math.hypot(sum, imaginary), leastScale);
-    const re = limitOf(reals, tolerance);
-    const im = limitOf(imaginaries, tolerance);
-    if (Number.isNaN(re + im)) return false;
-    limit = complex(re, im);
-    ending = 'extrapolated';
-    return true;
+    if (terms >= EXTRAPOLATE_FROM)
+      limit = limitOfBlocks(blocks, LIMIT_TOLERANCE * (Math.abs(sum) + otherScale));
+    return limit !== undefined;
+  }
+
+  /** Zeros count as negligible only after a term that was: `poisspdf(k, 1000)` starts with them. */
+  function isDoneAfter(size: number, scale: number): boolean {
+    if (size > 0 && runStart <= lastNoticed) runStart = terms;
+    return hasNegligibleRun() && size * terms <= NEGLIGIBLE_TAIL * scale;
+  }
+
+  function hasNegligibleRun(): boolean {
+    return runStart > lastNoticed && terms - runStart + 1 >= NEGLIGIBLE_RUN;
   }
 
   function add(term: Scalar): boolean {
     const size = typeof term !== 'number' ? modulus(term) : term < 0 ? -term : term;
     if (!(size <= peak)) {
-      if (!(size < Infinity)) {
-        ending = 'not finite';
-        return true;
-      }
+      if (!(size < Infinity)) return (broken = true);
+      firstSize ||= size;
       peak = size;
     }
     if (typeof term !== 'number') {
       imaginary += term.im;
+      otherScale = leastScale + Math.abs(imaginary);
       term = term.re;
     }
-    const after = sum + term;
-    const added = after - sum;
-    carry += sum - (after - added) + (term - added);
+    const before = sum;
+    const after = before + term;
+    const added = after - before;
+    carry += before - (after - added) + (term - added);
     sum = after;
-    terms++;
-    zeros = size === 0 ? zeros + 1 : 0;
-    if (
-      size >
-      NEGLIGIBLE * ((after < 0 ? -after : after) + (imaginary < 0 ? -imaginary : imaginary) + leastScale)
-    )
-      run = 0;
-    else if ((size > 0 || run > 0) && ++run === NEGLIGIBLE_RUN) {
-      ending = 'converged';
-      return true;
-    }
-    return terms === blockEnd && endBlock();
+    const count = ++terms;
+    const scale = (after < 0 ? -after : after) + otherScale;
+    if (size > NEGLIGIBLE_TERM * scale) lastNoticed = count;
+    else if (isDoneAfter(size, scale)) return true;
+    if (smoother) smoother.add(after - block.re + carry, imaginary - block.im);
+    return count === termsAtBlockEnd && endBlock();
   }
 
-  function verdict(): Verdict {
-    return {
-      ending: ending === 'unsettled' && zeros >= MAX_SERIES_TERMS / 2 ? 'converged' : ending,
+  function ending(): Verdict['ending'] {
+    if (limit !== undefined) return 'extrapolated';
+    // The terms of `1/2^k + 1e-16` are negligible one by one, and never shrink.
+    const stalled = terms === MAX_SERIES_TERMS && !(peak < 0.45 * block.peak);
+    if (hasNegligibleRun() && !stalled) return 'converged';
+    if (broken) return 'not finite';
+    return runStart <= lastNoticed && lastNoticed <= MAX_SERIES_TERMS / 2 ? 'ran out' : 'unsettled';
+  }
+
+  return {
+    add,
+    verdict: () => ({
+      ending: ending(),
       total: limit ?? complex(sum + carry, imaginary),
-      terms,
-      largestTerm: Math.max(peak, ...peaks),
-    };
-  }
-
-  return { add, verdict };
+      terms: ending() === 'ran out' ? lastNoticed : terms,
+      firstSize,
+      largestSize: Math.max(peak, ...blocks.map((each) => each.peak)),
+    }),
+  };
 }

@@ -43,18 +43,36 @@ export function createFiniteSum(): SeriesAccumulator {
   return { add, finish };
 }
 
+const SHELF = 2 ** 500;
+
+/** Keeps powers of two aside, since `prod(k/1000, k, 1, 2700)` passes through 1e-433 on its way to 2e-6. */
 export function createFiniteProduct(): SeriesAccumulator {
-  let product: Scalar = 1;
+  let real = 1;
+  let shelves = 0;
+  let others: Scalar = 1;
   let terms = 0;
-  return {
-    add(factor: Scalar): boolean {
-      product =
-        typeof factor === 'number' && typeof product === 'number'
-          ? product * factor
-          : multiplyScalars(product, factor);
-      terms++;
-      return false;
-    },
-    finish: (): Answer => ({ value: product, details: { terms } }),
-  };
+
+  function add(factor: Scalar): boolean {
+    terms++;
+    if (typeof factor !== 'number') others = multiplyScalars(others, factor);
+    else real *= factor;
+    const size = real < 0 ? -real : real;
+    if (size > SHELF && size < Infinity) {
+      real /= SHELF;
+      shelves++;
+    } else if (size * SHELF < 1 && size > 0) {
+      real *= SHELF;
+      shelves--;
+    }
+    return false;
+  }
+
+  function finish(): Answer {
+    let total = real;
+    // Four shelves span all of the doubles.
+    for (let left = Math.min(Math.abs(shelves), 4); left > 0; left--) total *= SHELF ** Math.sign(shelves);
+    return { value: multiplyScalars(total, others), details: { terms } };
+  }
+
+  return { add, finish };
 }

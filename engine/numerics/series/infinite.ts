@@ -6,43 +6,58 @@ import { logarithm } from '../complex/exponential';
 import { watchSum, type Verdict } from './convergence';
 
 const MOST_CANCELLATION = 1e7;
+/** No series needs this many terms only to drop to 0 by overflowing, unless the overflow cut it short. */
+const MOST_TERMS_BEFORE_OVERFLOW = 20;
 
 function notConverged(hint: string, partial: Scalar, terms: number): Refusal {
   return new Refusal('method', 'Not converged', { hint, details: { partial, terms } });
 }
 
-function answerFor({ ending, terms }: Verdict, value: Scalar): Answer {
-  if (ending === 'converged') return { value, details: { terms } };
-  if (ending === 'extrapolated') return { value, details: { terms, extrapolated: 1 } };
-  const hint =
-    ending === 'not finite'
-      ? `Term number ${terms + 1} has no finite value. Check the start, or try a finite end.`
-      : 'The series diverges, or settles too slowly to tell. Try a finite end.';
-  throw notConverged(hint, value, terms);
+function objection({ ending, terms }: Verdict, overflowed: boolean): string | undefined {
+  if (ending === 'unsettled') return 'The series diverges, or settles too slowly to tell. Try a finite end.';
+  if (ending === 'not finite')
+    return `Term number ${terms + 1} has no finite value. Check the start, or try a finite end.`;
+  // `1/ln(k!)` diverges, but reads 0 from k = 171 on.
+  const cutShort = ending === 'ran out' && overflowed && terms > MOST_TERMS_BEFORE_OVERFLOW;
+  return cutShort ? `Term number ${terms + 1} overflows. Try a form with smaller numbers.` : undefined;
 }
 
-/** `sum((-30)^k/k!, k, 0, inf)` is 9e-14, far below the rounding of its terms near 1e12. */
-function isLostInRounding({ ending, total, largestTerm }: Verdict): boolean {
-  const settled = ending === 'converged' || ending === 'extrapolated';
-  return settled && largestTerm > MOST_CANCELLATION * modulus(total);
+function answerFor(verdict: Verdict, value: Scalar, overflowed: boolean): Answer {
+  const { ending, terms } = verdict;
+  const hint = objection(verdict, overflowed);
+  if (hint) throw notConverged(hint, value, terms);
+  return { value, details: ending === 'extrapolated' ? { terms, extrapolated: 1 } : { terms } };
 }
 
-export function createInfiniteSum(): SeriesAccumulator {
-  const sum = watchSum(0);
+/**
+ * Terms that start near their largest and cancel to rounding make 0, as in the series of sin(π). Those of
+ * `(-30)^k/k!` swell to 1e12 first, and their rounding buries a true sum of 9e-14.
+ */
+function afterCancellation({ total, terms, firstSize, largestSize }: Verdict): Scalar {
+  const size = modulus(total);
+  if (largestSize <= MOST_CANCELLATION * size) return total;
+  if (size <= 4e-15 * largestSize && largestSize <= 100 * firstSize) return 0;
+  throw notConverged(
+    'The terms cancel until only rounding is left. Try a form with smaller terms.',
+    total,
+    terms,
+  );
+}
+
+export function createInfiniteSum(from: number): SeriesAccumulator {
+  const sum = watchSum(from, 0);
   return {
     add: sum.add,
-    finish(): Answer {
+    finish(overflowed = false): Answer {
       const verdict = sum.verdict();
-      if (!isLostInRounding(verdict)) return answerFor(verdict, verdict.total);
-      const hint = 'The terms cancel until only rounding is left. Try a form with smaller terms.';
-      throw notConverged(hint, verdict.total, verdict.terms);
+      return { ...answerFor(verdict, verdict.total, overflowed), value: afterCancellation(verdict) };
     },
   };
 }
 
 /** A product converges when the sum of its factors' logarithms does. */
-export function createInfiniteProduct(): SeriesAccumulator {
-  const { add, verdict } = watchSum(1);
+export function createInfiniteProduct(from: number): SeriesAccumulator {
+  const { add, verdict } = watchSum(from, 1);
   let allReal = true;
   let metZero = false;
   return {
@@ -56,12 +71,16 @@ export function createInfiniteProduct(): SeriesAccumulator {
       metZero = factor === 0;
       return metZero || add(logarithm(factor));
     },
-    finish(): Answer {
+    finish(overflowed = false): Answer {
       const logs = verdict();
       if (metZero) return { value: 0, details: { terms: logs.terms + 1 } };
       const size = Math.exp(realPart(logs.total));
       const angle = imaginaryPart(logs.total);
-      return answerFor(logs, complex(size * Math.cos(angle), allReal ? 0 : size * Math.sin(angle)));
+      return answerFor(
+        logs,
+        complex(size * Math.cos(angle), allReal ? 0 : size * Math.sin(angle)),
+        overflowed,
+      );
     },
   };
 }

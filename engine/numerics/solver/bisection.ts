@@ -26,30 +26,38 @@ function isBetween(x: number, a: number, b: number): boolean {
   return a < b ? a < x && x < b : b < x && x < a;
 }
 
-/** Narrows a change of sign, by Newton's steps while they stay inside and keep halving, else by bisection. */
+/** A hole such as that of `sin(x)/x` at 0 says nothing of the side that the root is on, so sample beside it. */
+function* sampleInside(x: number, [a, b]: Crossing): Sampler<Point> {
+  const f = yield x;
+  if (!Number.isNaN(f)) return { x, f };
+  const beside = a.x + (b.x - a.x) * Math.SQRT1_2;
+  return { x: beside, f: yield beside };
+}
+
+/**
+ * Narrows a change of sign, by Newton's steps while they stay inside and keep halving, else by bisection. A
+ * step that fails to halve is first tripled, which steps over a repeated or noisy root and brings in the far end.
+ */
 export function* closeIn([best, other]: Crossing, problem: Problem): Sampler<Point> {
   let lastMove = Infinity;
+  let tripled = false;
   let bisections = 0;
   let growths = 0;
   while (problem.iterations < MAX_ITERATIONS && growths < GROWTHS_AT_A_POLE) {
     if (isCloser(other, best)) [best, other] = [other, best];
     problem.iterations++;
-    let x = best.x - best.f / (yield* slopeAt(best, lastMove, problem));
-    const move = Math.abs(x - best.x);
-    const arrived = move <= SMALLEST_MOVE * Math.abs(best.x);
-    if (!arrived && !(isBetween(x, best.x, other.x) && move < lastMove / 2)) {
+    const move = -best.f / (yield* slopeAt(best, lastMove, problem));
+    const arrived = Math.abs(move) <= SMALLEST_MOVE * Math.abs(best.x);
+    const halved = Math.abs(move) < lastMove / 2;
+    lastMove = Math.abs(move) || Infinity;
+    tripled = !arrived && !halved && !tripled && isBetween(best.x + 6 * move, best.x, other.x);
+    let x = best.x + (tripled ? 3 * move : move);
+    if (!arrived && !tripled && !(halved && isBetween(x, best.x, other.x))) {
       x = middle(best.x, other.x, ++bisections);
       if (!isBetween(x, best.x, other.x)) break;
     }
-    lastMove = move || Infinity;
-    let point = { x, f: yield x };
-    if (Number.isNaN(point.f)) {
-      // A hole such as that of `sin(x)/x` at 0 says nothing about the side that the root is on.
-      x = best.x + (other.x - best.x) * Math.SQRT1_2;
-      point = { x, f: yield x };
-      if (Number.isNaN(point.f)) break;
-    }
-    if (arrived || point.f === 0) return isCloser(point, best) ? point : best;
+    const point = yield* sampleInside(x, [best, other]);
+    if (arrived || point.f === 0 || Number.isNaN(point.f)) return isCloser(point, best) ? point : best;
     const replacesOther = crosses(point, best);
     growths = Math.abs(point.f) > 1.5 * Math.abs((replacesOther ? other : best).f) ? growths + 1 : 0;
     if (replacesOther) other = point;

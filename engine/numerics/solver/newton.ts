@@ -38,7 +38,9 @@ function* shortened(from: Point, move: number, problem: Problem): Sampler<Point 
  */
 function* lengthened(from: Point, best: Point, problem: Problem): Sampler<[Point, Point]> {
   for (let tries = 0; tries < MOST_RESCALINGS && best.f !== 0; tries++) {
-    const x = confine(2 * best.x - from.x, problem);
+    const twice = 2 * best.x - from.x;
+    // Stopping at 0 keeps `x^2 = 2` from 1e30 off the negative root.
+    const x = confine(twice * from.x < 0 && best.x * from.x > 0 ? 0 : twice, problem);
     const point = { x, f: yield x };
     if (crosses(best, point) || !isCloser(point, best)) return [best, point];
     best = point;

@@ -1,6 +1,7 @@
 import type { Sampler } from '../../core/work';
-import { confine, isCloser, type Point, type Problem } from './problem';
-import type { Flank } from './verify';
+import { shortDecimalNear } from '../decimals';
+import { confine, crosses, isCloser, type Point, type Problem } from './problem';
+import { verify, type Flank } from './verify';
 
 const SHARP = 1e-14;
 const LEVEL_BISECTIONS = 30;
@@ -36,18 +37,31 @@ function* centred(root: Point, [left, right]: readonly Flank[], problem: Problem
   return Math.abs(f) <= level / 20 ? { x, f } : root;
 }
 
-/** Picks the best number among those that f can't tell apart: a far shorter decimal, else the middle one. */
-export function* polish(found: Point, flanks: readonly Flank[], problem: Problem): Sampler<Polished> {
-  const size = Math.abs(found.x);
-  if (size === 0) return { x: 0, f: 0, error: 0 };
-  const error = Math.max(flanks[0].blur, flanks[1].blur, SHARP * size);
-  const root = error > SHARP * size ? yield* centred(found, flanks, problem) : found;
+function errorOf([left, right]: readonly Flank[]): number {
+  const blur = Math.max(left.blur, right.blur);
+  // A root that only touches 0 is symmetric, so its centre is far surer than its edges.
+  return crosses(left.end, right.end) ? blur : blur / 100;
+}
 
-  const digits = Math.max(Math.round(Math.log10(size / error)) - 3, 1);
-  const x = confine(Number(root.x.toPrecision(digits)), problem);
-  if (Math.abs(x - root.x) <= error / 4) {
+/**
+ * Picks the best of the numbers that f can't tell apart: a far shorter decimal, else the middle one. Gives
+ * nothing where f has no value at that decimal, as `(x^2 - 1)/(x - 1) = 2` has none at 1.
+ */
+export function* polish(
+  found: Point,
+  flanks: readonly Flank[],
+  problem: Problem,
+): Sampler<Polished | undefined> {
+  if (found.x === 0) return { x: 0, f: 0, error: 0 };
+  const sharp = SHARP * Math.abs(found.x);
+  const blur = Math.max(flanks[0].blur, flanks[1].blur, sharp);
+  const root = blur > sharp ? yield* centred(found, flanks, problem) : found;
+
+  const x = shortDecimalNear(root.x, blur / 4);
+  if (x !== undefined && x === confine(x, problem)) {
     const short = { x, f: yield x };
+    if (Number.isNaN(short.f)) return undefined;
     if (!isCloser(root, short)) return { ...short, error: 0 };
   }
-  return { ...root, error };
+  return { ...root, error: errorOf((isCloser(root, found) && (yield* verify(root))) || flanks) };
 }

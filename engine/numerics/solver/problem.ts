@@ -33,3 +33,11 @@ export function crosses(a: Point, b: Point): boolean {
 export function isCloser(a: Point, b: Point): boolean {
   return Math.abs(a.f) < Math.abs(b.f);
 }
+
+export function neighbours(points: readonly Point[], wanted: (a: Point, b: Point) => boolean): Crossing[] {
+  const pairs: Crossing[] = [];
+  for (let at = 1; at < points.length; at++) {
+    if (wanted(points[at - 1], points[at])) pairs.push([points[at - 1], points[at]]);
+  }
+  return pairs;
+}

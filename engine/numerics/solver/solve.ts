@@ -1,10 +1,11 @@
 import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
-import { roughly } from '../roughly';
+import { roughly } from '../decimals';
 import { closeIn } from './bisection';
 import { newton } from './newton';
 import { polish, preferZero, type Polished } from './polish';
 import { MAX_ITERATIONS, type Point, type Problem } from './problem';
+import { isOnSawtooth } from './sawtooth';
 import { survey } from './survey';
 import { verify } from './verify';
 
@@ -15,7 +16,9 @@ export interface Root extends Polished {
 function* accept(candidate: Point, problem: Problem): Sampler<Root | undefined> {
   const point = yield* preferZero(candidate, problem);
   const flanks = yield* verify(point);
-  return flanks && { ...(yield* polish(point, flanks, problem)), iterations: problem.iterations };
+  if (!flanks || (yield* isOnSawtooth(point.x, problem.guess))) return undefined;
+  const root = yield* polish(point, flanks, problem);
+  return root && { ...root, iterations: problem.iterations };
 }
 
 function falseLead(point: Point, changesSign: boolean): string | undefined {

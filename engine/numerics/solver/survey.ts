@@ -1,5 +1,5 @@
 import type { Sampler } from '../../core/work';
-import { crosses, isCloser, scaleOf, type Crossing, type Point, type Problem } from './problem';
+import { crosses, isCloser, neighbours, scaleOf, type Crossing, type Point, type Problem } from './problem';
 
 const OCTAVES = 130;
 const BRACKET_POINTS = 200;
@@ -9,7 +9,7 @@ const EDGE_BISECTIONS = 54;
 /** Finely around the guess, an octave apart over every likely size, and evenly over the bracket. */
 function surveyPlaces({ guess, lower, upper }: Problem): Float64Array {
   const scale = scaleOf(guess);
-  const places = [0, guess];
+  const places = [0, guess, lower, upper, -1e150, 1e150];
   for (let quarter = -28; quarter <= 40; quarter++) {
     const distance = scale * 2 ** (quarter / 4);
     places.push(guess - distance, guess + distance);
@@ -18,16 +18,7 @@ function surveyPlaces({ guess, lower, upper }: Problem): Float64Array {
   const largest = Math.max(scale, 1) * 2 ** OCTAVES;
   for (let size = smallest; size < largest; size *= 2) places.push(-size, size);
   for (let at = 1; at < BRACKET_POINTS; at++) places.push(lower + ((upper - lower) * at) / BRACKET_POINTS);
-  places.push(lower, upper);
   return Float64Array.from(new Set(places.filter((x) => x >= lower && x <= upper && x - x === 0))).sort();
-}
-
-function neighbours(points: readonly Point[], wanted: (a: Point, b: Point) => boolean): Crossing[] {
-  const pairs: Crossing[] = [];
-  for (let at = 1; at < points.length; at++) {
-    if (wanted(points[at - 1], points[at])) pairs.push([points[at - 1], points[at]]);
-  }
-  return pairs;
 }
 
 /** Where to look next: a point to start Newton's method from, or a change of sign. */

@@ -28,6 +28,7 @@ function* walkOut(root: Point, direction: number): Sampler<Flank | undefined> {
   const farthest = (root.f === 0 ? REACH_WHEN_ZERO : REACH_WHEN_FLICKERING) * scaleOf(root.x);
   let floor = Math.abs(root.f);
   let sign = Math.sign(root.f);
+  let zeros = 0;
   let blur = 0;
   let signChanges = 0;
   const nearest = 2 * Number.EPSILON * Math.abs(root.x) || 1e-60;
@@ -35,14 +36,17 @@ function* walkOut(root: Point, direction: number): Sampler<Flank | undefined> {
     const x = root.x + direction * distance;
     const f = yield x;
     const size = Math.abs(f);
-    if (Number.isNaN(f)) return { end: { x, f }, blur, signChanges };
+    if (!(size < Infinity)) return { end: { x, f: NaN }, blur, signChanges };
     if (Math.sign(f) !== sign) signChanges++;
     sign = Math.sign(f);
+    if (size === 0) zeros = distance;
     if (size <= 2 * floor) blur = distance;
     floor ||= size;
     if (size > RISE * floor) return { end: { x, f }, blur, signChanges };
   }
-  return undefined;
+  // `sign(x - 1)` and `nroot(x - 1, 9)` hardly rise, but are 0 at one point alone.
+  const isSharp = root.f === 0 && zeros <= STRIDE * nearest && signChanges === 1;
+  return isSharp ? { end: root, blur: zeros, signChanges } : undefined;
 }
 
 function reachFor(root: Point, signChanges: number): number {
