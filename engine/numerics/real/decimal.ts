@@ -51,6 +51,14 @@ export function decimalUnits(x: number, places: number): number {
   return miss * miss <= 1.2e-31 * whole * whole && fromDecimal(whole, -places) === x ? whole : NOT_DECIMAL;
 }
 
+/** The fewest decimal places that write `x`, or NaN if it takes over 15 digits. */
+export function fewestPlaces(x: number): number {
+  let places = lastPlace(x);
+  let units = decimalUnits(x, places);
+  for (; units % 10 === 0; units /= 10) places--;
+  return Number.isNaN(units) ? NaN : places;
+}
+
 /** The exact sum of two decimals of up to 15 digits and like size; NaN if either is no such decimal. */
 export function decimalSum(a: number, b: number): number {
   const aPlaces = lastPlace(a);
