@@ -1,5 +1,5 @@
 import type { Sampler } from '../../core/work';
-import { extrapolate } from '../series/extrapolation';
+import { differences, extrapolate } from '../series/extrapolation';
 import { isSingular, sampleAt, type Sample } from './axis';
 import { findCorner, findJump } from './breaks';
 import { CENTRE } from './gauss-kronrod';
@@ -56,6 +56,12 @@ function* chooseCut(panel: Panel): Sampler<[Sample, Sample]> {
   return [cut, cut];
 }
 
+/** Rounding moves the totals at random, but the faint pole of `1 + 1e-9/x` adds as much at every halving. */
+function growsSteadily(totals: readonly number[]): boolean {
+  const [a, b, c] = differences(totals.slice(-4));
+  return c / b > 0.98 && Math.abs((a / b) * (c / b) - 1) < 0.05;
+}
+
 /**
  * Halving alone never finishes `x^-0.9` at 0, or `x^-1.1` at infinity. But the totals after each halving
  * approach their limit geometrically, so the half at the singular edge takes its value from that limit.
@@ -70,8 +76,8 @@ function extrapolated(parent: Panel, inner: Panel, outer: Panel): Panel {
     const value = inner.value + (limit.value - total);
     return { ...inner, value, error: EXTRAPOLATION_MARGIN * limit.error, approach: { totals, stale: 0 } };
   }
-  // The error beside a faint pole neither shrinks nor grows, and must not be put down to rounding.
-  if (inner.error <= 1.2 * inherited || inner.error === Infinity) return { ...inner, approach: { totals } };
+  if (inner.error <= inherited || inner.error === Infinity || growsSteadily(totals))
+    return { ...inner, approach: { totals } };
   return {
     ...inner,
     value: parent.value - outer.value,

@@ -19,6 +19,7 @@ export interface Verdict {
   readonly ending: 'converged' | 'extrapolated' | 'ran out' | 'not finite' | 'unsettled';
   /** The limit, or the partial sum where there is none. */
   readonly total: Scalar;
+  readonly partial: Scalar;
   /** For a series that ran out, only those before its zeros. */
   readonly terms: number;
   readonly firstSize: number;
@@ -112,6 +113,7 @@ export function watchSum(firstIndex: number, leastScale: number): WatchedSum {
     verdict: () => ({
       ending: ending(),
       total: limit ?? complex(sum + carry, imaginary),
+      partial: complex(sum + carry, imaginary),
       terms: ending() === 'ran out' ? lastNoticed : terms,
       firstSize,
       largestSize: Math.max(peak, ...blocks.map((each) => each.peak)),

@@ -1,8 +1,8 @@
 import { Refusal } from '../../core/refusal';
-import { complex, imaginaryPart, realPart, type Answer, type Scalar } from '../../core/value';
+import { realPart, type Answer, type Details, type Scalar } from '../../core/value';
 import type { SeriesAccumulator } from '../../core/work';
 import { modulus } from '../complex/arithmetic';
-import { logarithm } from '../complex/exponential';
+import { exponential, logarithm } from '../complex/exponential';
 import { watchSum, type Verdict } from './convergence';
 
 const MOST_CANCELLATION = 1e7;
@@ -22,11 +22,11 @@ function objection({ ending, terms }: Verdict, overflowed: boolean): string | un
   return cutShort ? `Term number ${terms + 1} overflows. Try a form with smaller numbers.` : undefined;
 }
 
-function answerFor(verdict: Verdict, value: Scalar, overflowed: boolean): Answer {
+function detailsOf(verdict: Verdict, partial: Scalar, overflowed: boolean): Details {
   const { ending, terms } = verdict;
   const hint = objection(verdict, overflowed);
-  if (hint) throw notConverged(hint, value, terms);
-  return { value, details: ending === 'extrapolated' ? { terms, extrapolated: 1 } : { terms } };
+  if (hint) throw notConverged(hint, partial, terms);
+  return ending === 'extrapolated' ? { terms, partial, extrapolated: 1 } : { terms };
 }
 
 /**
@@ -50,7 +50,8 @@ export function createInfiniteSum(from: number): SeriesAccumulator {
     add: sum.add,
     finish(overflowed = false): Answer {
       const verdict = sum.verdict();
-      return { ...answerFor(verdict, verdict.total, overflowed), value: afterCancellation(verdict) };
+      const details = detailsOf(verdict, verdict.partial, overflowed);
+      return { value: afterCancellation(verdict), details };
     },
   };
 }
@@ -60,6 +61,7 @@ export function createInfiniteProduct(from: number): SeriesAccumulator {
   const { add, verdict } = watchSum(from, 1);
   let allReal = true;
   let metZero = false;
+  const productOf = (logs: Scalar): Scalar => (allReal ? realPart(exponential(logs)) : exponential(logs));
   return {
     add(factor: Scalar): boolean {
       if (typeof factor !== 'number') allReal = false;
@@ -74,13 +76,8 @@ export function createInfiniteProduct(from: number): SeriesAccumulator {
     finish(overflowed = false): Answer {
       const logs = verdict();
       if (metZero) return { value: 0, details: { terms: logs.terms + 1 } };
-      const size = Math.exp(realPart(logs.total));
-      const angle = imaginaryPart(logs.total);
-      return answerFor(
-        logs,
-        complex(size * Math.cos(angle), allReal ? 0 : size * Math.sin(angle)),
-        overflowed,
-      );
+      const details = detailsOf(logs, productOf(logs.partial), overflowed);
+      return { value: productOf(logs.total), details };
     },
   };
 }

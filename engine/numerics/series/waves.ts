@@ -36,6 +36,7 @@ export function createSmoother(length: number): Smoother {
 /** The average settles for `sin(k)` too, which has no sum: the terms must be dying away at a steady rate. */
 export function fadesSteadily(peaks: readonly number[]): boolean {
   const [a, b, c, d] = peaks.slice(-4);
-  const ratios = [b / a, c / b, d / c];
-  return Math.max(...ratios) < Math.min(SLOWEST_RATIO, Math.min(...ratios) + STEADY);
+  const [early, late] = [c / b - b / a, d / c - c / b];
+  // A rate that is slowing ever more will stop short of 0.
+  return d / c < SLOWEST_RATIO && Math.abs(early) < STEADY && late <= Math.abs(early);
 }

@@ -1,0 +1,1 @@
+export { IntegrateScreen as default } from '@/components/calculus/integrate-screen';

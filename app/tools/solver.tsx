@@ -1,0 +1,1 @@
+export { SolverScreen as default } from '@/components/calculus/solver-screen';
