@@ -146,3 +146,13 @@ export const CARET_KEYS: readonly KeySpec[] = [
   repeating('left', 'chevron-back', 'Caret left'),
   repeating('right', 'chevron-forward', 'Caret right'),
 ];
+
+export const QUIZ_KEYS: KeyRows = [
+  [...each('digit', '789'), BACKSPACE],
+  [...each('digit', '456'), { ...CLEAR, name: 'AC, clear the answer' }],
+  [...each('digit', '123'), MINUS],
+  [
+    { ...plain('digit', '0'), width: 2 },
+    { name: 'Check', label: 'Check', role: 'commit', action: { kind: 'enter' }, width: 2 },
+  ],
+];

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { KeyGrid } from '@/components/calculator/key-grid';
+import { AppText } from '@/components/ui/app-text';
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
 import { Card } from '@/components/ui/card';
 import { FittedText } from '@/components/ui/fitted-text';
@@ -8,28 +10,37 @@ import { Notice } from '@/components/ui/notice';
 import { PlainInput } from '@/components/ui/plain-input';
 import { Fill } from '@/components/ui/row';
 import { ScrollPane } from '@/components/ui/scroll-pane';
-import { CORNER, SPACE } from '@/constants/theme';
+import { QUIZ_KEYS, type KeyAction } from '@/constants/keypads';
+import { CORNER, SPACE, TYPE_SCALE } from '@/constants/theme';
 import { vibrate } from '@/hooks/feedback';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
-import { themedStyles } from '@/hooks/use-theme';
-import { canAnswer, isFinished, isRight, type Quiz } from '@/lib/quiz/play';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { isFinished, isRight, type Quiz } from '@/lib/quiz/play';
 import { correctionText, questionText, verdictText } from '@/lib/quiz/wording';
 import { editAnswer, submitAnswer } from '@/stores/quiz';
 
-import { NumberPad } from './number-pad';
 import { QuizProgress } from './quiz-progress';
+
+/** The question's type grows with the window, so that a class can read it on a tablet. */
+const QUESTION_SHARE_OF_HEIGHT = 0.085;
 
 function check(): void {
   const attempt = submitAnswer();
   if (attempt) vibrate(isRight(attempt) ? 'right' : 'wrong');
 }
 
+function pressKey(action: KeyAction): void {
+  if (action.kind === 'enter') check();
+  else if (action.kind === 'text') editAnswer((typed) => typed + action.text);
+  else editAnswer((typed) => (action.kind === 'backspace' ? typed.slice(0, -1) : ''));
+}
+
 /** An answer brings up the next question at once, and its verdict stays beneath that one. */
 export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
   const styles = useStyles();
-  const { isLandscape, twoPanes } = useLayout();
-  const sideBySide = isLandscape || twoPanes;
+  const { height, isLandscape, isTablet } = useLayout();
+  const size = Math.max(TYPE_SCALE.answer.size, (height * QUESTION_SHARE_OF_HEIGHT) / useTheme().textScale);
   const position = Math.min(quiz.attempts.length + 1, quiz.questions.length);
   const question = questionText(quiz.questions[position - 1]);
   const last = quiz.attempts.at(-1);
@@ -37,7 +48,7 @@ export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
   useAnnouncement(spokenVerdict + (isFinished(quiz) ? '' : `Question ${position}: ${question}`));
 
   return (
-    <Fill style={sideBySide && styles.sideBySide}>
+    <Fill style={isLandscape ? styles.sideBySide : isTablet && styles.column}>
       <Fill>
         <ScrollPane>
           <View style={styles.stack}>
@@ -45,7 +56,9 @@ export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
               <View style={styles.stack} {...KEEP_FOCUS}>
                 <QuizProgress quiz={quiz} position={position} />
                 <View role="status" aria-label="Question">
-                  <FittedText centered>{question}</FittedText>
+                  <FittedText size={size} centered>
+                    {question}
+                  </FittedText>
                 </View>
               </View>
               <PlainInput
@@ -63,7 +76,11 @@ export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
               />
             </Card>
             <View role="status" aria-label="Feedback">
-              {last && (
+              {!last ? (
+                <AppText variant="caption" tone="muted" centered>
+                  Type the answer, then press Check.
+                </AppText>
+              ) : (
                 <Notice
                   tone={isRight(last) ? 'success' : 'danger'}
                   message={verdictText(last)}
@@ -74,8 +91,8 @@ export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
           </View>
         </ScrollPane>
       </Fill>
-      <View style={sideBySide ? styles.padBeside : styles.padBelow}>
-        <NumberPad canCheck={canAnswer(quiz)} onEdit={editAnswer} onCheck={check} />
+      <View style={isLandscape ? styles.padBeside : styles.padBelow} {...KEEP_FOCUS}>
+        <KeyGrid label="Number pad" rows={QUIZ_KEYS} onKey={pressKey} />
       </View>
     </Fill>
   );
@@ -83,6 +100,7 @@ export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
 
 const useStyles = themedStyles(({ textScale }) => ({
   sideBySide: { flexDirection: 'row' },
+  column: { alignSelf: 'center', width: 520, maxHeight: 560 + 160 * textScale },
   stack: { gap: SPACE.md },
   card: { borderRadius: CORNER.xl },
   answer: { fontSize: 26 * textScale, textAlign: 'center' },

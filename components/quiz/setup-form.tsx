@@ -5,11 +5,11 @@ import { FieldMessage } from '@/components/ui/field-message';
 import { Grid } from '@/components/ui/grid';
 import { OptionCard } from '@/components/ui/option-card';
 import { Section } from '@/components/ui/section';
+import { Stepper } from '@/components/ui/stepper';
 import { SPACE } from '@/constants/theme';
-import { DIFFICULTIES, LARGEST_OPERAND } from '@/lib/quiz/questions';
+import { DIFFICULTIES, FEWEST_QUESTIONS, LARGEST_OPERAND, MOST_QUESTIONS } from '@/lib/quiz/questions';
 import { startQuiz, useQuizSetup } from '@/stores/quiz';
 
-import { CountStepper } from './count-stepper';
 import { OperationPicker } from './operation-picker';
 
 const LEVEL_ICONS = { 1: 'walk-outline', 2: 'bicycle-outline', 3: 'rocket-outline' } as const;
@@ -40,7 +40,15 @@ export function SetupForm(): ReactNode {
         </Grid>
       </Section>
       <Section title="Questions">
-        <CountStepper value={setup.total} onChange={(total) => change({ total })} />
+        <Stepper
+          labels={['Fewer questions', 'More questions']}
+          min={FEWEST_QUESTIONS}
+          max={MOST_QUESTIONS}
+          step={5}
+          describe={(total) => `${total} questions`}
+          value={setup.total}
+          onChange={(total) => change({ total })}
+        />
       </Section>
       <Button label="Start quiz" icon="play" disabled={!hasOperation} onPress={startQuiz} />
     </>

@@ -1,10 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
 import { confirm } from '@/stores/confirm';
 import { closeQuiz } from '@/stores/quiz';
-
-import { useUnloadGuard } from './use-unload-guard';
 
 export async function askToEndQuiz(): Promise<boolean> {
   const confirmed = await confirm({

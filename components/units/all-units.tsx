@@ -17,6 +17,11 @@ interface AllUnitsProps {
   readonly onPick: (unit: Unit) => void;
 }
 
+/** A symbol such as "US gal" only repeats the name. */
+function captionOf({ symbol, name }: Unit): string {
+  return symbol.includes(' ') ? name : `${symbol} · ${name}`;
+}
+
 /** The value in every unit of its category. A tap makes that unit the one converted to. */
 export function AllUnits({ choice: { category, to }, texts, onPick }: AllUnitsProps): ReactNode {
   const { card, chosen } = useCardStyles();
@@ -32,11 +37,11 @@ export function AllUnits({ choice: { category, to }, texts, onPick }: AllUnitsPr
             style={[card, styles.tile, unit === to && chosen]}
             onPress={() => onPick(unit)}
           >
-            <FittedText variant="heading" tone={unit === to ? 'accent' : 'text'} centered>
+            <FittedText grouped variant="heading" tone={unit === to ? 'accent' : 'text'} centered>
               {texts?.get(unit) ?? '–'}
             </FittedText>
             <AppText variant="caption" tone="muted" centered>
-              {unit.symbol} · {unit.name}
+              {captionOf(unit)}
             </AppText>
           </Touchable>
         ))}

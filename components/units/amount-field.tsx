@@ -35,11 +35,12 @@ export function AmountField({ value, unit, error, onChangeText }: AmountFieldPro
     <View ref={field} collapsable={false} style={styles.field}>
       <PlainInput
         aria-label="Value"
+        placeholder="A number or formula"
         invalid={Boolean(error)}
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
         selectTextOnFocus
-        style={[styles.input, value.length * textScale <= LARGE_FIGURES && styles.large]}
+        style={[styles.input, value !== '' && value.length * textScale <= LARGE_FIGURES && styles.large]}
         {...input}
       />
       <AppText variant="caption" tone="muted" centered>

@@ -26,7 +26,7 @@ export function ConvertedAmount({ outcome, unit }: ConvertedAmountProps): ReactN
         onPress={() => outcome && void copyText(outcome.text)}
       >
         <View style={styles.figure}>
-          <FittedText tone="accent" centered>
+          <FittedText grouped tone="accent" centered>
             {outcome?.text ?? '–'}
           </FittedText>
         </View>

@@ -1,3 +1,4 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -49,19 +50,21 @@ export function UnitPicker({ label, units, value, onChange }: UnitPickerProps): 
         </Row>
       </Touchable>
       {open && (
-        <Sheet title={`Convert ${label.toLowerCase()}`} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label="Units" style={styles.options}>
-            {units.map((unit) => (
-              <OptionCard
-                key={unit.id}
-                title={unit.name}
-                aria-label={`${unit.name}, ${unit.symbol}`}
-                checked={unit === value}
-                trailing={<AppText tone="muted">{unit.symbol}</AppText>}
-                onPress={() => pick(unit)}
-              />
-            ))}
-          </View>
+        <Sheet tall title={`Convert ${label.toLowerCase()}`} onClose={() => setOpen(false)}>
+          <BottomSheetScrollView>
+            <View role="radiogroup" aria-label="Units" style={styles.options}>
+              {units.map((unit) => (
+                <OptionCard
+                  key={unit.id}
+                  title={unit.name}
+                  aria-label={`${unit.name}, ${unit.symbol}`}
+                  checked={unit === value}
+                  trailing={<AppText tone="muted">{unit.symbol}</AppText>}
+                  onPress={() => pick(unit)}
+                />
+              ))}
+            </View>
+          </BottomSheetScrollView>
         </Sheet>
       )}
     </>
@@ -81,5 +84,5 @@ const useStyles = themedStyles(({ accent }) => ({
     backgroundColor: accent.tint,
   },
   name: { flexShrink: 1 },
-  options: { gap: SPACE.sm },
+  options: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm },
 }));
