@@ -1,4 +1,4 @@
-import { isList, type Success } from '@/engine';
+import { isList, type Outcome } from '@/engine';
 
 import type { Points, Range } from './layers';
 import { drawable } from './ranges';
@@ -37,7 +37,9 @@ export function tabulateLine(expression: string, variable: string, { from, step,
   return `tabulate(${expression}, ${variable}, ${from}, ${from + (count - 0.5) * step}, ${step})`;
 }
 
-export function tabulated({ value }: Success): readonly number[] {
+/** The values that a `tabulate` line gave; none if it was refused. */
+export function tabulated(outcome: Outcome): readonly number[] {
+  const value = outcome.ok ? outcome.value : undefined;
   return value !== undefined && isList(value) ? (value as readonly number[]) : [];
 }
 
@@ -60,10 +62,9 @@ function breaksAfter(ys: readonly number[], at: number): boolean {
   return (at < 2 || leftGrowth > POLE_GROWTH) && (at + 3 >= ys.length || rightGrowth > POLE_GROWTH);
 }
 
-/** The points of a curve from the outcome of its line, with a NaN put in at each pole and jump. */
-export function curvePoints(range: Range, outcome: Success): Points {
+/** The points of a curve from the samples that its line gave, with a NaN put in at each pole and jump. */
+export function curvePoints(range: Range, samples: readonly number[]): Points {
   const { from, step } = stepsOver(range);
-  const samples = tabulated(outcome);
   const xs: number[] = [];
   const ys: number[] = [];
   for (let at = 0; at < samples.length; at++) {

@@ -1,0 +1,58 @@
+import type { CurveLayer, Range } from '@/lib/plot/layers';
+import { curveLine, curvePoints, tabulated, tabulateLine } from '@/lib/plot/sampling';
+import { describeError, FieldProblem } from '@/lib/tool-form';
+
+import { checked, curveName, type Calculator, type Checked } from './form';
+
+export interface Curve extends CurveLayer {
+  readonly series: number;
+  readonly expression: string;
+  /** As `ys`, without the gaps put in, so the samples of all curves line up. */
+  readonly samples: readonly number[];
+  readonly warnings: readonly string[];
+}
+
+export interface Drawing extends Pick<Checked<never>, 'errors'> {
+  readonly range: Range;
+  readonly curves: readonly Curve[];
+}
+
+const LEFT_SIDE = /^\s*(y\d?|\w+\s*\(\s*x\s*\))\s*=(?!=)/;
+
+async function sampleCurve(
+  typed: string,
+  series: number,
+  range: Range,
+  { read, evaluate }: Calculator,
+): Promise<Curve> {
+  const field = curveName(series);
+  const expression = read.formula(field, typed.replace(LEFT_SIDE, ''), { bound: ['x'] });
+  const outcome = await evaluate(curveLine({ expression, variable: 'x', range }));
+  if (!outcome.ok) throw new FieldProblem(field, describeError(outcome.error));
+  const samples = tabulated(outcome);
+  const warnings = samples.every(Number.isNaN) ? ['No real values in this range of x'] : outcome.warnings;
+  return { kind: 'curve', series, expression, samples, warnings, ...curvePoints(range, samples) };
+}
+
+/** One evaluation a curve. A function at fault gets a message, and the others are still drawn. */
+export async function drawCurves(
+  functions: readonly string[],
+  range: Range,
+  calculator: Calculator,
+): Promise<Drawing> {
+  const curves: Curve[] = [];
+  const errors = {};
+  for (const [series, typed] of functions.entries()) {
+    if (typed.trim() === '') continue;
+    const curve = await checked(sampleCurve(typed, series, range, calculator));
+    if (curve.value) curves.push(curve.value);
+    Object.assign(errors, curve.errors);
+  }
+  return { range, curves, errors };
+}
+
+/** NaN where the formula has no real value. */
+export async function heightAt(expression: string, x: number, { evaluate }: Calculator): Promise<number> {
+  const [y = NaN] = tabulated(await evaluate(tabulateLine(expression, 'x', { from: x, step: 1, count: 1 })));
+  return y;
+}
