@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
+type Measurable = Pick<View, 'measureInWindow'>;
+
 interface Scroller {
   /** Scrolls just far enough to show the view, or its top where it is too tall. */
-  reveal(view: View | null): void;
+  reveal(view: Measurable | null): void;
   /** Names the view to reveal whenever the pane is resized, as it is when the keyboard opens. */
-  follow(view: View | null): void;
+  follow(view: Measurable | null): void;
 }
 
 const EnclosingScroller = createContext<Scroller | undefined>(undefined);
@@ -21,7 +23,7 @@ export function ScrollPane({ children }: { readonly children: ReactNode }): Reac
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const followed = useRef<View | null>(null);
+  const followed = useRef<Measurable | null>(null);
 
   const scroller = useMemo<Scroller>(
     () => ({

@@ -17,6 +17,8 @@ interface StepperProps {
   readonly step?: number;
   /** The value in words: "10 digits". */
   readonly describe: (value: number) => string;
+  /** Without its frame, so that two fit side by side on a phone. */
+  readonly compact?: boolean;
   readonly onChange: (value: number) => void;
 }
 
@@ -27,6 +29,7 @@ export function Stepper({
   max,
   step = 1,
   describe,
+  compact,
   onChange,
 }: StepperProps): ReactNode {
   const styles = useStyles();
@@ -38,7 +41,7 @@ export function Stepper({
   }
 
   return (
-    <Row style={styles.stepper}>
+    <Row style={compact ? styles.compact : styles.stepper}>
       <IconButton
         icon="remove"
         label={less}
@@ -47,7 +50,7 @@ export function Stepper({
         onPress={() => move(-step)}
       />
       <Fill>
-        <AppText role="status" variant="heading" centered>
+        <AppText role="status" variant={compact ? 'label' : 'heading'} centered>
           {describe(value)}
         </AppText>
       </Fill>
@@ -57,6 +60,7 @@ export function Stepper({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  compact: { gap: 0 },
   stepper: {
     padding: SPACE.xs,
     borderRadius: CORNER.lg,

@@ -34,7 +34,7 @@ export function withMargin(range: Range): Range {
   return { min: min - MARGIN * (max - min), max: max + MARGIN * (max - min) };
 }
 
-function* extentOf(values: readonly number[]): Sliced<Range> {
+export function* extentOf(values: readonly number[]): Sliced<Range> {
   let { min, max } = NOTHING;
   yield* eachRange(values.length, (from, to) => {
     for (let at = from; at < to; at++) {

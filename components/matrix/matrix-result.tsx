@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+
+import { SaveDataDialog } from '@/components/data-box/save-data-dialog';
+import { ResultCard } from '@/components/tool/result-card';
+import { Button } from '@/components/ui/button';
+import { formatValue, type List, type Matrix, type Success } from '@/engine';
+import { copyText } from '@/hooks/feedback';
+import { useNumberFormat } from '@/hooks/use-number-format';
+import type { ToolRequest } from '@/lib/tool-form';
+import { describeEigenvalues, OPERATIONS, storable, type Operation } from '@/lib/tools/matrix';
+
+import { Eigenvectors } from './eigenvectors';
+
+interface MatrixResultProps {
+  readonly operation: Operation;
+  readonly request: ToolRequest;
+  readonly outcome: Success;
+}
+
+export function MatrixResult({ operation, request, outcome }: MatrixResultProps): ReactNode {
+  const format = useNumberFormat();
+  const [saving, setSaving] = useState(false);
+  const eigenvalues = outcome.details.eigenvalues as List | undefined;
+  const toSave = storable(outcome);
+
+  const actions = (
+    <>
+      {eigenvalues && (
+        <Button
+          label="Copy eigenvalues"
+          icon="copy-outline"
+          look="tinted"
+          grow
+          onPress={() => void copyText(formatValue(eigenvalues, format))}
+        />
+      )}
+      {toSave && (
+        <Button
+          label="Save as matrix"
+          icon="save-outline"
+          look="tinted"
+          grow
+          onPress={() => setSaving(true)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ResultCard
+        kind="matrix"
+        label={OPERATIONS[operation].answer}
+        answer={eigenvalues && describeEigenvalues(eigenvalues, format)}
+        actions={actions}
+        outcome={outcome}
+        request={request}
+      >
+        {eigenvalues && <Eigenvectors values={eigenvalues} vectors={outcome.value as Matrix} />}
+      </ResultCard>
+      {saving && toSave && <SaveDataDialog data={toSave} onClose={() => setSaving(false)} />}
+    </>
+  );
+}
