@@ -30,6 +30,8 @@ const KIND_NAMES = {
 const SHOWN_AT_FIRST = 8;
 
 function remarkOn({ findings, searching }: Graph): string | undefined {
+  if (findings.tooFine.length > 0)
+    return `Zoom in to list the points of ${joinWithAnd(findings.tooFine.map(curveName))}.`;
   if (!findings.complete) return 'Only those nearest the middle are listed. Zoom in or pan for the rest.';
   if (findings.features.length > 0) return undefined;
   return searching

@@ -5,12 +5,14 @@ import { LineSample } from '@/components/plot/line-sample';
 import { Plot } from '@/components/plot/plot';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { SPACE } from '@/constants/theme';
 import { formatValue } from '@/engine';
 import { vibrate } from '@/hooks/feedback';
 import { useLayout } from '@/hooks/use-layout';
 import { useNumberFormat } from '@/hooks/use-number-format';
+import { throughFeatures } from '@/lib/graph/features';
 import { curveName } from '@/lib/graph/form';
 import { formatHeight } from '@/lib/graph/table';
 import { tappedX } from '@/lib/graph/view';
@@ -40,7 +42,8 @@ export function GraphCard({ graph }: { readonly graph: Graph }): ReactNode {
   const layers = useMemo((): Layer[] => {
     const marked = searching ? [] : findings.features;
     const marks: Layer = { kind: 'marks', xs: marked.map(({ x }) => x), ys: marked.map(({ y }) => y) };
-    if (!trace) return [...curves, marks];
+    const lines = curves.map((curve) => throughFeatures(curve, marked));
+    if (!trace) return [...lines, marks];
     const ys = [...trace.heights.values()];
     return [
       ...curves,
@@ -67,6 +70,13 @@ export function GraphCard({ graph }: { readonly graph: Graph }): ReactNode {
       />
       <Readout graph={graph} />
       <ViewButtons graph={graph} />
+      {findings.tooFine.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`This picture of ${joinWithAnd(findings.tooFine.map(curveName))} is misleading`}
+          hint="The curve changes too fast to draw at this scale. Zoom in."
+        />
+      )}
     </Card>
   );
 }

@@ -67,8 +67,8 @@ export function GraphScreen(): ReactNode {
         first={
           <>
             {!twoPanes && picture}
-            <FunctionFields graph={graph} />
             <Examples examples={EXAMPLES} onPick={(fields) => setFields({ ...AUTOMATIC_VIEW, ...fields })} />
+            <FunctionFields graph={graph} />
             {!twoPanes && figures}
             {plots && <RangeFields errors={graph.errors} />}
           </>

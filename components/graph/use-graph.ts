@@ -22,7 +22,7 @@ export interface Graph extends Pick<Drawing, 'errors'> {
 }
 
 const NO_DRAWING: Drawing = { range: USUAL_RANGE, curves: [], errors: {} };
-const NO_FINDINGS: Findings = { features: [], complete: true };
+const NO_FINDINGS: Findings = { features: [], tooFine: [], complete: true };
 
 /** While a field is at fault, the last good range stays. */
 function useRange(axis: 'x' | 'y', from: string, to: string, automatic: Range): Required<Checked<Range>> {
@@ -53,7 +53,7 @@ export function useGraph({ functions, xMin, xMax, yMin, yMax, at }: GraphForm): 
     useMemo(() => automaticY(drawing, suspects), [drawing, suspects]),
   );
   const { latest: findings = NO_FINDINGS, pending: searching } = useCalculated(
-    useCallback((calculator: Calculator) => findFeatures(suspects, range, calculator), [suspects, range]),
+    useCallback((calculator: Calculator) => findFeatures(drawing, suspects, calculator), [drawing, suspects]),
   );
   const { latest: trace } = useCalculated(
     useCallback(

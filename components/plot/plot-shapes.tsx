@@ -1,9 +1,19 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { CORNER } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Shape } from '@/lib/plot/canvas';
+
+function placement({ left, top, width, height, angle }: Shape): ViewStyle {
+  if (angle === undefined) return { left, top, width, height };
+  // Layout snaps to whole pixels, which makes a line wobble; a transform doesn't.
+  return {
+    width,
+    height,
+    transform: [{ translateX: left }, { translateY: top }, { rotate: `${angle.toFixed(4)}rad` }],
+  };
+}
 
 export const PlotShapes = memo(function PlotShapes({
   shapes,
@@ -12,21 +22,19 @@ export const PlotShapes = memo(function PlotShapes({
 }): ReactNode {
   const styles = useStyles();
   const colors = useTheme().series;
-  return shapes.map(({ look, left, top, width, height, angle, series }, at) => (
+  return shapes.map((shape, at) => (
     <View
       key={at}
       style={[
-        styles[look],
-        { left, top, width, height },
-        // Fixed notation, since a phone can't read an angle with an exponent.
-        angle !== undefined && { transform: [{ rotate: `${angle.toFixed(4)}rad` }] },
-        series !== undefined && { backgroundColor: colors[series] },
+        styles[shape.look],
+        placement(shape),
+        shape.series !== undefined && { backgroundColor: colors[shape.series] },
       ]}
     />
   ));
 });
 
-const PLACED = { position: 'absolute' } as const;
+const PLACED = { position: 'absolute', left: 0, top: 0 } as const;
 const ROUND = { ...PLACED, borderRadius: CORNER.sm };
 
 const useStyles = themedStyles(({ colors, accent }) => ({

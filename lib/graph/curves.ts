@@ -1,5 +1,5 @@
 import type { CurveLayer, Range } from '@/lib/plot/layers';
-import { curveLine, curvePoints, tabulated, tabulateLine } from '@/lib/plot/sampling';
+import { curveLine, curvePoints, NOISE, tabulated, tabulateLine } from '@/lib/plot/sampling';
 import { describeError, FieldProblem } from '@/lib/tool-form';
 
 import { checked, curveName, type Calculator, type Checked } from './form';
@@ -17,6 +17,7 @@ export interface Drawing extends Pick<Checked<never>, 'errors'> {
   readonly curves: readonly Curve[];
 }
 
+const PROBES = 12;
 const LEFT_SIDE = /^\s*(y\d?|\w+\s*\(\s*x\s*\))\s*=(?!=)/;
 
 async function sampleCurve(
@@ -55,4 +56,25 @@ export async function drawCurves(
 export async function heightAt(expression: string, x: number, { evaluate }: Calculator): Promise<number> {
   const [y = NaN] = tabulated(await evaluate(tabulateLine(expression, 'x', { from: x, step: 1, count: 1 })));
   return y;
+}
+
+/** Whether the curve strays from its drawing between samples: sampled every 0.05, sin(120πx) is a flat line. */
+export async function isTooFine(
+  { expression, xs, ys }: Curve,
+  range: Range,
+  { evaluate }: Calculator,
+): Promise<boolean> {
+  // An irrational share of the range, so that no probe falls on a sample.
+  const step = (range.max - range.min) / (PROBES + Math.SQRT1_2);
+  const steps = { from: range.min + step, step, count: PROBES };
+  const pairs = tabulated(await evaluate(tabulateLine(expression, 'x', steps)))
+    .map((y, probe) => {
+      const x = steps.from + probe * step;
+      const at = xs.findIndex((sampled) => sampled > x);
+      return [y, ys[at] - (ys[at] - ys[at - 1]) * ((xs[at] - x) / (xs[at] - xs[at - 1]))];
+    })
+    .filter((pair) => pair.every(Number.isFinite));
+  const highest = Math.max(...pairs.flat());
+  const allowed = (highest - Math.min(...pairs.flat())) / 10 + NOISE * Math.abs(highest);
+  return pairs.filter(([y, drawn]) => Math.abs(y - drawn) > allowed).length >= PROBES / 4;
 }

@@ -1,5 +1,5 @@
 import type { Points, Range } from '@/lib/plot/layers';
-import { curvePoints } from '@/lib/plot/sampling';
+import { curvePoints, NOISE } from '@/lib/plot/sampling';
 
 import type { Curve, Drawing } from './curves';
 
@@ -12,9 +12,6 @@ export interface Suspect {
   readonly guess: number;
   readonly bracket: Range;
 }
-
-/** Samples that differ by less than this share of their size are equal but for rounding. */
-const NOISE = 1e-13;
 
 function difference(a: number, b: number): number {
   return Math.abs(a - b) <= NOISE * Math.abs(a) ? 0 : a - b;

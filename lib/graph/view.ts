@@ -1,7 +1,7 @@
 import type { AngleUnit } from '@/engine';
 import type { Point, Range } from '@/lib/plot/layers';
 import { curveHeights, FARTHEST, isTooNarrow, union, withMargin } from '@/lib/plot/ranges';
-import { roundStep, snap } from '@/lib/plot/ticks';
+import { decadeAbove, roundStep, snap } from '@/lib/plot/ticks';
 import { FieldProblem } from '@/lib/tool-form';
 
 import type { Drawing } from './curves';
@@ -39,14 +39,20 @@ export function automaticY({ curves, range }: Drawing, suspects: readonly Suspec
   const heightsOver = (over: Range): Range => union(curves.map((curve) => curveHeights(curve, over)));
   const all = heightsOver(range);
   if (all.min > all.max) return USUAL_RANGE;
-  const places = suspects.length > 0 ? suspects.map(({ guess }) => guess) : [middleOf(range)];
+  const gapEdges = curves.flatMap(({ xs, ys }) =>
+    xs.filter((_, at) => at > 0 && Number.isNaN(ys[at]) !== Number.isNaN(ys[at - 1])),
+  );
+  const places = [...suspects.map(({ guess }) => guess), ...gapEdges];
+  if (places.length === 0) places.push(middleOf(range));
   const busy = union(places.map((x) => ({ min: x, max: x })));
   const reach = Math.max(0.25 * spanOf(busy), (0.28 * spanOf(range) - spanOf(busy)) / 2);
   const near = heightsOver({
     min: Math.max(range.min, busy.min - reach),
     max: Math.min(range.max, busy.max + reach),
   });
-  return withMargin(spanOf(near) > 0 && spanOf(all) > 5 * spanOf(near) ? near : all);
+  const heights = spanOf(near) > 0 && spanOf(all) > 5 * spanOf(near) ? near : all;
+  const hasRoot = suspects.some(({ kind }) => kind === 'root');
+  return withMargin(hasRoot ? union([heights, { min: 0, max: 0 }]) : heights);
 }
 
 /** The range that two fields give, a blank one taking its end from `automatic`. */
@@ -75,7 +81,7 @@ export async function readRange(
 function fieldsOf(axis: 'x' | 'y', middle: number, span: number): Partial<ViewFields> {
   const range = { min: middle - span / 2, max: middle + span / 2 };
   if (isTooNarrow(range) || Math.abs(middle) + span > FARTHEST) return {};
-  const step = Number(`1e${Math.floor(Math.log10(span)) - 2}`);
+  const step = decadeAbove(span / 2000);
   return { [`${axis}Min`]: `${snap(range.min, step)}`, [`${axis}Max`]: `${snap(range.max, step)}` };
 }
 

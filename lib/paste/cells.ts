@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 import { eachRange, type Sliced } from '@/lib/slices';
 import { eachPiece } from './pieces';
 import type { Row } from './rows';
-import { quote, Unreadable } from './unreadable';
+import { quote, refuseExcess, Unreadable } from './unreadable';
 
 export interface Table {
   readonly rows: readonly Row[];
@@ -15,7 +15,7 @@ export interface Table {
 /** The first that a text holds serves for all of it. */
 const SEPARATORS = ['\t', ';', ', ', ' ', ','];
 const QUOTED = /"[^"\n]*"/g;
-const BARE_COMMA = /[^\s,]*,\S[^\s,]*/;
+const BARE_COMMA = /[^\s,]{0,20},\S[^\s,]*/;
 const SPLIT_THOUSANDS: Readonly<Record<string, RegExp | undefined>> = {
   ' ': /(?:^|[\s-])([1-9]\d{0,2} 0\d\d)(?!\d)/,
   ',': /(?:^|[\s,-])([1-9]\d{0,2},0\d\d)(?!\d)/,
@@ -98,6 +98,7 @@ export function* splitCells(rows: readonly Row[], bareCommaSeparates: boolean): 
   const table: Table = { rows, cells: [''], starts: [0] };
   for (const piece of pieces) {
     addPiece(table, piece, separator);
+    refuseExcess(table.cells.length);
     yield;
   }
   // What follows the last line break is no cell.

@@ -32,6 +32,8 @@ const DECIMAL_COMMA: NumberStyle = {
   remark: ', with decimal commas',
 };
 
+const LOOKS_NUMERIC = /^ *[+-]?[\d.,]+([eE][+-]?[\d.,]+)? *$/;
+
 /** The index of the first cell that passes the test, or -1. */
 function* findCell({ cells }: Table, test: (cell: string) => boolean): Sliced<number> {
   let found = -1;
@@ -66,18 +68,14 @@ function* findStyle(table: Table): Sliced<NumberStyle> {
   if (notGrouping < 0) return GROUPING_COMMA;
   if (notDecimal < 0) return DECIMAL_COMMA;
 
+  // A word is blamed first: with its space it may have changed how the good rows were split.
+  const foreign = yield* findCell(table, (cell) => !LOOKS_NUMERIC.test(cell));
+  if (foreign >= 0) throw badCell(table, foreign);
   const neither = yield* findCell(
     table,
     (cell) => !GROUPING_COMMA.pattern.test(cell) && !DECIMAL_COMMA.pattern.test(cell),
   );
-  if (neither >= 0) {
-    const listed = /^[\d.eE+-]+(,[\d.eE+-]+)+$/.test(table.cells[neither]);
-    throw badCell(
-      table,
-      neither,
-      listed ? "isn't one number. Put a space after a separating comma." : undefined,
-    );
-  }
+  if (neither >= 0) throw badCell(table, neither, "isn't one number. Put a space after a separating comma.");
   const earlier = quote(table.cells[Math.min(notGrouping, notDecimal)]);
   const fault = `and the earlier ${earlier} mark decimals differently. Use a point or a comma throughout.`;
   throw badCell(table, Math.max(notGrouping, notDecimal), fault);

@@ -1,5 +1,6 @@
 import type { Sliced } from '@/lib/slices';
 import { eachPiece } from './pieces';
+import { refuseExcess } from './unreadable';
 
 export interface Row {
   readonly text: string;
@@ -13,8 +14,12 @@ const ASSIGNMENT = /^\s*\w+ *= *(?=\[)/;
 const OPENS_WITH_BRACKET = /^\s*(\w+ *= *)?[([{]/;
 const CLOSES_WITH_BRACKET = /[)\]}][,;]?$/;
 // Only where another row follows: in "(5)\n3\n(2)" the brackets may be an accountant's minus signs.
-const ROW_CLOSING = /[)\]}][\s,;)\]}]*(?=[([{A-Za-z]|$)/g;
+const ROW_CLOSING = /[)\]}][\s,;)\]}]{0,200}(?=[([{A-Za-z]|$)/g;
 const ROW_OPENING = /(^|[\n=])[ \t]*[([{][ \t([{]*/g;
+/** Nothing but empty cells, or the fence around a block of code. */
+const BLANK = /^[\s,;"`]*$/;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
 const PADDING = ' \t,;';
 
 export function isBracketed(text: string): boolean {
@@ -38,6 +43,7 @@ function plainCharacters(piece: string): string {
   return piece
     .replace(/[\ufeff\u200b\u200e\u200f]/g, '')
     .replace(/[−–]/g, '-')
+    .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .replace(/[“”]/g, '"')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(SPECIAL_SPACE, ' ');
@@ -62,19 +68,19 @@ export function* splitRows(text: string, semicolonsEndRows: boolean): Sliced<Row
   let number = 0;
 
   const addRow = (line: string): void => {
-    const trimmed = trimRow(line);
     number++;
-    if (trimmed !== '') rows.push({ text: trimmed, number });
+    if (!BLANK.test(line)) rows.push({ text: trimRow(line), number });
   };
 
   yield* eachPiece(bracketed ? withoutAssignment(text) : text, (piece) => {
-    let clean = plainCharacters(multiLine ? joinThousands(piece) : piece);
+    let clean = plainCharacters(multiLine ? joinThousands(piece).replace(/\|/g, '\t') : piece);
     if (bracketed) clean = clean.replace(ROW_CLOSING, '\n').replace(ROW_OPENING, '$1');
     if (semicolonsEndRows) clean = clean.replace(/;/g, '\n');
     const lines = clean.split('\n');
     lines[0] = unfinished + lines[0];
     unfinished = lines.pop() ?? '';
     lines.forEach(addRow);
+    refuseExcess(rows.length);
   });
   addRow(unfinished);
   return rows;

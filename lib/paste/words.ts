@@ -16,10 +16,15 @@ const LABEL =
 const AXIS_NAME = /^[xy]$/i;
 const NAMED_AT_MOST = 3;
 
+/** Under a heading, a row with no digits is a rule or a row of units. */
+function isWordy(text: string, place: number): boolean {
+  return STARTS_WITH_WORD.test(text) || (place > 0 && !/\d/.test(text));
+}
+
 function* countLeadingWords(rows: readonly Row[]): Sliced<number> {
   let count = 0;
   yield* eachRange(rows.length, (_, to) => {
-    while (count < to && STARTS_WITH_WORD.test(rows[count].text)) count++;
+    while (count < to && isWordy(rows[count].text, count)) count++;
   });
   return count;
 }

@@ -23,6 +23,8 @@ const MOST_SAMPLES = 800;
 /** Steps towards a pole grow at least as a logarithm's do, by 1.7; towards a cusp like √|x| they grow less. */
 const POLE_GROWTH = 1.65;
 const JUMP_RATIO = 12;
+/** Samples that differ by less than this share of their size are equal but for rounding. */
+export const NOISE = 1e-13;
 
 /** Round steps land on 0, 1 and the other places where a domain is likely to end. */
 function stepsOver(range: Range): Steps {
@@ -53,9 +55,9 @@ function breaksAfter(ys: readonly number[], at: number): boolean {
   const across = ys[at + 1] - ys[at];
   const before = ys[at] - ys[at - 1];
   const after = ys[at + 2] - ys[at + 1];
-  if (Math.abs(across) > JUMP_RATIO * (Math.abs(before) + Math.abs(after)) + 1e-12 * Math.abs(ys[at]))
-    return true;
-  if (Number.isNaN(across) || (!(before / across < 0) && !(after / across < 0))) return false;
+  if (Number.isNaN(across) || Math.abs(across) + Math.abs(before) <= NOISE * Math.abs(ys[at])) return false;
+  if (Math.abs(across) > JUMP_RATIO * (Math.abs(before) + Math.abs(after))) return true;
+  if (!(before / across < 0 || after / across < 0)) return false;
   const leftGrowth = before / (ys[at - 1] - ys[at - 2]);
   const rightGrowth = after / (ys[at + 3] - ys[at + 2]);
   // At either end of the samples, one side has to tell.

@@ -18,6 +18,11 @@ function decimal(count: number, exponent: number): number {
   return Number(`${count}e${exponent}`);
 }
 
+/** The least power of ten that is no smaller than `size`. */
+export function decadeAbove(size: number): number {
+  return decimal(1, Math.ceil(Math.log10(size)));
+}
+
 /** The least of 1, 2 or 5 times a power of ten that is no smaller than `size`. */
 export function roundStep(size: number): number {
   const exponent = Math.floor(Math.log10(size));
@@ -61,8 +66,7 @@ function axisWithStep(range: Range, step: number): Axis {
   const values = tickValues(range, step);
   const inFull = labelled(values, step, 0);
   if (longestLabel(inFull) <= LONGEST_LABEL) return inFull;
-  const decade = decimal(1, Math.ceil(Math.log10(range.max - range.min)));
-  return labelled(values, step, snap(values[0], decade, Math.trunc));
+  return labelled(values, step, snap(values[0], decadeAbove(range.max - range.min), Math.trunc));
 }
 
 /** The closest round ticks along `length` pixels that leave each label the room that `roomFor` asks. */
