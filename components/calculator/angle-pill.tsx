@@ -6,7 +6,7 @@ import { CORNER, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { updateSettings, useSettings } from '@/stores/settings';
 
-import { CappedText } from './capped-text';
+import { ScaledText } from './scaled-text';
 import { DisplayText } from './display-text';
 
 const UNITS = ['deg', 'rad'] as const;
@@ -18,7 +18,7 @@ export const AnglePill = memo(function AnglePill(): ReactNode {
   return (
     <View role="radiogroup" aria-label="Angle unit" style={styles.pill}>
       <View style={styles.track} />
-      <CappedText maxScale={MAX_LABEL_SCALE}>
+      <ScaledText maxScale={MAX_LABEL_SCALE}>
         {UNITS.map((angleUnit) => (
           <Touchable
             key={angleUnit}
@@ -34,7 +34,7 @@ export const AnglePill = memo(function AnglePill(): ReactNode {
             </View>
           </Touchable>
         ))}
-      </CappedText>
+      </ScaledText>
     </View>
   );
 });

@@ -6,12 +6,18 @@ import { Icon } from '@/components/ui/icon';
 import { MatrixGrid } from '@/components/ui/matrix-grid';
 import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
+import { TYPE_SCALE } from '@/constants/theme';
 import { isMatrix, type Matrix, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
 import { useTheme } from '@/hooks/use-theme';
 import { shortenResult } from '@/lib/history-limits';
 
+import { ScaledText } from './scaled-text';
 import { useCalculatorLayout } from './use-calculator-layout';
+
+/** A matrix whose text is this short has room for cells at this share of the answer's size. */
+const SMALL_MATRIX_LENGTH = 28;
+const SMALL_MATRIX_SHARE = 0.62;
 
 interface AnswerProps {
   readonly success: Success;
@@ -44,7 +50,7 @@ export function Answer({ success, isStale, width }: AnswerProps): ReactNode {
         </Touchable>
         {/* The grid scrolls, so it can't be a button itself. */}
         <Pressable accessible={false} tabIndex={-1} onPress={copy} style={styles.grid}>
-          <MatrixGrid matrix={matrix} color={display.text} />
+          <ScaledText minScale={success.text.length <= SMALL_MATRIX_LENGTH ? answerSize * SMALL_MATRIX_SHARE / TYPE_SCALE.title.size : 0}><MatrixGrid matrix={matrix} color={display.text} /></ScaledText>
         </Pressable>
       </Row>
     );

@@ -27,7 +27,7 @@ export function CalculatorScreen(): ReactNode {
         <Fill>
           {arrangement === 'pane-above' && <WorkPane place="above" />}
           {arrangement === 'stacked' && <Tape />}
-          <Display keyboard={keyboard} fills={arrangement === 'pane-beside'} />
+          <Display keyboard={keyboard} fills={arrangement !== 'stacked'} />
           {!keyboard.isWanted && <Keypad />}
         </Fill>
       </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { KeyAction, KeyRows } from '@/constants/keypads';
 
-import { CappedText } from './capped-text';
+import { ScaledText } from './scaled-text';
 import { Key } from './key';
 import { useCalculatorLayout } from './use-calculator-layout';
 
@@ -19,7 +19,7 @@ interface KeyGridProps {
 export const KeyGrid = memo(function KeyGrid({ label, rows, onKey }: KeyGridProps): ReactNode {
   const { rowHeight } = useCalculatorLayout();
   return (
-    <CappedText maxScale={MAX_LABEL_SCALE}>
+    <ScaledText maxScale={MAX_LABEL_SCALE}>
       <View role="group" aria-label={label}>
         {rows.map((keys, row) => (
           <View key={row} style={{ flexDirection: 'row', height: rowHeight }}>
@@ -29,6 +29,6 @@ export const KeyGrid = memo(function KeyGrid({ label, rows, onKey }: KeyGridProp
           </View>
         ))}
       </View>
-    </CappedText>
+    </ScaledText>
   );
 });

@@ -29,8 +29,9 @@ interface KeyProps {
   readonly onKey: (action: KeyAction) => void;
 }
 
-function labelKind({ role, label = '' }: KeySpec): 'figure' | 'word' | 'symbol' {
-  if (role === 'digit' || role === 'operator') return 'figure';
+function labelKind({ role, label = '' }: KeySpec): 'sign' | 'figure' | 'word' | 'symbol' {
+  if (role === 'operator' || /^[=^,°∞<>]$/.test(label)) return 'sign';
+  if (role === 'digit') return 'figure';
   return /^[a-z]{2}/i.test(label) ? 'word' : 'symbol';
 }
 
@@ -61,10 +62,10 @@ export function Key({ spec, narrow, onKey }: KeyProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors, accent, textScale }) => {
+const useStyles = themedStyles(({ name, colors, accent, textScale }) => {
   const raised = { backgroundColor: colors.card, borderColor: colors.line };
-  const recessed = { backgroundColor: colors.well, borderColor: colors.line };
-  const lineHeight = 28 * textScale;
+  const recessed = { backgroundColor: name === 'light' ? colors.well : colors.surface, borderColor: colors.line };
+  const lineHeight = 32 * textScale;
   return {
     target: { minWidth: 0 },
     face: {
@@ -83,6 +84,8 @@ const useStyles = themedStyles(({ colors, accent, textScale }) => {
     clear: recessed,
     operator: { backgroundColor: accent.tint, borderColor: accent.line },
     commit: { backgroundColor: accent.solid, borderColor: accent.solid },
+    // The typeface draws these small.
+    sign: { fontFamily: TYPEFACE.medium, fontSize: 28 * textScale, lineHeight, userSelect: 'none' },
     figure: { fontFamily: TYPEFACE.bold, fontSize: 23 * textScale, lineHeight, userSelect: 'none' },
     symbol: { fontFamily: TYPEFACE.medium, fontSize: 19 * textScale, lineHeight, userSelect: 'none' },
     word: { fontFamily: TYPEFACE.semibold, fontSize: 15 * textScale, lineHeight, userSelect: 'none' },

@@ -13,7 +13,7 @@ import { createDraft } from '@/stores/drafts';
 import { clearLine } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 
-import { CappedText } from './capped-text';
+import { ScaledText } from './scaled-text';
 import { Key } from './key';
 import { KeyGrid } from './key-grid';
 import { useEnter } from './use-enter';
@@ -62,7 +62,7 @@ export function Keypad(): ReactNode {
   return (
     <>
       <View style={[styles.keypad, isTablet && styles.roomy]} {...KEEP_FOCUS}>
-        <CappedText maxScale={MAX_TAB_SCALE}>
+        <ScaledText maxScale={MAX_TAB_SCALE}>
           <View style={[styles.row, isTablet && styles.apart]}>
             <View style={tabbed}>
               <View style={styles.tabs}>
@@ -80,7 +80,7 @@ export function Keypad(): ReactNode {
               ))}
             </View>
           </View>
-        </CappedText>
+        </ScaledText>
         <View style={[styles.row, styles.apart]}>
           <View style={tabbed}>
             <KeyGrid label="Keys" rows={rows} onKey={onKey} />

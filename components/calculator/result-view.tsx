@@ -27,7 +27,8 @@ export const ResultView = memo(function ResultView(reading: Reading): ReactNode 
   const { stage, outcome } = reading;
   const isWorthSaying = stage === 'entered' || (stage === 'preview' && outcome?.ok);
   useAnnouncement(outcome && isWorthSaying ? spoken(outcome) : undefined);
-  const minHeight = Math.ceil(answerSize * textScale * TYPE_SCALE.answer.leading);
+  const fontSize = answerSize * textScale;
+  const minHeight = Math.ceil(fontSize * TYPE_SCALE.answer.leading);
   return (
     <ScrollView
       tabIndex={0}
@@ -45,6 +46,7 @@ export const ResultView = memo(function ResultView(reading: Reading): ReactNode 
       >
         <Headline {...reading} width={width} />
       </View>
+      {stage === 'empty' && (<DisplayText aria-hidden variant="answer" style={[styles.zero, { fontSize, lineHeight: minHeight }]}>0</DisplayText>)}
       <ResultNotes {...reading} />
     </ScrollView>
   );
@@ -74,5 +76,6 @@ function Headline({ stage, outcome, width }: Reading & { readonly width: number 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'flex-end' },
   working: { justifyContent: 'flex-end' },
+  zero: { textAlign: 'right', opacity: 0.7 },
   quiet: { textAlign: 'right' },
 });

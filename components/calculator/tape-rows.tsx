@@ -22,17 +22,17 @@ function onOneLine(input: string): string {
 export function EntryRow({ entry }: { readonly entry: HistoryEntry }): ReactNode {
   const styles = useStyles();
   const input = onOneLine(entry.input);
-  // A function's result text is its definition over again.
-  const isFunction = entry.resultText.includes(') = ');
-  const result = isFunction ? 'defined' : `= ${shortenResult(entry.resultText, LONGEST_RESULT)}`;
+  // The result of `a = 3`, or of a function's definition, only says the line over again.
+  const repeats = entry.resultText.includes(') = ') || /^\w+\s*=\s*(.+)/.exec(input)?.[1] === entry.resultText;
+  const result = repeats ? 'defined' : `= ${shortenResult(entry.resultText, LONGEST_RESULT)}`;
   return (
     <Touchable aria-label={`Reuse ${input} ${result}`} onPress={() => reuseEntry(entry)} style={styles.entry}>
-      <AppText tone="muted" numberOfLines={1} style={isFunction ? styles.fill : styles.input}>
+      <AppText tone="muted" numberOfLines={1} style={repeats ? styles.fill : styles.input}>
         {input}
       </AppText>
       <AppText
-        variant={isFunction ? 'label' : 'heading'}
-        tone={isFunction ? 'accent' : 'text'}
+        variant={repeats ? 'label' : 'heading'}
+        tone={repeats ? 'accent' : 'text'}
         style={styles.result}
       >
         {result}

@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
@@ -15,20 +15,25 @@ const ENTRIES_SHOWN = 5;
 export const Tape = memo(function Tape(): ReactNode {
   const history = useHistory(({ records }) => records);
   const failed = useEnteredLines((lines) => lines.failed);
+  const isBlank = history.length + failed.length === 0;
   const scroller = useRef<ScrollView>(null);
+  const [height, setHeight] = useState(0);
   const showNewest = (): void => scroller.current?.scrollToEnd({ animated: false });
 
   return (
     <ScrollView
+      // Starting afresh measures the height again.
+      key={String(isBlank)}
       ref={scroller}
       keyboardShouldPersistTaps="always"
-      onLayout={showNewest}
+      onLayout={({ nativeEvent: { layout } }) => {
+if (isBlank) setHeight(layout.height); else showNewest(); }}
       onContentSizeChange={showNewest}
       style={styles.tape}
       contentContainerStyle={styles.content}
     >
-      {history.length + failed.length === 0 ? (
-        <FirstExamples />
+      {isBlank ? (
+        <FirstExamples height={height} />
       ) : (
         <View role="group" aria-label="Recent entries" {...KEEP_FOCUS}>
           {history

@@ -31,6 +31,12 @@ function commandFor(
   return key === 'Enter' ? enter : undefined;
 }
 
+/** React reports the caret on key and mouse events, so it would miss a paste from the menu, or dictation. */
+function reportCaret({ target }: Event): void {
+  if (!(target instanceof HTMLTextAreaElement)) return;
+  useLine.setState({ selection: { start: target.selectionStart, end: target.selectionEnd } });
+}
+
 function fitToText(area: HTMLTextAreaElement): void {
   const { scrollTop } = area;
   area.style.height = '0';
@@ -59,7 +65,9 @@ export function useBrowserEditor(editorRef: RefObject<TextInput | null>, enter: 
         command();
       };
       document.addEventListener('keydown', onKeyDown, true);
-      return () => document.removeEventListener('keydown', onKeyDown, true);
+      document.addEventListener('input', reportCaret);
+      return () => {document.removeEventListener('keydown', onKeyDown, true);
+document.removeEventListener('input', reportCaret);};
     }, [editorRef, enter]),
   );
 }

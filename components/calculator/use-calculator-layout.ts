@@ -16,7 +16,6 @@ interface DisplaySizes {
 
 interface CalculatorLayout extends DisplaySizes {
   readonly arrangement: Arrangement;
-  readonly isTall: boolean;
   readonly rowHeight: number;
 }
 
@@ -31,9 +30,9 @@ const TABS_HEIGHT = 54;
 const TABS_HEADER_AND_DISPLAY_HEIGHT = 270;
 
 const DISPLAY_SIZES: Record<'short' | 'tall' | 'tablet', DisplaySizes> = {
-  short: { answerSize: 38, editorSize: 19, editorMaxHeight: 92 },
+  short: { answerSize: 40, editorSize: 19, editorMaxHeight: 92 },
   tall: { answerSize: 48, editorSize: 22, editorMaxHeight: 140 },
-  tablet: { answerSize: 64, editorSize: 26, editorMaxHeight: 160 },
+  tablet: { answerSize: 76, editorSize: 28, editorMaxHeight: 160 },
 };
 
 function arrangementFor({ width, height, isTablet, isLandscape }: Layout): Arrangement {
@@ -54,7 +53,6 @@ export function useCalculatorLayout(): CalculatorLayout {
   return {
     ...DISPLAY_SIZES[isTall && layout.isTablet ? 'tablet' : stature],
     arrangement,
-    isTall,
     rowHeight: Math.max(TOUCH_SIZE, Math.min(ROW_HEIGHTS[stature][buttonSize], roomPerRow)),
   };
 }

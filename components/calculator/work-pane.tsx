@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
 import { Card } from '@/components/ui/card';
 import { SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 import { OWN_GROUP } from '@/lib/editor/vocabulary';
 
 import { Tape } from './tape';
@@ -12,12 +13,15 @@ import { useVocabulary } from './use-vocabulary';
 import { WordRow } from './word-row';
 
 const WIDTH_BESIDE = 320;
+/** A title and five entries. Rows have room to spare, so it grows more slowly than their text. */
+const TAPE_CARD_HEIGHT = 264;
 
 /** A tablet's history and definitions: two cards beside the calculator, or above it. */
 export const WorkPane = memo(function WorkPane({ place }: { readonly place: 'beside' | 'above' }): ReactNode {
+  const height = TAPE_CARD_HEIGHT * Math.sqrt(Math.max(1, useTheme().textScale));
   return (
-    <View style={[styles.pane, styles[place]]}>
-      <PaneCard title="Recent">
+    <View style={[styles.pane, styles[place], place === 'above' && { height: height + SPACE.md }]}>
+      <PaneCard title="Recent" maxHeight={height}>
         <Tape />
       </PaneCard>
       <PaneCard title={OWN_GROUP}>
@@ -27,9 +31,15 @@ export const WorkPane = memo(function WorkPane({ place }: { readonly place: 'bes
   );
 });
 
-function PaneCard({ title, children }: { readonly title: string; readonly children: ReactNode }): ReactNode {
+interface PaneCardProps {
+readonly title: string;
+readonly maxHeight?: number;
+readonly children: ReactNode;
+}
+
+function PaneCard({ title, maxHeight, children }: PaneCardProps): ReactNode {
   return (
-    <Card style={styles.card} {...KEEP_FOCUS}>
+    <Card style={[styles.card, { maxHeight }]} {...KEEP_FOCUS}>
       <AppText variant="overline" tone="muted" headingLevel={2} style={styles.title}>
         {title}
       </AppText>
@@ -60,7 +70,8 @@ function OwnWords(): ReactNode {
 const styles = StyleSheet.create({
   pane: { gap: SPACE.md, paddingTop: SPACE.md, paddingLeft: SPACE.lg },
   beside: { width: WIDTH_BESIDE, paddingBottom: SPACE.lg },
-  above: { flex: 1, flexDirection: 'row', paddingRight: SPACE.lg },
+  // It gives way long before the display does.
+  above: { flexShrink: 1000, flexDirection: 'row', paddingRight: SPACE.lg },
   card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
   title: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   words: { flexGrow: 1, paddingHorizontal: SPACE.lg },
