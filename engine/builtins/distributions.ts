@@ -103,49 +103,47 @@ const FAMILIES: readonly Family[] = [
   },
 ];
 
-function wordsOf({ stem, arity, first, second, density, tails, quantile, slows }: Family): PlainWord[] {
-  /** Checks the arguments and applies a formula that costs as much as finding the tails `effort` times. */
-  function applying<Result>(
-    formula: Formula<Result>,
-    effort: number,
-    atNaN: Result,
-  ): (x: Value, args: readonly Value[], env: Environment) => Result {
-    return (x, args, env) => {
-      const point = typeof x === 'number' ? x : realArgument(x, 'The first argument');
-      const a = first(args[1]);
-      const b = second ? second(args[2]) : 0;
-      env.spend(effort * (slows ? TAILS_FUEL * Math.min(1 + Math.cbrt(a), 1000) : TAILS_FUEL));
-      return point === point ? formula(point, a, b) : atNaN;
-    };
-  }
-  const word = (ending: string, run: PlainWord['run'], details?: PlainWord['details']): PlainWord => ({
-    kind: 'plain',
-    name: stem + ending,
-    arity,
-    maps: true,
-    run,
-    details,
-  });
+type Applied<Result> = (args: readonly Value[], env: Environment) => Result;
 
-  const densityAt = applying(density, 0, NaN);
-  const tailsAt = applying(tails, 1, { lower: NaN, upper: NaN });
-  const words = [
-    word('pdf', (args, env) => densityAt(args[0], args, env)),
-    word(
-      'cdf',
-      (args, env) => tailsAt(args[0], args, env).lower,
-      (args, env) => ({ upper: tailsAt(args[0], args, env).upper }),
-    ),
-  ];
-  if (!quantile) return words;
-  const quantileAt = applying(quantile, SEARCH_STEPS, NaN);
-  return words.concat(
-    word('inv', (args, env) => {
-      const p = probabilityArgument(args[0], 'The probability');
-      const x = quantileAt(p, args, env);
-      return p === 0 || p === 1 ? x : checked(x, env, p);
-    }),
-  );
+/** Checks the arguments, then applies a formula that costs as much as finding the tails `effort` times. */
+function applying<Result>(
+  { first, second, slows }: Family,
+  formula: Formula<Result>,
+  effort: number,
+  atNaN: Result,
+): Applied<Result> {
+  const fuel = effort * TAILS_FUEL;
+  return (args, env) => {
+    const given = args[0];
+    const x = typeof given === 'number' ? given : realArgument(given, 'The first argument');
+    const a = first(args[1]);
+    const b = second ? second(args[2]) : 0;
+    env.spend(slows && a > 1000 ? fuel * Math.min(Math.cbrt(a), 1000) : fuel);
+    return x === x ? formula(x, a, b) : atNaN;
+  };
+}
+
+function wordsOf(family: Family): PlainWord[] {
+  const { stem, arity, density, tails, quantile } = family;
+  const shared = { kind: 'plain', arity, maps: true } as const;
+  const tailsAt = applying(family, tails, 1, { lower: NaN, upper: NaN });
+  const pdf: PlainWord = { ...shared, name: `${stem}pdf`, run: applying(family, density, 0, NaN) };
+  const cdf: PlainWord = {
+    ...shared,
+    name: `${stem}cdf`,
+    run: (args, env) => tailsAt(args, env).lower,
+    details: (args, env) => ({ upper: tailsAt(args, env).upper }),
+  };
+  if (!quantile) return [pdf, cdf];
+
+  const invert: Formula<number> = (p, a, b) => quantile(p < 1 ? p : 1, a, b);
+  const quantileAt = applying(family, invert, SEARCH_STEPS, NaN);
+  const inverse: Applied<Value> = (args, env) => {
+    const p = probabilityArgument(args[0], 'The probability');
+    const x = quantileAt(args, env);
+    return p === 0 || p === 1 ? x : checked(x, env, p);
+  };
+  return [pdf, cdf, { ...shared, name: `${stem}inv`, run: inverse }];
 }
 
 export const DISTRIBUTION_WORDS: readonly Word[] = FAMILIES.flatMap(wordsOf);

@@ -19,7 +19,7 @@ export function chiSquareQuantile(p: number, df: number): number {
     {
       density: (x: number): number => chiSquareDensity(x, df),
       tails: (x: number): Tails => chiSquareTails(x, df),
-      typical: df,
+      start: df,
     },
     fromLower(p),
   );

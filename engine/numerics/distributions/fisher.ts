@@ -31,7 +31,7 @@ export function fisherQuantile(p: number, df1: number, df2: number): number {
     {
       density: (x: number): number => fisherDensity(x, df1, df2),
       tails: (x: number): Tails => fisherTails(x, df1, df2),
-      typical: 1,
+      start: 1,
     },
     fromLower(p),
   );

@@ -1,14 +1,7 @@
 import { errorTails } from '../special/error-function';
 import { SQRT_TWO_PI } from '../special/stirling';
 import type { Tails } from '../special/tails';
-import type { PositiveDistribution } from './quantile';
 import { symmetricQuantile, unfoldTails } from './symmetric';
-
-const FOLDED: PositiveDistribution = {
-  density: (z: number): number => 2 * normalDensity(z, 0, 1),
-  tails: (z: number): Tails => errorTails(z, 0.5),
-  typical: 1,
-};
 
 function standardise(x: number, mean: number, sd: number): number {
   const gap = x - mean;
@@ -28,5 +21,11 @@ export function normalTails(x: number, mean: number, sd: number): Tails {
 }
 
 export function normalQuantile(p: number, mean: number, sd: number): number {
-  return mean + sd * symmetricQuantile(p, FOLDED);
+  const standard = symmetricQuantile(p, {
+    density: (z: number): number => 2 * normalDensity(z, 0, 1),
+    tails: (z: number): Tails => errorTails(z, 0.5),
+    // Pólya's approximation, which is 0 for a p very near ½.
+    start: Math.sqrt((-Math.PI / 2) * Math.log(4 * p * (1 - p))) || 1,
+  });
+  return mean + sd * standard;
 }

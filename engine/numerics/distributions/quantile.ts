@@ -10,8 +10,8 @@ const NEWTON_STEPS = 40;
 export interface PositiveDistribution {
   density(x: number): number;
   tails(x: number): Tails;
-  /** A value in the thick of it, to search from. */
-  readonly typical: number;
+  /** Where the search begins. */
+  readonly start: number;
 }
 
 /**
@@ -24,7 +24,7 @@ export function positiveQuantile(distribution: PositiveDistribution, wanted: Tai
   const rising = wanted.lower < wanted.upper;
   let low = 0;
   let high = Infinity;
-  let x = distribution.typical;
+  let x = distribution.start;
   for (let step = 0; ; step++) {
     const tails = distribution.tails(x);
     const tail = rising ? tails.lower : tails.upper;

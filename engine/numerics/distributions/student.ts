@@ -37,6 +37,6 @@ export function studentQuantile(p: number, df: number): number {
   return symmetricQuantile(p, {
     density: (t: number): number => 2 * studentDensity(t, df),
     tails: (t: number): Tails => foldedTails(t, df),
-    typical: 1,
+    start: 1,
   });
 }

@@ -1,6 +1,6 @@
 import { nearestWhole } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
-import { FACTORIALS, gamma } from './gamma';
+import { gamma, wholeFactorial } from './gamma';
 
 const LARGEST_DOUBLE_FACTORIAL = 300;
 
@@ -10,7 +10,7 @@ export function factorial(x: number): number {
   // Adding 1 could drop a bit of a large x, and Γ of a tiny one overflows.
   if (whole === undefined) return x > 1 ? x * gamma(x) : gamma(x + 1);
   if (whole < 0) throw new Refusal('domain', 'A negative whole number has no factorial');
-  return whole < FACTORIALS.length ? FACTORIALS[whole] : Infinity;
+  return wholeFactorial(whole);
 }
 
 /** n!! = n·(n − 2)·(n − 4)…; (−1)!! is 1, as the formulas that use it expect. */

@@ -1,23 +1,18 @@
 import { nearestWhole } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
+import { permutations } from './counting';
 import { SQRT_TWO_PI, STIRLING_FROM, stirlingSeries } from './stirling';
 
-const LARGEST_FACTORIAL = 170;
 const OVERFLOWS_FROM = 172;
 const UNDERFLOWS_BELOW = -200;
 
-function exactFactorials(): number[] {
-  const factorials = [1];
-  let product = BigInt(1);
-  for (let n = 1; n <= LARGEST_FACTORIAL; n++) {
-    product *= BigInt(n);
-    factorials.push(Number(product));
-  }
-  return factorials;
-}
+const knownFactorials = new Array<number>(OVERFLOWS_FROM).fill(0);
 
-/** Every factorial that a double holds, each rounded once. */
-export const FACTORIALS: readonly number[] = exactFactorials();
+/** n! for a whole n ≥ 0, rounded once. */
+export function wholeFactorial(n: number): number {
+  if (n + 1 >= OVERFLOWS_FROM) return Infinity;
+  return (knownFactorials[n] ||= permutations(n, n));
+}
 
 /** sin(πx), reduced before π comes in, so that it keeps its digits beside a whole x. */
 export function sinPi(x: number): number {
@@ -60,7 +55,7 @@ export function gamma(x: number): number {
   refuseGammaPole(x);
   if (x >= OVERFLOWS_FROM) return Infinity;
   const whole = nearestWhole(x);
-  if (whole !== undefined) return FACTORIALS[whole - 1];
+  if (whole !== undefined) return wholeFactorial(whole - 1);
   if (x >= STIRLING_FROM) return stirlingGamma(x, 1);
   return x <= -STIRLING_FROM ? gammaByReflection(x) : gammaByRecurrence(x);
 }
