@@ -3,7 +3,7 @@ import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar } from '../../core/value';
 import { cleanSum } from '../../numerics/real/clean-sum';
-import { decimalUnits, fromDecimal, lastPlace } from '../../numerics/real/decimal';
+import { decimalUnits, fromDecimal, lastPlace, tidy } from '../../numerics/real/decimal';
 import { multiplyModulo, powerModulo } from '../../numerics/whole/modular';
 import { realArgument } from '../arguments';
 import { checked, DIVISION_BY_ZERO } from './warnings';
@@ -46,7 +46,7 @@ function inexactRemainder(a: number, b: number): number {
   if (decimal !== undefined) return decimal;
   if (quotient > LARGEST_QUOTIENT && !isSafeInteger(b)) throw lostRemainder();
   if (nearlyEqual(a, round(a / b) * b)) return 0;
-  return quotient < 1 && a < 0 !== b < 0 ? cleanSum(a, b) : remainder(a, b);
+  return quotient < 1 && a < 0 !== b < 0 ? tidy(cleanSum(a, b)) : remainder(a, b);
 }
 
 /** The remainder, with the divisor's sign. */

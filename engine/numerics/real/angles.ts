@@ -58,5 +58,5 @@ export function tangent(angle: number, unit: AngleUnit): number {
       `The tangent is undefined at odd multiples of ${unit === 'deg' ? '90°' : 'π/2 (90°)'}`,
     );
   }
-  return sine(angle, unit) / run;
+  return sine(angle, unit) / run + 0;
 }
