@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { KeyGrid } from '@/components/calculator/key-grid';
 import { AppText } from '@/components/ui/app-text';
@@ -18,6 +18,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { isFinished, isRight, type Quiz } from '@/lib/quiz/play';
 import { correctionText, questionText, verdictText } from '@/lib/quiz/wording';
+import { useQuestions } from '@/stores/confirm';
 import { editAnswer, submitAnswer } from '@/stores/quiz';
 
 import { QuizProgress } from './quiz-progress';
@@ -40,31 +41,43 @@ function pressKey(action: KeyAction): void {
 export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
   const styles = useStyles();
   const { height, isLandscape, isTablet } = useLayout();
-  const size = Math.max(TYPE_SCALE.answer.size, (height * QUESTION_SHARE_OF_HEIGHT) / useTheme().textScale);
+  const { textScale } = useTheme();
+  const size = Math.max(TYPE_SCALE.answer.size, (height * QUESTION_SHARE_OF_HEIGHT) / textScale);
   const position = Math.min(quiz.attempts.length + 1, quiz.questions.length);
   const question = questionText(quiz.questions[position - 1]);
   const last = quiz.attempts.at(-1);
   const spokenVerdict = last ? `${verdictText(last)}. ${correctionText(last)}. ` : '';
   useAnnouncement(spokenVerdict + (isFinished(quiz) ? '' : `Question ${position}: ${question}`));
 
+  // A hardware keyboard types into the field from the start, and again after a dialog has closed.
+  const input = useRef<TextInput>(null);
+  const dialogOpen = useQuestions(({ questions }) => questions.length > 0);
+  useEffect(() => {
+    if (!dialogOpen) input.current?.focus();
+  }, [dialogOpen]);
+
   return (
-    <Fill style={isLandscape ? styles.sideBySide : isTablet && styles.column}>
+    <Fill style={[isLandscape && styles.sideBySide, isTablet && (isLandscape ? styles.band : styles.column)]}>
       <Fill>
         <ScrollPane>
           <View style={styles.stack}>
             <Card style={[styles.stack, styles.card]}>
               <View style={styles.stack} {...KEEP_FOCUS}>
                 <QuizProgress quiz={quiz} position={position} />
-                <View role="status" aria-label="Question">
+                <View
+                  role="status"
+                  aria-label="Question"
+                  style={[styles.question, { minHeight: size * textScale * TYPE_SCALE.answer.leading }]}
+                >
                   <FittedText size={size} centered>
                     {question}
                   </FittedText>
                 </View>
               </View>
               <PlainInput
+                ref={input}
                 aria-label="Answer"
                 placeholder="Answer"
-                autoFocus
                 inputMode="none"
                 submitBehavior="submit"
                 // A browser reads only this older prop.
@@ -100,10 +113,12 @@ export function QuizPlay({ quiz }: { readonly quiz: Quiz }): ReactNode {
 
 const useStyles = themedStyles(({ textScale }) => ({
   sideBySide: { flexDirection: 'row' },
-  column: { alignSelf: 'center', width: 520, maxHeight: 560 + 160 * textScale },
+  column: { alignSelf: 'center', width: 520, maxHeight: 520 + 120 * textScale, marginVertical: 'auto' },
+  band: { maxHeight: 280 + 140 * textScale, marginVertical: 'auto' },
+  question: { justifyContent: 'center' },
   stack: { gap: SPACE.md },
   card: { borderRadius: CORNER.xl },
-  answer: { fontSize: 26 * textScale, textAlign: 'center' },
+  answer: { paddingVertical: SPACE.xs, fontSize: 16 + 10 * textScale, textAlign: 'center' },
   padBelow: { paddingHorizontal: SPACE.md + 1, paddingBottom: SPACE.md },
   padBeside: { flex: 1, padding: SPACE.md + 1, paddingLeft: 0 },
 }));

@@ -18,7 +18,7 @@ export function verdictText(attempt: Attempt): string {
 }
 
 export function correctionText(attempt: Attempt): string {
-  return solutionText(attempt) + (isRight(attempt) ? '' : `, not ${numberText(attempt.given)}`);
+  return solutionText(attempt) + (isRight(attempt) ? '' : `, not\u00A0${numberText(attempt.given)}`);
 }
 
 export function accuracyText(correct: number, total: number): `${number}%` {
