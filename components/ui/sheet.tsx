@@ -26,7 +26,8 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
   const heading = <OverlayTitle title={title} onClose={onClose} />;
   return (
     <Overlay title={title} onClose={onClose}>
-      <GestureHandlerRootView style={styles.stage}>
+      {/* It takes the first focus: a browser would scroll to a control that is still sliding in. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.stage}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -67,7 +68,15 @@ function SheetGrip(): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  stage: { flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center', pointerEvents: 'box-none' },
+  stage: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   ground: {
     borderTopLeftRadius: CORNER.xl,
     borderTopRightRadius: CORNER.xl,
