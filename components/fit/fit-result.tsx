@@ -23,8 +23,9 @@ export function FitResult({ request, outcome }: FitResultProps): ReactNode {
   const stated = statedCurve(request, outcome);
   const precise = preciseCurve(request, outcome);
   const body = bodyOf(precise);
-  // A fit's one warning is that its terms cancel, and an equation copied by hand would then be useless.
-  const equation = equationOf(outcome.warnings.length > 0 ? precise : stated, format);
+  // A fit's one warning is that its terms cancel. The centred equation's don't, so it goes with the coefficients.
+  const cancel = outcome.warnings.length > 0;
+  const equation = equationOf(cancel ? precise : stated, format);
 
   return (
     <>
@@ -34,12 +35,12 @@ export function FitResult({ request, outcome }: FitResultProps): ReactNode {
         answer={equation}
         rows={[{ label: 'R²', value: r2 }]}
         actions={<DefineButton body={body} />}
-        outcome={outcome}
+        outcome={{ ...outcome, warnings: [] }}
         request={request}
       >
         <FitPlot request={request} body={body} equation={equation} />
       </ResultCard>
-      <Coefficients curve={stated} errors={stderr as number[] | undefined} />
+      <Coefficients cancel={cancel} curve={stated} errors={stderr as number[] | undefined} />
       <Prediction body={body} xRange={request.xRange} />
       <Residuals xs={request.xs} residuals={residuals as number[]} />
     </>

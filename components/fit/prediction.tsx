@@ -41,6 +41,7 @@ export function Prediction({ body, xRange }: PredictionProps): ReactNode {
         </View>
         <ExpressionField
           label="At x"
+          placeholder="A number or formula"
           value={typed}
           onChangeText={(text) => useDraft.setState({ typed: text })}
           error={error}

@@ -1,17 +1,15 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Plot } from '@/components/plot/plot';
+import { DetailRows } from '@/components/tool/detail-rows';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Fill, Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
-import { formatValue, valueToText } from '@/engine';
-import { useNumberFormat } from '@/hooks/use-number-format';
+import { valueToText } from '@/engine';
 import { countOf } from '@/lib/phrases';
 import type { Layer } from '@/lib/plot/layers';
-
-import { FigureTable } from './figure-table';
 
 const PAGE = 10;
 
@@ -21,7 +19,6 @@ interface ResidualsProps {
 }
 
 export function Residuals({ xs, residuals }: ResidualsProps): ReactNode {
-  const format = useNumberFormat();
   const [start, setStart] = useState(0);
   const end = Math.min(start + PAGE, xs.length);
   const layers = useMemo(
@@ -33,13 +30,13 @@ export function Residuals({ xs, residuals }: ResidualsProps): ReactNode {
   );
   const rows = xs
     .slice(start, end)
-    .map((x, at) => [valueToText(x), formatValue(residuals[start + at], format)]);
+    .map((x, at) => ({ label: `${start + at + 1}. x = ${valueToText(x)}`, value: residuals[start + at] }));
 
   return (
     <Card>
       <Section title="Residuals">
         <Plot description="Residuals against x" layers={layers} height={140} yTitle="y minus fitted y" />
-        <FigureTable label="Residuals" headings={['x', 'Residual']} rows={rows} />
+        <DetailRows rows={rows} />
         {xs.length > PAGE && (
           <Row>
             <IconButton

@@ -35,9 +35,11 @@ export function Eigenvectors({ values, vectors }: EigenvectorsProps): ReactNode 
               <AppText variant="label" tone="accent" centered>
                 {heading}
               </AppText>
-              <AppText variant="heading" selectable style={styles.column}>
-                {vector.map((component) => formatValue(component, format)).join('\n')}
-              </AppText>
+              {vector.map((component, row) => (
+                <AppText key={row} variant="label" selectable centered style={styles.component}>
+                  {formatValue(component, format)}
+                </AppText>
+              ))}
             </View>
           );
         })}
@@ -50,7 +52,6 @@ const useStyles = themedStyles(({ colors }) => ({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    alignItems: 'center',
     gap: SPACE.xs,
     maxWidth: '100%',
     padding: SPACE.sm,
@@ -59,5 +60,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
-  column: { textAlign: 'right' },
+  // Ruled apart, since a long complex component takes two lines.
+  component: { paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: colors.line },
 }));

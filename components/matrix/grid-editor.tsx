@@ -45,50 +45,59 @@ export function GridEditor({ side, grid, faultyPlace }: GridEditorProps): ReactN
   }, [middle, viewWidth]);
 
   return (
-    <View role="group" aria-label={`Cells of ${side}`} style={styles.row}>
-      {isNumbered && (
-        <View aria-hidden style={styles.stack}>
-          <AppText variant="caption"> </AppText>
-          {rows.map((_, row) => (
-            <Ordinal key={row} index={row} />
-          ))}
-        </View>
-      )}
-      <ScrollView
-        ref={strip}
-        horizontal
-        persistentScrollbar
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.stack, styles.filling]}
-        onLayout={measure}
-      >
+    <>
+      <View role="group" aria-label={`Cells of ${side}`} style={styles.row}>
         {isNumbered && (
-          <View aria-hidden style={styles.row}>
-            {widths.map((width, col) => (
-              <Ordinal key={col} index={col} width={width} />
+          <View aria-hidden style={styles.stack}>
+            <AppText variant="caption"> </AppText>
+            {rows.map((_, row) => (
+              <Ordinal key={row} index={row} />
             ))}
           </View>
         )}
-        {rows.map((places, row) => (
-          <View key={row} style={styles.row}>
-            {places.map((place, col) => (
-              <CellInput
-                key={place}
-                side={side}
-                place={place}
-                next={places[col + 1] ?? rows[row + 1]?.[0]}
-                text={grid.texts[place] ?? ''}
-                width={widths[col]}
-                invalid={place === faultyPlace}
-                focused={place === focusedPlace}
-                onFocusChange={setFocusedPlace}
-                inputs={inputs}
-              />
-            ))}
-          </View>
-        ))}
-      </ScrollView>
-    </View>
+        <ScrollView
+          ref={strip}
+          horizontal
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.stack, styles.filling]}
+          onLayout={measure}
+        >
+          {isNumbered && (
+            <View aria-hidden style={styles.row}>
+              {widths.map((width, col) => (
+                <Ordinal key={col} index={col} width={width} />
+              ))}
+            </View>
+          )}
+          {rows.map((places, row) => (
+            <View key={row} style={styles.row}>
+              {places.map((place, col) => (
+                <CellInput
+                  key={place}
+                  side={side}
+                  place={place}
+                  next={places[col + 1] ?? rows[row + 1]?.[0]}
+                  text={grid.texts[place] ?? ''}
+                  width={widths[col]}
+                  invalid={place === faultyPlace}
+                  focused={place === focusedPlace}
+                  onFocusChange={setFocusedPlace}
+                  inputs={inputs}
+                />
+              ))}
+            </View>
+          ))}
+        </ScrollView>
+      </View>
+      {viewWidth > 0 && widths.reduce((total, width) => total + GAP + width) > viewWidth && (
+        <AppText
+          aria-hidden
+          variant="caption"
+          tone="accent"
+        >{`Scroll sideways for all ${grid.cols} columns.`}</AppText>
+      )}
+    </>
   );
 }
 

@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { SaveDataDialog } from '@/components/data-box/save-data-dialog';
 import { ResultCard } from '@/components/tool/result-card';
 import { Button } from '@/components/ui/button';
-import { formatValue, type List, type Matrix, type Success } from '@/engine';
+import { formatValue, isMatrix, otherForms, type List, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import type { ToolRequest } from '@/lib/tool-form';
 import { describeEigenvalues, OPERATIONS, storable, type Operation } from '@/lib/tools/matrix';
 
 import { Eigenvectors } from './eigenvectors';
+import { FittedMatrix } from './fitted-matrix';
 
 interface MatrixResultProps {
   readonly operation: Operation;
@@ -21,6 +22,9 @@ export function MatrixResult({ operation, request, outcome }: MatrixResultProps)
   const format = useNumberFormat();
   const [saving, setSaving] = useState(false);
   const eigenvalues = outcome.details.eigenvalues as List | undefined;
+  const { value = NaN } = outcome;
+  const matrix = isMatrix(value) ? value : undefined;
+  const fraction = otherForms(value, format, 'rad').find(({ form }) => form === 'fraction');
   const toSave = storable(outcome);
 
   const actions = (
@@ -51,12 +55,24 @@ export function MatrixResult({ operation, request, outcome }: MatrixResultProps)
       <ResultCard
         kind="matrix"
         label={OPERATIONS[operation].answer}
-        answer={eigenvalues && describeEigenvalues(eigenvalues, format)}
+        answer={
+          eigenvalues ? describeEigenvalues(eigenvalues, format) : matrix && <FittedMatrix matrix={matrix} />
+        }
+        rows={
+          fraction && !eigenvalues
+            ? [
+                {
+                  label: matrix ? 'As fractions' : 'As a fraction',
+                  value: fraction.text.replace(/\], /g, '],\n'),
+                },
+              ]
+            : []
+        }
         actions={actions}
         outcome={outcome}
         request={request}
       >
-        {eigenvalues && <Eigenvectors values={eigenvalues} vectors={outcome.value as Matrix} />}
+        {eigenvalues && matrix && <Eigenvectors values={eigenvalues} vectors={matrix} />}
       </ResultCard>
       {saving && toSave && <SaveDataDialog data={toSave} onClose={() => setSaving(false)} />}
     </>

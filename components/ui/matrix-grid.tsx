@@ -6,16 +6,19 @@ import { formatValue, type Matrix } from '@/engine';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { useTheme } from '@/hooks/use-theme';
 
-import { AppText } from './app-text';
+import { AppText, type TextVariant } from './app-text';
 
 interface MatrixGridProps {
   readonly matrix: Matrix;
   /** For a ground other than a card. */
   readonly color?: string;
+  readonly variant?: TextVariant;
+  /** In place of the setting. */
+  readonly digits?: number;
 }
 
 /** A matrix between brackets. A wide one scrolls sideways. */
-export function MatrixGrid({ matrix, color }: MatrixGridProps): ReactNode {
+export function MatrixGrid({ matrix, color, variant = 'title', digits }: MatrixGridProps): ReactNode {
   const format = useNumberFormat();
   const { colors, accent } = useTheme();
   const { rows, cols, cells } = matrix;
@@ -27,8 +30,8 @@ export function MatrixGrid({ matrix, color }: MatrixGridProps): ReactNode {
         {Array.from({ length: cols }, (_, col) => (
           <View key={col} style={styles.column}>
             {Array.from({ length: rows }, (_cell, row) => (
-              <AppText key={row} variant="title" numberOfLines={1} style={{ color: color ?? colors.text }}>
-                {formatValue(cells[row * cols + col], format)}
+              <AppText key={row} variant={variant} numberOfLines={1} style={{ color: color ?? colors.text }}>
+                {formatValue(cells[row * cols + col], { ...format, digits: digits ?? format.digits })}
               </AppText>
             ))}
           </View>

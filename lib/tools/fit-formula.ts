@@ -29,9 +29,8 @@ export function preciseCurve(request: FitRequest, outcome: Success): Curve {
   return { model, coefficients, origin: centre };
 }
 
-function termsOf({ model, coefficients, origin }: Curve, write: WriteNumber): Term[] {
-  const bare = measuredFrom('x', origin, model);
-  const x = bare === 'x' ? bare : `(${bare})`;
+function termsOf({ model, coefficients }: Curve, bare: string, write: WriteNumber): Term[] {
+  const x = bare.length === 1 ? bare : `(${bare})`;
   const [a, b] = coefficients;
   if (model === 'logarithmic')
     return [
@@ -60,18 +59,21 @@ function sumOf(terms: readonly Term[], write: WriteNumber): string {
 
 /** An expression in x, with every bit of each coefficient. */
 export function bodyOf(curve: Curve): string {
-  return sumOf(termsOf(curve, valueToText), valueToText);
+  return sumOf(termsOf(curve, measuredFrom('x', curve.origin, curve.model), valueToText), valueToText);
 }
 
-/** As a textbook prints it: "y = 2·x² − 3". */
+/** As a textbook prints it: "y = 2·x² − 3". A sign stays with its term where the line wraps. */
 export function equationOf(curve: Curve, format: NumberFormat): string {
   const write: WriteNumber = (number) => formatValue(number, format);
-  const typeset = sumOf(termsOf(curve, write), write)
+  const measured = measuredFrom('x', curve.origin, curve.model);
+  const [letter, meaning] = measured === 'x' ? ['x', ''] : ['u', `\nwhere u = ${measured}`];
+  return `y = ${sumOf(termsOf(curve, letter, write), write)}${meaning}`
+    .replace('*exp(', ' * exp(')
     .replace('exp(', 'e^(')
+    .replace(/\^([2-6])(?=\s|$)/g, (_, power: string) => SUPERSCRIPTS[Number(power)])
+    .replace(/ ([-+*]) /g, ' $1\u00a0')
     .replace(/\*/g, '·')
-    .replace(/(^|[^e])-/g, '$1−')
-    .replace(/\^([2-6])(?= |$)/g, (_, power: string) => SUPERSCRIPTS[Number(power)]);
-  return `y = ${typeset}`;
+    .replace(/([^e])-/g, '$1−');
 }
 
 function powersOfX(degree: number): string[] {

@@ -12,6 +12,9 @@ import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-for
 
 import { describePlace, isBlank, placesOf, type CellGrid } from './cell-grid';
 
+/** Eigenvalues with more characters than this get a line each. */
+const ONE_LINE = 16;
+
 export type Side = 'A' | 'B';
 
 interface OperationEntry {
@@ -109,8 +112,8 @@ export function describeEigenvalues(values: List, format: NumberFormat): string 
     } else {
       left.splice(twin, 1);
       const size = formatValue({ re: 0, im: -im }, format);
-      parts.push(re === 0 ? `±${size}` : `${formatValue(re, format)} ± ${size}`);
+      parts.push(re === 0 ? `±${size}` : `${formatValue(re, format)} ±\u00a0${size}`);
     }
   }
-  return parts.join(', ');
+  return parts.join(parts.join('').length > ONE_LINE ? '\n' : ', ');
 }
