@@ -30,6 +30,7 @@ export function DefineButton({ body }: { readonly body: string }): ReactNode {
           title="Define as function"
           initialName={freeName('fit', (name) => nameProblem(name) !== undefined)}
           hint="Call it in the Calculator or any tool: name(2.5)"
+          saveLabel="Define"
           onSave={define}
           onClose={() => setNaming(false)}
         />

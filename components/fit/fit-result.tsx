@@ -4,7 +4,7 @@ import { ResultCard } from '@/components/tool/result-card';
 import type { Success } from '@/engine';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import type { FitRequest } from '@/lib/tools/fit';
-import { bodyOf, equationOf, preciseCurve, statedCurve } from '@/lib/tools/fit-formula';
+import { bodyOf, equationOf, isNearZero, preciseCurve, statedCurve } from '@/lib/tools/fit-formula';
 
 import { Coefficients } from './coefficients';
 import { DefineButton } from './define-button';
@@ -26,6 +26,7 @@ export function FitResult({ request, outcome }: FitResultProps): ReactNode {
   // A fit's one warning is that its terms cancel. The centred equation's don't, so it goes with the coefficients.
   const cancel = outcome.warnings.length > 0;
   const equation = equationOf(cancel ? precise : stated, format);
+  const offerCentred = !cancel && request.model === 'polynomial' && !isNearZero(request.xRange);
 
   return (
     <>
@@ -33,7 +34,10 @@ export function FitResult({ request, outcome }: FitResultProps): ReactNode {
         kind="fit"
         label="Best fit"
         answer={equation}
-        rows={[{ label: 'R²', value: r2 }]}
+        rows={[
+          { label: 'R²', value: r2 },
+          { label: 'Centred form', value: offerCentred ? equationOf(precise, format) : undefined },
+        ]}
         actions={<DefineButton body={body} />}
         outcome={{ ...outcome, warnings: [] }}
         request={request}

@@ -60,7 +60,7 @@ export function FittedText({
   const gaps = (groups.length - 1) * GROUP_GAP;
   const full = size * useTheme().textScale;
   const sizeFor = (characters: number): number => width / ((characters + gaps) * FIGURE_WIDTH);
-  const longestWord = children.split(' ').reduce((most, word) => Math.max(most, word.length), 1);
+  const longestWord = children.split(/[ \n]/).reduce((most, word) => Math.max(most, word.length), 1);
   const onOneLine = Math.max(sizeFor(children.length), full * WRAP_SHARE);
   const fontSize =
     width === 0 ? full : Math.max(SMALLEST_SIZE, Math.min(full, onOneLine, sizeFor(longestWord)));

@@ -1,4 +1,5 @@
 import { formatValue, valueToText, type NumberFormat, type Success } from '@/engine';
+import type { Range } from '@/lib/plot/layers';
 
 import { measuredFrom, type FitForm, type FitRequest, type Model } from './fit';
 
@@ -19,13 +20,17 @@ export function statedCurve({ model, origin }: FitRequest, { value }: Success): 
   return { model, coefficients: value as number[], origin };
 }
 
+export function isNearZero({ min, max }: Range): boolean {
+  return Math.max(min, -max) <= max - min;
+}
+
 /** The curve in a form whose terms don't cancel: centred, unless it is of low degree with x near 0. */
 export function preciseCurve(request: FitRequest, outcome: Success): Curve {
   const { model, origin, xRange } = request;
   const centre = outcome.details.centre as number;
   const coefficients = outcome.details.centred as number[];
-  const isNearZero = Math.max(xRange.min, -xRange.max) <= xRange.max - xRange.min;
-  if (origin !== undefined || (isNearZero && coefficients.length <= 3)) return statedCurve(request, outcome);
+  if (origin !== undefined || (isNearZero(xRange) && coefficients.length <= 3))
+    return statedCurve(request, outcome);
   return { model, coefficients, origin: centre };
 }
 

@@ -93,11 +93,11 @@ export function faultIn(
   return { message: `In ${describePlace(place)}: ${errors[cellField(side, place)]}`, place };
 }
 
-/** The outcome as a matrix that can be saved, which means a real one. */
+/** The outcome as a matrix that can be saved, which means a real, finite one. */
 export function storable(outcome: Outcome): BoxData['matrix'] | undefined {
   if (!outcome.ok || outcome.value === undefined || !isMatrix(outcome.value)) return undefined;
   const { rows, cols, cells } = outcome.value;
-  return cells.every((cell) => typeof cell === 'number') ? { rows, cols, cells } : undefined;
+  return cells.every((cell): cell is number => Number.isFinite(cell)) ? { rows, cols, cells } : undefined;
 }
 
 /** "-1 ± 2i, 3": a conjugate pair is written once. The values ascend, so a pair's lower half comes first. */

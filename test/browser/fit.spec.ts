@@ -26,7 +26,7 @@ test('a line is fitted, drawn and defined as a function', async ({ page }) => {
   await expectAccessible(page);
 
   await button(page, 'Define as function').click();
-  await button(page, 'Save').click();
+  await button(page, 'Define').click();
   await expect
     .poll(() => storedCollection(page, 'functions'))
     .toMatchObject([{ name: 'fit1', source: 'fit' }]);

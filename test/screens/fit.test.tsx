@@ -43,10 +43,10 @@ test('"Define as function" checks the name', async () => {
   await fit('1, 5\n2, 3\n3, 1');
   await press('Define as function');
   await fill('Name', 'sin');
-  await press('Save');
+  await press('Define');
   expect(screen.getByText("'sin' is reserved")).toBeOnTheScreen();
   await fill('Name', 'trend');
-  await press('Save');
+  await press('Define');
   expect(useFunctions.getState().records).toMatchObject([
     { name: 'trend', params: ['x'], body: '-2*x + 7', source: 'fit' },
   ]);
