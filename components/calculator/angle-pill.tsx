@@ -6,11 +6,9 @@ import { CORNER, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { updateSettings, useSettings } from '@/stores/settings';
 
-import { ScaledText } from './scaled-text';
 import { DisplayText } from './display-text';
 
 const UNITS = ['deg', 'rad'] as const;
-const MAX_LABEL_SCALE = 1.2;
 
 export const AnglePill = memo(function AnglePill(): ReactNode {
   const styles = useStyles();
@@ -18,23 +16,22 @@ export const AnglePill = memo(function AnglePill(): ReactNode {
   return (
     <View role="radiogroup" aria-label="Angle unit" style={styles.pill}>
       <View style={styles.track} />
-      <ScaledText maxScale={MAX_LABEL_SCALE}>
-        {UNITS.map((angleUnit) => (
-          <Touchable
-            key={angleUnit}
-            role="radio"
-            aria-checked={angleUnit === chosen}
-            onPress={() => updateSettings({ angleUnit })}
-            style={styles.target}
-          >
-            <View style={[styles.face, angleUnit === chosen && styles.chosen]}>
-              <DisplayText variant="overline" ink={angleUnit === chosen ? 'inverse' : 'muted'} centered>
-                {angleUnit.toUpperCase()}
-              </DisplayText>
-            </View>
-          </Touchable>
-        ))}
-      </ScaledText>
+
+      {UNITS.map((angleUnit) => (
+        <Touchable
+          key={angleUnit}
+          role="radio"
+          aria-checked={angleUnit === chosen}
+          onPress={() => updateSettings({ angleUnit })}
+          style={styles.target}
+        >
+          <View style={[styles.face, angleUnit === chosen && styles.chosen]}>
+            <DisplayText variant="overline" ink={angleUnit === chosen ? 'inverse' : 'muted'} centered>
+              {angleUnit.toUpperCase()}
+            </DisplayText>
+          </View>
+        </Touchable>
+      ))}
     </View>
   );
 });

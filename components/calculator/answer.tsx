@@ -2,22 +2,19 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { FittedText } from '@/components/ui/fitted-text';
-import { Icon } from '@/components/ui/icon';
-import { MatrixGrid } from '@/components/ui/matrix-grid';
-import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
-import { TYPE_SCALE } from '@/constants/theme';
-import { isMatrix, type Matrix, type Success } from '@/engine';
+import { isMatrix, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
 import { useTheme } from '@/hooks/use-theme';
 import { shortenResult } from '@/lib/history-limits';
 
-import { ScaledText } from './scaled-text';
+import { DisplayText } from './display-text';
+import { MatrixAnswer } from './matrix-answer';
 import { useCalculatorLayout } from './use-calculator-layout';
 
-/** A matrix whose text is this short has room for cells at this share of the answer's size. */
-const SMALL_MATRIX_LENGTH = 28;
-const SMALL_MATRIX_SHARE = 0.62;
+/** A longer answer is read as running text, not as a figure, so it starts from a smaller size. */
+const LONGEST_FIGURE = 60;
+const RUNNING_TEXT_SHARE = 0.65;
 
 interface AnswerProps {
   readonly success: Success;
@@ -30,38 +27,39 @@ export function answerText({ text, unit }: Success): string {
   return unit ? `${shortenResult(text)} ${unit}` : shortenResult(text);
 }
 
-/** A grid writes the plain value, so it can't stand for a display form or a conversion. */
-function plainMatrix({ value, text, unit }: Success): Matrix | undefined {
-  return value !== undefined && isMatrix(value) && !unit && !/[/(xb]/.test(text) ? value : undefined;
-}
-
 /** Pressing it copies the whole value, however much of it is shown. */
 export function Answer({ success, isStale, width }: AnswerProps): ReactNode {
   const { display } = useTheme();
-  const { answerSize, editorSize } = useCalculatorLayout();
+  const { answerSize } = useCalculatorLayout();
+  const { value, unit } = success;
   const copy = (): void => void copyText(success.text);
-  const matrix = plainMatrix(success);
 
-  if (matrix) {
+  if (value !== undefined && isMatrix(value)) {
     return (
-      <Row style={[styles.matrixRow, isStale && styles.stale]}>
-        <Touchable aria-label="Copy the matrix" onPress={copy} style={styles.centered}>
-          <Icon name="copy-outline" color={display.muted} />
-        </Touchable>
-        {/* The grid scrolls, so it can't be a button itself. */}
-        <Pressable accessible={false} tabIndex={-1} onPress={copy} style={styles.grid}>
-          <ScaledText minScale={success.text.length <= SMALL_MATRIX_LENGTH ? answerSize * SMALL_MATRIX_SHARE / TYPE_SCALE.title.size : 0}><MatrixGrid matrix={matrix} color={display.text} /></ScaledText>
-        </Pressable>
-      </Row>
+      // A grid scrolls, so it can't be a button itself. The strip below has one.
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={copy}
+        style={[styles.grid, isStale && styles.stale]}
+      >
+        <MatrixAnswer matrix={value} text={success.text} width={width} />
+        {unit && (
+          <DisplayText variant="title" ink="text">
+            {unit}
+          </DisplayText>
+        )}
+      </Pressable>
     );
   }
 
   const text = answerText(success);
+  const isFigure = value !== undefined && text.length <= LONGEST_FIGURE;
   return (
     <Touchable aria-label={`Copy ${text}`} onPress={copy} style={[styles.centered, isStale && styles.stale]}>
       <FittedText
         grouped
-        size={success.value === undefined ? editorSize : answerSize}
+        size={isFigure ? answerSize : answerSize * RUNNING_TEXT_SHARE}
         width={width}
         style={[styles.figure, { color: display.text }]}
       >
@@ -75,6 +73,5 @@ const styles = StyleSheet.create({
   centered: { justifyContent: 'center' },
   stale: { opacity: 0.6 },
   figure: { textAlign: 'right' },
-  matrixRow: { alignItems: 'flex-start', justifyContent: 'space-between', gap: 0 },
-  grid: { flexShrink: 1 },
+  grid: { alignItems: 'flex-end' },
 });

@@ -14,8 +14,13 @@ import { DisplayGround } from './display-ground';
 import { HintStrip } from './hint-strip';
 import { LineEditor } from './line-editor';
 import { ResultView } from './result-view';
+import { ScaledText } from './scaled-text';
+import { useDisplayForms } from './use-display-forms';
 import { useReading } from './use-reading';
 import type { SystemKeyboard } from './use-system-keyboard';
+
+/** Two lines of a signature must fit beside the angle pill. */
+const MAX_STRIP_SCALE = 1.2;
 
 interface DisplayProps {
   readonly keyboard: SystemKeyboard;
@@ -55,12 +60,15 @@ export function Display({ keyboard, fills }: DisplayProps): ReactNode {
 
 function Readout(): ReactNode {
   const reading = useReading();
+  const forms = useDisplayForms(reading.outcome);
   return (
     <>
-      <ResultView {...reading} />
+      <ResultView {...reading} outcome={forms.shown} />
       <Row {...KEEP_FOCUS}>
-        <AnglePill />
-        <HintStrip reading={reading} />
+        <ScaledText maxScale={MAX_STRIP_SCALE}>
+          <AnglePill />
+          <HintStrip stage={reading.stage} forms={forms} />
+        </ScaledText>
       </Row>
     </>
   );

@@ -40,7 +40,12 @@ export function FirstExamples({ height }: { readonly height: number }): ReactNod
       )}
       {height >= CARDS_FROM_HEIGHT * Math.max(1, textScale) ? (
         EXAMPLES.map(({ line, topic, icon }) => (
-          <Touchable key={line} aria-label={line} onPress={() => tryExample(line)} style={[card, styles.card]}>
+          <Touchable
+            key={line}
+            aria-label={line}
+            onPress={() => tryExample(line)}
+            style={[card, styles.card]}
+          >
             <IconSquare icon={icon} size={34} />
             <View style={styles.words}>
               <AppText variant="heading">{line}</AppText>

@@ -3,80 +3,78 @@ import { ScrollView, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { CORNER, SPACE } from '@/constants/theme';
-import { otherForms, type Success } from '@/engine';
+import { isMatrix, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
-import { useNumberFormat } from '@/hooks/use-number-format';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { applyCompletion, completionsAt } from '@/lib/editor/completion';
 import { signatureAt } from '@/lib/editor/signature';
 import { joinWithAnd } from '@/lib/phrases';
 import { useLine } from '@/stores/line';
-import { useSettings } from '@/stores/settings';
 
 import { DisplayText, MarkedLine } from './display-text';
+import type { DisplayForms } from './use-display-forms';
 import type { Reading } from './use-reading';
 import { useVocabulary } from './use-vocabulary';
 
+/** A form longer than this is offered by its name, so that the strip's edge cuts no number. */
+const LONGEST_FORM = { phone: 16, tablet: 36 };
+
 interface Offer {
   readonly text: string;
+  /** What a screen reader says. */
+  readonly name: string;
   readonly onPress: () => void;
 }
 
+interface HintStripProps {
+  readonly stage: Reading['stage'];
+  readonly forms: DisplayForms;
+}
+
+function resultOffers({ value, text }: Success, { others, choose }: DisplayForms, longest: number): Offer[] {
+  const offers = others.map((other) => {
+    const shown = other.text.length > longest ? other.form : other.text;
+    return { text: shown, name: `Show as ${shown}`, onPress: () => choose(other.form) };
+  });
+  const isGrid = value !== undefined && isMatrix(value);
+  return isGrid
+    ? [...offers, { text: 'copy', name: 'Copy the matrix', onPress: () => copyText(text) }]
+    : offers;
+}
+
 /** One line of help under the result: completions, or else a signature, or else more about the result. */
-export function HintStrip({ reading: { stage, outcome } }: { readonly reading: Reading }): ReactNode {
+export function HintStrip({ stage, forms }: HintStripProps): ReactNode {
   const styles = useStyles();
+  const { isTablet } = useLayout();
   const line = useLine();
   const vocabulary = useVocabulary();
 
   const completions = completionsAt(line, vocabulary).map((completion) => ({
     text: completion.word,
+    name: `Insert ${completion.word}`,
     onPress: () => useLine.setState((latest) => applyCompletion(latest, completion)),
   }));
-  if (completions.length > 0) return <Offers label="Completions" verb="Insert" offers={completions} />;
+  if (completions.length > 0) return <Offers label="Completions" offers={completions} />;
 
   const signature = signatureAt(line, vocabulary);
   if (signature)
     return <MarkedLine text={signature} mark="parameter" numberOfLines={2} style={styles.words} />;
 
-  return (
-    outcome?.ok && stage !== 'stale' && <AboutResult success={outcome} isEntered={stage === 'entered'} />
-  );
-}
+  if (!forms.shown?.ok || stage === 'stale') return null;
+  const offers = resultOffers(forms.shown, forms, LONGEST_FORM[isTablet ? 'tablet' : 'phone']);
+  if (offers.length > 0) return <Offers label="Other forms" offers={offers} />;
 
-function AboutResult({
-  success,
-  isEntered,
-}: {
-  readonly success: Success;
-  readonly isEntered: boolean;
-}): ReactNode {
-  const styles = useStyles();
-  const format = useNumberFormat();
-  const angleUnit = useSettings((settings) => settings.angleUnit);
-  const { ans, definitions } = success;
-
-  const forms = (ans === undefined ? [] : otherForms(ans, format, angleUnit))
-    .filter(({ text }) => text !== success.text)
-    .map(({ text }) => ({ text, onPress: () => copyText(text) }));
-  if (forms.length > 0) return <Offers label="Other forms" verb="Copy" offers={forms} />;
-
-  const names = [...new Set(definitions.map(({ name }) => name))];
+  const names = [...new Set(forms.shown.definitions.map(({ name }) => name))];
   if (names.length === 0) return null;
   return (
     <DisplayText numberOfLines={1} style={styles.words}>
-      {isEntered ? 'Saved' : 'Enter saves'} {joinWithAnd(names)}
+      {stage === 'entered' ? 'Saved' : 'Enter saves'} {joinWithAnd(names)}
     </DisplayText>
   );
 }
 
-interface OffersProps {
-  readonly label: string;
-  /** What pressing one does with its text. */
-  readonly verb: string;
-  readonly offers: readonly Offer[];
-}
-
-function Offers({ label, verb, offers }: OffersProps): ReactNode {
+function Offers({ label, offers }: { readonly label: string; readonly offers: readonly Offer[] }): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
@@ -87,8 +85,8 @@ function Offers({ label, verb, offers }: OffersProps): ReactNode {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.offers}
     >
-      {offers.map(({ text, onPress }) => (
-        <Touchable key={text} aria-label={`${verb} ${text}`} onPress={onPress} style={styles.target}>
+      {offers.map(({ text, name, onPress }) => (
+        <Touchable key={name} aria-label={name} onPress={onPress} style={styles.target}>
           <View style={styles.chip}>
             <DisplayText variant="label" ink="text" centered>
               {text}

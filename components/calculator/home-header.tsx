@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACE } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 
 const DESTINATIONS = [
   { label: 'History', icon: 'time-outline', route: '/history' },
@@ -19,8 +20,9 @@ const DESTINATIONS = [
 const WORDMARK_FROM_WIDTH = 356;
 
 export function HomeHeader({ width }: { readonly width: number }): ReactNode {
+  const { isTablet } = useLayout();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isTablet && styles.roomy]}>
       <View accessible role="heading" aria-level={1} aria-label="Mantissa" style={styles.brand}>
         <BrandMark size={30} />
         {width >= WORDMARK_FROM_WIDTH && (
@@ -38,6 +40,7 @@ export function HomeHeader({ width }: { readonly width: number }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingLeft: SPACE.sm, paddingRight: 5, paddingVertical: SPACE.xs },
+  roomy: { paddingLeft: SPACE.lg, paddingRight: 13 },
   brand: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, overflow: 'hidden' },
   // A logo, so it keeps its size whatever the text size.
   wordmark: { fontSize: 19, lineHeight: 26, letterSpacing: -0.3 },

@@ -64,7 +64,10 @@ export function Key({ spec, narrow, onKey }: KeyProps): ReactNode {
 
 const useStyles = themedStyles(({ name, colors, accent, textScale }) => {
   const raised = { backgroundColor: colors.card, borderColor: colors.line };
-  const recessed = { backgroundColor: name === 'light' ? colors.well : colors.surface, borderColor: colors.line };
+  const recessed = {
+    backgroundColor: name === 'light' ? colors.well : colors.surface,
+    borderColor: colors.line,
+  };
   const lineHeight = 32 * textScale;
   return {
     target: { minWidth: 0 },

@@ -25,13 +25,16 @@ const TABS: readonly Choice<KeypadName>[] = [
   { value: 'letters', label: 'Letters' },
 ];
 
-const MAX_TAB_SCALE = 1.15;
+/** The three tabs must share one row with the caret keys. */
+const MAX_TAB_SCALE = { narrow: 0.95, usual: 1.15 };
+const NARROW_BELOW = 360;
 
 const useChosenTab = createDraft<{ readonly tab: KeypadName }>({ tab: 'basic' });
 
 /** It writes to the line but never reads it, so typing redraws no key. A tablet always shows the Basic keys too. */
 export function Keypad(): ReactNode {
-  const { isTablet } = useLayout();
+  const { width, isTablet, isLandscape } = useLayout();
+  const isNarrow = (isLandscape ? width / 2 : width) < NARROW_BELOW;
   const chosen = useChosenTab().tab;
   const tab = isTablet && chosen === 'basic' ? 'functions' : chosen;
   const [shifted, setShifted] = useState(false);
@@ -62,7 +65,7 @@ export function Keypad(): ReactNode {
   return (
     <>
       <View style={[styles.keypad, isTablet && styles.roomy]} {...KEEP_FOCUS}>
-        <ScaledText maxScale={MAX_TAB_SCALE}>
+        <ScaledText maxScale={MAX_TAB_SCALE[isNarrow ? 'narrow' : 'usual']}>
           <View style={[styles.row, isTablet && styles.apart]}>
             <View style={tabbed}>
               <View style={styles.tabs}>
@@ -103,7 +106,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   apart: { gap: SPACE.md },
   share: { flex: 1 },
-  fitsLetters: { minWidth: 320 },
+  fitsLetters: { flex: 1.2, minWidth: 320 },
   tabs: { paddingHorizontal: 3 },
   carets: { width: 2 * TOUCH_SIZE },
 });

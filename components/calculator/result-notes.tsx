@@ -8,17 +8,18 @@ import { formatValue, isList, type Details, type NumberFormat, type Value } from
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { useTheme } from '@/hooks/use-theme';
 import { errorPlace } from '@/lib/editor/error-place';
+import { countOf } from '@/lib/phrases';
 
 import { DisplayText, MarkedLine } from './display-text';
 import type { Reading } from './use-reading';
 
-const LONGEST_DETAIL_LIST = 6;
+const LONGEST_SHORT_LIST = 6;
 
 function detailText(value: Value, format: NumberFormat): string {
   // A count such as `iterations` reads badly as 5.000e0.
   if (Number.isSafeInteger(value)) return String(value);
-  if (!isList(value) || value.length <= LONGEST_DETAIL_LIST) return formatValue(value, format);
-  return formatValue(value.slice(0, LONGEST_DETAIL_LIST), format).replace(/]$/, ', …]');
+  if (!isList(value) || value.length <= LONGEST_SHORT_LIST) return formatValue(value, format);
+  return formatValue(value.slice(0, LONGEST_SHORT_LIST), format).replace(/]$/, ', …]');
 }
 
 /** What goes under a result: warnings and details, or an error's place and what to try. */
@@ -32,17 +33,25 @@ export function ResultNotes({ stage, line = '', outcome }: Reading): ReactNode {
             <Flagged ink="warning" message={warning} />
           </View>
         ))}
+        {outcome.value !== undefined &&
+          isList(outcome.value) &&
+          outcome.value.length > LONGEST_SHORT_LIST && (
+            <DisplayText style={styles.note}>{countOf(outcome.value.length, 'value')}</DisplayText>
+          )}
         <DetailList details={outcome.details} />
       </>
     );
   }
-  const { span, hint, details = {} } = outcome.error;
+  const { kind, span, hint, details = {} } = outcome.error;
+  const isEntered = stage === 'entered';
+  // A name that is still being typed has its completions, which a near match would contradict.
+  const showsHint = hint !== undefined && (isEntered || kind !== 'name');
   return (
     <>
-      {stage === 'entered' && span && (
+      {isEntered && span && span.end - span.start < line.trim().length && (
         <MarkedLine text={errorPlace(line, span)} mark="error" variant="body" style={styles.note} />
       )}
-      {hint !== undefined && <DisplayText style={styles.note}>{hint}</DisplayText>}
+      {showsHint && <DisplayText style={styles.note}>{hint}</DisplayText>}
       <DetailList details={details} />
     </>
   );

@@ -46,7 +46,11 @@ export const ResultView = memo(function ResultView(reading: Reading): ReactNode 
       >
         <Headline {...reading} width={width} />
       </View>
-      {stage === 'empty' && (<DisplayText aria-hidden variant="answer" style={[styles.zero, { fontSize, lineHeight: minHeight }]}>0</DisplayText>)}
+      {stage === 'empty' && (
+        <DisplayText aria-hidden variant="answer" style={[styles.zero, { fontSize, lineHeight: minHeight }]}>
+          0
+        </DisplayText>
+      )}
       <ResultNotes {...reading} />
     </ScrollView>
   );

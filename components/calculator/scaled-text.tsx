@@ -12,6 +12,9 @@ interface ScaledTextProps {
 export function ScaledText({ minScale = 0, maxScale = Infinity, children }: ScaledTextProps): ReactNode {
   const theme = useTheme();
   const textScale = Math.min(maxScale, Math.max(minScale, theme.textScale));
-  const scaled = useMemo(() => (textScale === theme.textScale ? theme : { ...theme, textScale }), [theme, textScale]);
+  const scaled = useMemo(
+    () => (textScale === theme.textScale ? theme : { ...theme, textScale }),
+    [theme, textScale],
+  );
   return <ActiveTheme value={scaled}>{children}</ActiveTheme>;
 }

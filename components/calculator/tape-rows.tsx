@@ -23,7 +23,8 @@ export function EntryRow({ entry }: { readonly entry: HistoryEntry }): ReactNode
   const styles = useStyles();
   const input = onOneLine(entry.input);
   // The result of `a = 3`, or of a function's definition, only says the line over again.
-  const repeats = entry.resultText.includes(') = ') || /^\w+\s*=\s*(.+)/.exec(input)?.[1] === entry.resultText;
+  const repeats =
+    entry.resultText.includes(') = ') || /^\w+\s*=\s*(.+)/.exec(input)?.[1] === entry.resultText;
   const result = repeats ? 'defined' : `= ${shortenResult(entry.resultText, LONGEST_RESULT)}`;
   return (
     <Touchable aria-label={`Reuse ${input} ${result}`} onPress={() => reuseEntry(entry)} style={styles.entry}>

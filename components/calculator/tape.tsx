@@ -27,7 +27,9 @@ export const Tape = memo(function Tape(): ReactNode {
       ref={scroller}
       keyboardShouldPersistTaps="always"
       onLayout={({ nativeEvent: { layout } }) => {
-if (isBlank) setHeight(layout.height); else showNewest(); }}
+        if (isBlank) setHeight(layout.height);
+        else showNewest();
+      }}
       onContentSizeChange={showNewest}
       style={styles.tape}
       contentContainerStyle={styles.content}

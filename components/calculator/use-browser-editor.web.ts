@@ -66,8 +66,10 @@ export function useBrowserEditor(editorRef: RefObject<TextInput | null>, enter: 
       };
       document.addEventListener('keydown', onKeyDown, true);
       document.addEventListener('input', reportCaret);
-      return () => {document.removeEventListener('keydown', onKeyDown, true);
-document.removeEventListener('input', reportCaret);};
+      return () => {
+        document.removeEventListener('keydown', onKeyDown, true);
+        document.removeEventListener('input', reportCaret);
+      };
     }, [editorRef, enter]),
   );
 }

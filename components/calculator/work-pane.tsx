@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { BlankSlate } from '@/components/ui/blank-slate';
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
 import { Card } from '@/components/ui/card';
 import { SPACE } from '@/constants/theme';
@@ -32,9 +33,9 @@ export const WorkPane = memo(function WorkPane({ place }: { readonly place: 'bes
 });
 
 interface PaneCardProps {
-readonly title: string;
-readonly maxHeight?: number;
-readonly children: ReactNode;
+  readonly title: string;
+  readonly maxHeight?: number;
+  readonly children: ReactNode;
 }
 
 function PaneCard({ title, maxHeight, children }: PaneCardProps): ReactNode {
@@ -56,12 +57,15 @@ function OwnWords(): ReactNode {
       keyExtractor={({ word }) => word}
       renderItem={({ item }) => <WordRow entry={item} />}
       keyboardShouldPersistTaps="always"
+      tabIndex={0}
       windowSize={3}
       contentContainerStyle={styles.words}
       ListEmptyComponent={
-        <AppText tone="muted" centered style={styles.none}>
-          Enter a{'\u00A0'}={'\u00A0'}3 to define your first variable.
-        </AppText>
+        <BlankSlate
+          icon="code-slash-outline"
+          title="No definitions yet"
+          message="Try a = 3, or f(x) = 2x + 1."
+        />
       }
     />
   );
@@ -75,5 +79,4 @@ const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
   title: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   words: { flexGrow: 1, paddingHorizontal: SPACE.lg },
-  none: { marginVertical: 'auto' },
 });

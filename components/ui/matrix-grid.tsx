@@ -15,10 +15,18 @@ interface MatrixGridProps {
   readonly variant?: TextVariant;
   /** In place of the setting. */
   readonly digits?: number;
+  /** The cells already written, row by row, as for a display form. */
+  readonly cellTexts?: readonly string[];
 }
 
 /** A matrix between brackets. A wide one scrolls sideways. */
-export function MatrixGrid({ matrix, color, variant = 'title', digits }: MatrixGridProps): ReactNode {
+export function MatrixGrid({
+  matrix,
+  color,
+  variant = 'title',
+  digits,
+  cellTexts,
+}: MatrixGridProps): ReactNode {
   const format = useNumberFormat();
   const { colors, accent } = useTheme();
   const { rows, cols, cells } = matrix;
@@ -31,7 +39,8 @@ export function MatrixGrid({ matrix, color, variant = 'title', digits }: MatrixG
           <View key={col} style={styles.column}>
             {Array.from({ length: rows }, (_cell, row) => (
               <AppText key={row} variant={variant} numberOfLines={1} style={{ color: color ?? colors.text }}>
-                {formatValue(cells[row * cols + col], { ...format, digits: digits ?? format.digits })}
+                {cellTexts?.[row * cols + col] ??
+                  formatValue(cells[row * cols + col], { ...format, digits: digits ?? format.digits })}
               </AppText>
             ))}
           </View>

@@ -1,8 +1,8 @@
 import { WORD_REFERENCE, type WordEntry } from '@/constants/reserved-words';
-import { UNIT_CATEGORIES } from '@/engine';
+import { MAX_NAME_LENGTH, UNIT_CATEGORIES, type Unit } from '@/engine';
 
 import { beforeCaret, insertWord, lineOf, type Line } from './edits';
-import type { Vocabulary } from './vocabulary';
+import { OWN_GROUP, type Vocabulary } from './vocabulary';
 
 export type Completion = Pick<WordEntry, 'word' | 'signature'>;
 
@@ -25,23 +25,31 @@ function isInComment({ text, selection }: Line): boolean {
   return text.lastIndexOf('#', selection.start - 1) > text.lastIndexOf('\n', selection.start - 1);
 }
 
-/** What can follow `to`: the source unit's relatives or, with no unit, the display forms. */
+/** What can follow `to`: the source unit's relatives, nearest in size first, or, with no unit, the display forms. */
 function conversionTargets(source: string): string[] {
   for (const { units } of UNIT_CATEGORIES) {
     const from = units.find((unit) => [unit.id, unit.symbol, ...unit.otherSpellings].includes(source));
-    if (from) return units.filter((unit) => unit !== from).map((unit) => unit.id);
+    if (!from) continue;
+    const gap = ({ factor }: Unit): number => Math.abs(Math.log(factor / from.factor));
+    return units
+      .filter((unit) => unit !== from)
+      .sort((a, b) => gap(a) - gap(b))
+      .map((unit) => unit.id);
   }
   return DISPLAY_FORMS;
 }
 
 function namesStartingWith(typed: string, vocabulary: Vocabulary): Completion[] {
   const start = typed.toLowerCase();
-  const found: Completion[] = [];
-  vocabulary.forEach((entry) => {
-    if (found.length === MOST_NAMES || entry.signature === typed || entry.word.includes(' ')) return;
-    if (entry.word.toLowerCase().startsWith(start)) found.push(entry);
-  });
-  return found;
+  const rank = ({ word, group }: WordEntry): number =>
+    word.length + (group === OWN_GROUP ? 0 : MAX_NAME_LENGTH);
+  return Array.from(vocabulary.values())
+    .filter(
+      ({ word, signature }) =>
+        word.toLowerCase().startsWith(start) && signature !== typed && !word.includes(' '),
+    )
+    .sort((a, b) => rank(a) - rank(b))
+    .slice(0, MOST_NAMES);
 }
 
 /** Ways to finish the name that ends at the caret, the user's own first. */
