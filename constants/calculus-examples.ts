@@ -25,14 +25,14 @@ export const SOLVER_EXAMPLES = [
 
 export const INTEGRAL_EXAMPLES = [
   { label: 'Semicircle', fields: { integrand: 'sqrt(1 - x^2)', lower: '-1', upper: '1' } },
-  { label: 'Bell curve', fields: { integrand: 'exp(-x^2)', lower: '-∞', upper: '∞' } },
+  { label: 'Bell curve', fields: { integrand: 'exp(-x^2)', lower: '-inf', upper: 'inf' } },
   { label: 'Sine', fields: { integrand: 'sin(x)', lower: '0', upper: 'π' } },
-  { label: 'Black body', fields: { integrand: 'x^3/(exp(x) - 1)', lower: '0', upper: '∞' } },
+  { label: 'Black body', fields: { integrand: 'x^3/(exp(x) - 1)', lower: '0', upper: 'inf' } },
 ];
 
 export const SERIES_EXAMPLES = [
-  { label: 'Inverse squares', fields: { operation: 'sum', term: '1/k^2', start: '1', end: '∞' } },
-  { label: 'Leibniz', fields: { operation: 'sum', term: '4(-1)^k/(2k + 1)', start: '0', end: '∞' } },
-  { label: 'Harmonic', fields: { operation: 'sum', term: '1/k', start: '1', end: '∞' } },
+  { label: 'Inverse squares', fields: { operation: 'sum', term: '1/k^2', start: '1', end: 'inf' } },
+  { label: 'Leibniz', fields: { operation: 'sum', term: '4(-1)^k/(2k + 1)', start: '0', end: 'inf' } },
+  { label: 'Harmonic', fields: { operation: 'sum', term: '1/k', start: '1', end: 'inf' } },
   { label: 'No shared birthday', fields: { operation: 'product', term: '1 - k/365', start: '0', end: '29' } },
 ] as const;

@@ -54,8 +54,8 @@ export function IntegrateScreen(): ReactNode {
     >
       <ExpressionField label="f(x)" placeholder="e.g. sin(x)" {...fieldProps(tool, 'integrand')} />
       <Grid minColumnWidth={100}>
-        <ExpressionField label="Lower bound" placeholder="e.g. 0 or -∞" {...fieldProps(tool, 'lower')} />
-        <ExpressionField label="Upper bound" placeholder="e.g. π or ∞" {...fieldProps(tool, 'upper')} />
+        <ExpressionField label="Lower bound" placeholder="e.g. 0 or -inf" {...fieldProps(tool, 'lower')} />
+        <ExpressionField label="Upper bound" placeholder="e.g. π or inf" {...fieldProps(tool, 'upper')} />
       </Grid>
       <ExpressionField
         label="Tolerance"

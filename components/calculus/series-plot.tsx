@@ -8,7 +8,7 @@ import { partialResults, termsLine, type SeriesRequest } from '@/lib/tools/serie
 import { useTable } from './use-table';
 
 /** More dots than this would run together. */
-const MOST_DOTS = 60;
+const MOST_DOTS = 30;
 
 interface SeriesPlotProps {
   readonly request: SeriesRequest;

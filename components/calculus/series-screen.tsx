@@ -63,8 +63,8 @@ export function SeriesScreen(): ReactNode {
         details &&
         request.infinite && (
           <Card>
-            <SeriesPlot request={request} termsUsed={Number(details.terms)} />
             <DetailRows rows={rowsOf(details, false)} />
+            <SeriesPlot request={request} termsUsed={Number(details.terms)} />
           </Card>
         )
       }
@@ -79,7 +79,7 @@ export function SeriesScreen(): ReactNode {
       <ExpressionField label="Term in k" placeholder="e.g. 1/k^2" {...fieldProps(tool, 'term')} />
       <Grid minColumnWidth={100}>
         <ExpressionField label="Start" {...fieldProps(tool, 'start')} />
-        <ExpressionField label="End" placeholder="e.g. 100 or ∞" {...fieldProps(tool, 'end')} />
+        <ExpressionField label="End" placeholder="e.g. 100 or inf" {...fieldProps(tool, 'end')} />
       </Grid>
     </CalculusTool>
   );

@@ -20,11 +20,11 @@ export interface SeriesRequest extends ToolRequest {
   readonly infinite: boolean;
 }
 
-export const BLANK_SERIES_FORM: SeriesForm = { operation: 'sum', term: '', start: '1', end: '∞' };
+export const BLANK_SERIES_FORM: SeriesForm = { operation: 'sum', term: '', start: '1', end: 'inf' };
 
 /** A longer series is plotted by its opening terms. */
 const MOST_PLOTTED = 2000;
-const OPENING_TERMS = 40;
+const OPENING_TERMS = 24;
 const FEWEST_PLOTTED = 10;
 
 export async function prepareSeries(form: SeriesForm, read: FieldReader): Promise<SeriesRequest> {

@@ -1,9 +1,13 @@
 import type { Sampler } from '../../core/work';
 
-/** Not a whole ratio, so that no period fits step after step. */
+// Not whole ratios, so that no period fits step after step.
 const SHRINK = 1.7;
+const WIDEN = Math.PI ** 2;
+
 const LEVELS = 3;
 const MOST_WIDENINGS = 40;
+/** Rounding bends f too, but for fewer decades than this. */
+const CURVED_DECADES = 4;
 
 /** What one step size says about the slope. */
 export interface Step {
@@ -44,14 +48,22 @@ function stepFrom(
   return { h, ahead, behind, rise, levels, slope, error: disagreement + rounding };
 }
 
-/** `exp(x/1e20)` doesn't change at all within a step of 1. */
+/** A step on f's own scale, where it curves: within a step of 1, `1 - exp(-x/1e17)` shows only rounding. */
 function* widestStep(x: number, f: number): Sampler<number> {
   let h = Math.max(Math.abs(x), 1);
-  for (let tries = 0; tries < MOST_WIDENINGS; tries++, h *= 10) {
-    const change = Math.max(Math.abs((yield x + h) - f), Math.abs((yield x - h) - f));
-    if (!(change <= Math.abs(f) / 100)) break;
+  let firstChange: number | undefined;
+  let lastRise = 0;
+  let curved = 0;
+  for (let tries = 0; tries < MOST_WIDENINGS && curved < CURVED_DECADES; tries++, h *= WIDEN) {
+    const ahead = (yield x + h) - f;
+    const behind = f - (yield x - h);
+    const rise = Math.max(Math.abs(ahead), Math.abs(behind));
+    if (rise <= Math.abs(f) / 100) continue;
+    firstChange ??= h;
+    curved = Math.abs(ahead - behind) + Math.abs(rise - WIDEN * lastRise) < rise / 10 ? 0 : curved + 1;
+    lastRise = rise;
   }
-  return h;
+  return curved === CURVED_DECADES ? h / WIDEN ** CURVED_DECADES : (firstChange ?? h);
 }
 
 /** Extrapolated central differences at every step size, widest first, since f's own scale is unknown. */
@@ -59,9 +71,9 @@ export function* differenceSteps(x: number, f: number): Sampler<Step[]> {
   const steps: Step[] = [];
   const size = Math.abs(x);
   // The first few steps only feed the extrapolation.
-  const widest = (yield* widestStep(x, f)) * SHRINK ** LEVELS;
-  const narrowest = 1e-12 * size || 1e-36;
-  for (let wanted = widest; wanted >= narrowest && wanted < Infinity; wanted /= SHRINK) {
+  const widest = Math.min((yield* widestStep(x, f)) * SHRINK ** LEVELS, Number.MAX_VALUE / 8);
+  const narrowest = size ? Math.max(1e-12 * size, 1e-320) : 1e-36;
+  for (let wanted = widest; wanted >= narrowest; wanted /= SHRINK) {
     // The step that x can really take.
     const h = size + wanted - size;
     steps.push(stepFrom(x, f, h, yield x - h, yield x + h, steps));
