@@ -16,6 +16,8 @@ export type Sampler<Result> = Generator<number, Result, number>;
 export interface SeriesAccumulator {
   /** True once no more terms are wanted. */
   add(term: Scalar): boolean;
+  /** Where present, a quicker way to add `term()` for each `index.v` from `first` to `last`. */
+  addRange?(term: () => Scalar, index: { v: unknown }, first: number, last: number): void;
   /** The total, or a refusal where the terms haven't converged. `overflowed`: a part of some term did. */
   finish(overflowed?: boolean): Answer;
 }

@@ -4,12 +4,12 @@ import type { Heading, Node } from '../syntax/tree';
 import { placed } from './machine/machine';
 import { usageProblem } from './usage';
 import { builtInArity, checkName } from './vocabulary';
-import type { Workspace } from './workspace';
+import { findDefinition, type Workspace } from './workspace';
 
 /** Refuses a name that breaks the rule, is reserved, or belongs to another kind of thing. */
 export function checkHeading(heading: Heading, workspace: Workspace): void {
   const { name } = heading;
-  const holder = workspace.find(name);
+  const holder = findDefinition(workspace, name);
   const problem = holder ? undefined : checkName(name);
   if (problem) throw refuseAt(heading, 'name', problem);
   if (holder && holder.kind !== (heading.params ? 'function' : 'variable')) {
@@ -29,7 +29,7 @@ export function checkBody(body: Node, params: readonly string[], workspace: Work
     if (use.name === 'ans') {
       throw refuseAt(use, 'name', "A function can't use ans", 'Store it in a variable first: a = ans.');
     }
-    if (use.kind !== 'call' || workspace.find(use.name)) continue;
+    if (use.kind !== 'call' || findDefinition(workspace, use.name)) continue;
     const arity = builtInArity(use.name);
     const problem = arity && usageProblem(use, arity);
     if (problem) throw placed(problem, use);

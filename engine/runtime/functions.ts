@@ -7,7 +7,7 @@ import { openLine, parseAlone } from '../syntax/statement';
 import type { CallNode, NameNode, Node } from '../syntax/tree';
 import type { FunctionDefinition } from './contract';
 import type { Procedure } from './machine/frames';
-import type { Workspace } from './workspace';
+import { findDefinition, type Workspace } from './workspace';
 
 // Before a statement is compiled, the functions that it can reach are parsed, and no others. What the compiler
 // must know of each, callees included, is worked out here with work lists, so a chain of definitions may be of
@@ -54,7 +54,7 @@ function mayGiveList(use: NameNode | CallNode): boolean {
 
 /** The function of this name, added to `fresh` if it hasn't been met before. */
 function reach(name: string, workspace: Workspace, fresh: UserFunction[]): UserFunction | undefined {
-  const definition = workspace.find(name);
+  const definition = findDefinition(workspace, name);
   if (definition?.kind !== 'function') return undefined;
   const known = (workspace.functions ??= new Map<string, UserFunction>()).get(name);
   if (known) return known;
@@ -77,7 +77,7 @@ function reach(name: string, workspace: Workspace, fresh: UserFunction[]): UserF
 
 /** Notes what a use of a name that is no user's function tells of the function that it stands in. */
 function noteUse(user: UserFunction, use: NameNode | CallNode, workspace: Workspace): void {
-  const definition = workspace.find(use.name);
+  const definition = findDefinition(workspace, use.name);
   if (definition) {
     user.variables.push(use.name);
     user.reachesLists ||= definition.kind !== 'variable' || !isScalar(definition.value);

@@ -2,7 +2,7 @@ import { PHYSICAL_CONSTANTS } from '../builtins/constants';
 import { MAX_NAME_LENGTH } from '../core/limits';
 import { findUnit } from '../numerics/units/lookup';
 import { nearMatch } from '../syntax/names';
-import type { Workspace } from './workspace';
+import { allNames, type Workspace } from './workspace';
 
 /** What textbooks, spreadsheets and other calculators call our words. */
 const OTHER_NAMES: ReadonlyMap<string, string> = new Map([
@@ -45,7 +45,7 @@ export function hintForUnknown(name: string, workspace: Workspace): string | und
   const meant =
     OTHER_NAMES.get(name) ??
     (name.length === 2 ? splitInTwo(name, workspace) : undefined) ??
-    nearMatch(name, workspace.allNames()) ??
+    nearMatch(name, allNames(workspace)) ??
     (PHYSICAL_CONSTANTS.has(name) ? `const.${name}` : splitInTwo(name, workspace));
   if (meant) return `Did you mean ${meant}?`;
   return name.length > 1 && findUnit(name) ? "Units need a 'to', as in 5 km to mi." : undefined;

@@ -4,7 +4,7 @@ import { closedText, openLine, parseAlone } from '../syntax/statement';
 import type { Failure } from './contract';
 import { failureOf } from './failure';
 import { BUILT_IN_KINDS } from './vocabulary';
-import { Workspace } from './workspace';
+import { createWorkspace } from './workspace';
 
 export interface Inspected {
   readonly ok: true;
@@ -16,7 +16,7 @@ export interface Inspected {
 
 export type Inspection = Inspected | Failure;
 
-const BUILT_INS_ONLY = new Workspace({ definitions: new Map() });
+const BUILT_INS_ONLY = createWorkspace({ definitions: new Map() });
 
 function inspect(text: string, bound: readonly string[], mayBeEquation: boolean): Inspection {
   try {

@@ -9,9 +9,9 @@ import { linkSteps } from './compile/steps';
 import type { Context, EvaluateOptions, Success } from './contract';
 import { checkBody, checkHeading } from './definitions';
 import { FUEL_PER_CHARACTER, loadFunctions } from './functions';
-import { awaitWork, Machine, type Step } from './machine/machine';
+import { awaitWork, createMachine, type Machine, type Step } from './machine/machine';
 import { unitOf, writeResult } from './result-text';
-import { Workspace } from './workspace';
+import { createWorkspace, define, findDefinition, type Workspace } from './workspace';
 
 // A line's own stages are steps too, so the driver can pause between any two of them:
 // read a statement → load the functions it calls → compile → run → store → the next statement, or the text.
@@ -28,8 +28,8 @@ export interface Line {
 }
 
 export function createLine(text: string, context: Context, options: EvaluateOptions): Line {
-  const workspace = new Workspace(context);
-  const machine = new Machine(options.angleUnit);
+  const workspace = createWorkspace(context);
+  const machine = createMachine(options.angleUnit);
   return {
     reader: openLine(text, workspace),
     workspace,
@@ -42,6 +42,7 @@ export function createLine(text: string, context: Context, options: EvaluateOpti
 
 function succeed(line: Line, text: string, value?: Value, unit?: string): undefined {
   const { machine, reader } = line;
+  const { made } = line.workspace;
   line.outcome = {
     ok: true,
     value,
@@ -49,13 +50,13 @@ function succeed(line: Line, text: string, value?: Value, unit?: string): undefi
     unit,
     details: machine.details,
     warnings: reader.warnings.length > 0 ? reader.warnings.concat(machine.warnings) : machine.warnings,
-    definitions: line.workspace.definitionsMade(),
+    definitions: made ? Array.from(made.values()) : [],
     ans: line.ans,
   };
 }
 
 function storeValue(line: Line, { heading, body, isLast }: Statement, value: Value): Step | undefined {
-  if (heading) line.workspace.define({ kind: 'variable', name: heading.name, value });
+  if (heading) define(line.workspace, { kind: 'variable', name: heading.name, value });
   else line.ans = line.workspace.ans = value;
   if (!isLast) return () => runStatement(line);
   const text = writeResult(value, body, line.options);
@@ -75,7 +76,7 @@ function compileStatement(line: Line, statement: Statement): Step {
 
 function callsUserFunction({ reader, workspace }: Line): boolean {
   const names = reader.takenForFunctions;
-  for (let at = 0; at < names.length; at++) if (workspace.find(names[at])) return true;
+  for (let at = 0; at < names.length; at++) if (findDefinition(workspace, names[at])) return true;
   return false;
 }
 
@@ -96,7 +97,7 @@ export function runStatement(line: Line): Step | undefined {
   const { name, params } = heading;
   checkBody(body, params, workspace);
   const text = closedText(reader, body);
-  workspace.define({ kind: 'function', name, params, body: text });
+  define(workspace, { kind: 'function', name, params, body: text });
   return statement.isLast
     ? succeed(line, `${name}(${params.join(', ')}) = ${text}`)
     : () => runStatement(line);

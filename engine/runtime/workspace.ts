@@ -8,50 +8,45 @@ import { BUILT_IN_KINDS, builtInBinds } from './vocabulary';
 type LineDefinition = VariableDefinition | FunctionDefinition;
 
 /** The names that a line sees: its own definitions so far, then the context's, then the built-ins. */
-export class Workspace implements Vocabulary {
+export interface Workspace extends Vocabulary {
   ans: Value | undefined;
+  made: Map<string, LineDefinition> | null;
+  readonly stored: Context['definitions'];
   /** The functions that have been read. A new definition may change their meaning, so it drops them. */
-  functions: Map<string, UserFunction> | undefined = undefined;
-  private made: Map<string, LineDefinition> | undefined = undefined;
-  private readonly stored: Context['definitions'];
+  functions: Map<string, UserFunction> | null;
+}
 
-  constructor(context: Context) {
-    this.stored = context.definitions;
-    this.ans = context.ans;
-  }
+export function findDefinition({ made, stored }: Workspace, name: string): Definition | undefined {
+  return (made && made.get(name)) || stored.get(name);
+}
 
-  find(name: string): Definition | undefined {
-    return this.made?.get(name) ?? this.stored.get(name);
-  }
+export function define(workspace: Workspace, definition: LineDefinition): void {
+  (workspace.made ??= new Map()).set(definition.name, definition);
+  workspace.functions = null;
+}
 
-  define(definition: LineDefinition): void {
-    (this.made ??= new Map()).set(definition.name, definition);
-    this.functions = undefined;
-  }
+export function allNames({ made, stored }: Workspace): string[] {
+  return [...(made?.keys() ?? []), ...stored.keys(), ...BUILT_IN_KINDS.keys()];
+}
 
-  definitionsMade(): LineDefinition[] {
-    return this.made ? Array.from(this.made.values()) : [];
-  }
+function kindOf(this: Workspace, name: string): 'value' | 'function' | undefined {
+  const definition = findDefinition(this, name);
+  if (!definition) return BUILT_IN_KINDS.get(name);
+  return definition.kind === 'function' ? 'function' : 'value';
+}
 
-  allNames(): string[] {
-    return [...(this.made?.keys() ?? []), ...this.stored.keys(), ...BUILT_IN_KINDS.keys()];
-  }
+function binds(this: Workspace, name: string, argumentCount: number): boolean {
+  return builtInBinds(name, argumentCount) && !findDefinition(this, name);
+}
 
-  kindOf(name: string): 'value' | 'function' | undefined {
-    const definition = this.find(name);
-    if (!definition) return BUILT_IN_KINDS.get(name);
-    return definition.kind === 'function' ? 'function' : 'value';
-  }
-
-  binds(name: string, argumentCount: number): boolean {
-    return builtInBinds(name, argumentCount) && !this.find(name);
-  }
-
-  isDisplayForm(name: string): boolean {
-    return DISPLAY_FORMS.has(name);
-  }
-
-  hasAns(): boolean {
-    return this.ans !== undefined;
-  }
+export function createWorkspace({ definitions, ans }: Context): Workspace {
+  return {
+    made: null,
+    functions: null,
+    stored: definitions,
+    ans,
+    displayForms: DISPLAY_FORMS,
+    kindOf,
+    binds,
+  };
 }

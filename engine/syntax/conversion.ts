@@ -33,7 +33,7 @@ function readTarget(reader: Reader): Unit | string {
   const keyword = { start: reader.start, end: reader.end };
   advance(reader);
   const { start } = reader;
-  const isForm = reader.token === Token.Name && reader.vocabulary.isDisplayForm(reader.word);
+  const isForm = reader.token === Token.Name && reader.vocabulary.displayForms.has(reader.word);
   const spelling = isForm ? reader.word : matchAt(UNIT_SPELLING, reader.text, start);
   if (!spelling) {
     const kind = reader.token === Token.End ? 'unfinished' : 'syntax';
@@ -85,12 +85,13 @@ export function parseConversion(reader: Reader, parseTerm: (reader: Reader) => N
   if (reader.end > start) moveTo(reader, start);
   for (let sign: Token = Token.Plus; ; advance(reader)) {
     const term = parseTerm(reader);
-    if (reader.token !== Token.Unit || !reader.unit) throw missingUnit(reader, term);
+    const unit = reader.token === Token.Unit && findUnit(reader.word);
+    if (!unit) throw missingUnit(reader, term);
     const negative = sign === Token.Minus;
     operands.push(
       negative ? { kind: 'unary', start: term.start, end: term.end, symbol: '-', operand: term } : term,
     );
-    units.push(reader.unit);
+    units.push(unit);
     sign = advance(reader);
     if (sign === Token.To) break;
   }

@@ -1,6 +1,6 @@
 import { Refusal } from '../core/refusal';
 import { Char, matchAt } from './characters';
-import type { Reader } from './reader';
+import { endTokenAt, type Reader } from './reader';
 import { warnOfRange } from './readings';
 import { Token } from './tokens';
 
@@ -15,7 +15,7 @@ const EXACT_DIGITS = 15;
 
 function convertNumeral(reader: Reader, end: number): void {
   const numeral = reader.text.slice(reader.start, end);
-  reader.end = end;
+  endTokenAt(reader, end);
   reader.number = Number(numeral.replace(/[−–]/, '-'));
   if (reader.number === 0 || reader.number === Infinity) warnOfRange(reader, numeral);
 }
@@ -44,6 +44,7 @@ export function scanNumber(reader: Reader, first: number): Token {
   if (end > at || end - start > EXACT_DIGITS) convertNumeral(reader, end);
   else {
     reader.end = end;
+    reader.following = code;
     reader.number = digits / scale;
   }
   return Token.Number;
@@ -55,7 +56,7 @@ export function scanSuperscript(reader: Reader): boolean {
   const raised = matchAt(SUPERSCRIPT, text, start);
   if (!raised) return false;
   const end = start + raised.length;
-  reader.end = end;
+  endTokenAt(reader, end);
   reader.number = Number(
     raised.replace(/./g, (mark) => PLAIN_CHARACTERS[SUPERSCRIPT_CHARACTERS.indexOf(mark)]),
   );

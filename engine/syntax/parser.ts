@@ -46,7 +46,7 @@ const POSTFIX_SYMBOLS: Partial<Record<Token, UnarySymbol>> = {
 };
 
 export function parseExpression(reader: Reader): Node {
-  const hasUnits = reader.hindsight !== undefined && reader.hindsight.get(reader.start) === 'units';
+  const hasUnits = reader.hindsight !== null && reader.hindsight.get(reader.start) === 'units';
   let node = hasUnits ? parseConversion(reader, parseTerm) : parseAbove(reader, Level.None);
   while (reader.token === Token.To) node = parseTarget(reader, node);
   return node;

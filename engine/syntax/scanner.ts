@@ -2,8 +2,8 @@ import { findUnit } from '../numerics/units/lookup';
 import { Char, matchAt } from './characters';
 import { strayCharacter } from './mistakes';
 import { scanNumber, scanSuperscript } from './numerals';
-import type { Reader } from './reader';
-import { Token, TOKEN_OF_CHARACTER, WORD_TOKENS } from './tokens';
+import { endTokenAt, type Reader } from './reader';
+import { Token, TOKEN_OF_ASCII, TOKEN_OF_CHARACTER, WORD_TOKENS } from './tokens';
 
 /** Spaces of every width, the invisible marks that pasted text carries, and comments. */
 const GAP = /(?:[\s\u200b-\u200f\u202a-\u202e\u2060\u2061]+|#.*)*/y;
@@ -30,6 +30,7 @@ function readWord(reader: Reader, from: number): string {
   let code = text.charCodeAt(at);
   while (code >= Char.Zero && (code <= Char.Nine || isLetter(code))) code = text.charCodeAt(++at);
   reader.end = at;
+  reader.following = code;
   return (reader.word = text.slice(from, at));
 }
 
@@ -41,74 +42,87 @@ export function unitSpellingAt(text: string, at: number): string {
 
 function scanUnit(reader: Reader): boolean {
   const spelling = unitSpellingAt(reader.text, reader.start);
-  reader.unit = spelling ? findUnit(spelling) : undefined;
-  if (reader.unit) reader.end = reader.start + spelling.length;
-  return reader.unit !== undefined;
+  if (!spelling || !findUnit(spelling)) return false;
+  reader.word = spelling;
+  endTokenAt(reader, reader.start + spelling.length);
+  return true;
 }
 
-/** The token that `single` makes with the character after it, or `single` itself. */
-function pairedToken(single: Token, text: string, at: number): Token {
-  const code = text.charCodeAt(at);
-  if (code === Char.Star) return single === Token.Times ? Token.Caret : single;
-  if (code === Char.Bang) return single === Token.Factorial ? Token.DoubleFactorial : single;
-  if (code !== Char.Equals) return single;
+/** The token that `single`, just scanned, makes with the character after it; or else `single` itself. */
+function pairedToken({ text, end, following }: Reader, single: Token): Token {
+  if (following === Char.Star) return single === Token.Times ? Token.Caret : single;
+  // `3!==6` compares a factorial, and `3!!=6` one that differs.
+  if (following === Char.Bang) {
+    return single === Token.Factorial && !/^!=(?!=)/.test(text.slice(end, end + 3))
+      ? Token.DoubleFactorial
+      : single;
+  }
+  if (single === Token.Factorial) return text.charCodeAt(end + 1) === Char.Equals ? single : Token.Unequal;
   if (single === Token.Less) return Token.AtMost;
   if (single === Token.Greater) return Token.AtLeast;
-  if (single === Token.Define) return Token.Equal;
-  // `3!==6` compares a factorial.
-  return single === Token.Factorial && text.charCodeAt(at + 1) !== Char.Equals ? Token.Unequal : single;
+  return single === Token.Define ? Token.Equal : single;
 }
 
 function scanRareToken(reader: Reader, code: number): Token {
+  const { following } = reader;
   if (code === Char.Pi || code === Char.Lemniscate) {
     reader.word = code === Char.Pi ? 'pi' : 'inf';
     return Token.Name;
   }
-  if (code === Char.Point) {
-    const next = reader.text.charCodeAt(reader.end);
-    if (next >= Char.Zero && next <= Char.Nine) return scanNumber(reader, code);
-    if (isLetter(next)) {
-      readWord(reader, reader.end);
-      return Token.Member;
-    }
+  if (code === Char.Point && following >= Char.Zero && following <= Char.Nine)
+    return scanNumber(reader, code);
+  if (code === Char.Point && isLetter(following)) {
+    readWord(reader, reader.end);
+    return Token.Member;
   }
   if (scanSuperscript(reader)) return Token.Superscript;
   throw strayCharacter(reader);
 }
 
-function scanToken(reader: Reader, code: number): Token {
-  if (code >= Char.Zero && code <= Char.Nine) return scanNumber(reader, code);
-  if (code >= Char.UpperA) {
-    if (reader.unitsAt === reader.brackets && scanUnit(reader)) return Token.Unit;
-    if (isLetter(code)) return WORD_TOKENS.get(readWord(reader, reader.start)) ?? Token.Name;
-  }
-  const single = TOKEN_OF_CHARACTER.get(code);
-  if (single === undefined) return scanRareToken(reader, code);
-  const token = pairedToken(single, reader.text, reader.end);
-  if (token !== single) reader.end++;
-  return token;
-}
-
-/** Moves to the next token. Tokens aren't objects: the reader holds the current one. */
-export function advance(reader: Reader): Token {
+/** Steps over anything that is no token. */
+function skipGap(reader: Reader): void {
   const { text } = reader;
-  let at = (reader.previousEnd = reader.end);
-  let code = text.charCodeAt(at);
+  let at = reader.end;
+  let code = reader.following;
   while (code === Char.Space) code = text.charCodeAt(++at);
-  reader.startsRow = false;
   if (code < Char.Space || code === Char.Hash || code > Char.LastAscii) {
     const gap = matchAt(GAP, text, at);
     reader.startsRow = reader.brackets === 0 && ROW_BREAK.test(gap);
     code = text.charCodeAt((at += gap.length));
   }
-  reader.start = at;
-  const ended = at >= text.length;
-  reader.end = ended ? at : at + 1;
-  return (reader.token = ended ? Token.End : scanToken(reader, code));
+  reader.end = at;
+  reader.following = code;
+}
+
+/** Moves to the next token. Tokens aren't objects: the reader holds the current one. */
+export function advance(reader: Reader): Token {
+  let start = (reader.previousEnd = reader.end);
+  let code = reader.following;
+  reader.startsRow = false;
+  if (code <= Char.Hash || code > Char.LastAscii) {
+    skipGap(reader);
+    start = reader.end;
+    code = reader.following;
+  }
+  reader.start = start;
+  if (code >= Char.UpperA) {
+    if (reader.unitsAt === reader.brackets && scanUnit(reader)) return (reader.token = Token.Unit);
+    if (isLetter(code)) return (reader.token = WORD_TOKENS.get(readWord(reader, start)) ?? Token.Name);
+  } else if (code >= Char.Zero && code <= Char.Nine) return (reader.token = scanNumber(reader, code));
+  // Past the end of the text, a character's code is NaN.
+  else if (code !== code) return (reader.token = Token.End);
+
+  const following = (reader.following = reader.text.charCodeAt((reader.end = start + 1)));
+  const single = code <= Char.LastAscii ? TOKEN_OF_ASCII[code] : TOKEN_OF_CHARACTER.get(code);
+  if (single === undefined) return (reader.token = scanRareToken(reader, code));
+  const mayPair = following === Char.Equals || following === Char.Star || following === Char.Bang;
+  const token = mayPair ? pairedToken(reader, single) : single;
+  if (token !== single) endTokenAt(reader, start + 2);
+  return (reader.token = token);
 }
 
 /** Goes back, or on, to the token at a position. */
 export function moveTo(reader: Reader, position: number): void {
-  reader.end = position;
+  endTokenAt(reader, position);
   advance(reader);
 }

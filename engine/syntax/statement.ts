@@ -2,7 +2,7 @@ import type { Span } from '../core/refusal';
 import { refuseAt, reservedWord, unexpectedToken } from './mistakes';
 import { spellingProblem } from './names';
 import { parseExpression } from './parser';
-import { Reader, type Vocabulary } from './reader';
+import { createReader, endTokenAt, type Reader, type Vocabulary } from './reader';
 import { advance, moveTo } from './scanner';
 import { KEYWORDS, Token, WORD_TOKENS } from './tokens';
 import type { Heading, Node, Statement } from './tree';
@@ -13,7 +13,7 @@ interface Word extends Span {
 
 function continuesFromAns(reader: Reader): boolean {
   const { token } = reader;
-  if (token === Token.Plus) return reader.vocabulary.hasAns();
+  if (token === Token.Plus) return reader.vocabulary.ans !== undefined;
   return token === Token.Times || token === Token.Divide || token === Token.Caret || token === Token.To;
 }
 
@@ -21,7 +21,7 @@ function continuesFromAns(reader: Reader): boolean {
 function supplyAns(reader: Reader): void {
   reader.token = Token.Name;
   reader.word = 'ans';
-  reader.end = reader.start;
+  endTokenAt(reader, reader.start);
 }
 
 /** Reads an expression, twice where the first pass ends with hindsight. */
@@ -32,12 +32,12 @@ function parseBody(reader: Reader, fromAns: boolean): Node {
   let body = parseExpression(reader);
   if (reader.hindsight) {
     reader.warnings.length = warningCount;
-    reader.suspicion = undefined;
+    reader.suspicion = null;
     reader.unclosed = '';
     moveTo(reader, start);
     if (fromAns) supplyAns(reader);
     body = parseExpression(reader);
-    reader.hindsight = undefined;
+    reader.hindsight = null;
   }
   if (reader.suspicion) throw reader.suspicion;
   return body;
@@ -119,7 +119,7 @@ function skipSemicolons(reader: Reader): void {
 }
 
 export function openLine(text: string, vocabulary: Vocabulary): Reader {
-  const reader = new Reader(text, vocabulary);
+  const reader = createReader(text, vocabulary);
   advance(reader);
   skipSemicolons(reader);
   return reader;

@@ -1,3 +1,4 @@
+import { Char } from './characters';
 import type { BinarySymbol } from './tree';
 
 /** Numbered, because Hermes compares numbers much faster than strings. */
@@ -107,3 +108,8 @@ for (const [token, characters, level, symbol] of OPERATORS) {
   LEVEL_OF_TOKEN[token] = level;
   SYMBOL_OF_TOKEN[token] = symbol;
 }
+
+/** The common part of `TOKEN_OF_CHARACTER`, which is quicker to look up. */
+export const TOKEN_OF_ASCII = Array.from({ length: Char.LastAscii + 1 }, (_, code) =>
+  TOKEN_OF_CHARACTER.get(code),
+);

@@ -1,7 +1,9 @@
 import { nearlyEqual } from '../../core/noise';
-import { complex, type Answer, type Scalar } from '../../core/value';
+import { complex, type Answer, type Complex, type Scalar } from '../../core/value';
 import type { SeriesAccumulator } from '../../core/work';
 import { multiplyScalars } from '../complex/arithmetic';
+
+const UNUSED_INDEX = { v: 0 };
 
 /** The positive and negative terms of `sum(sin(2*pi*k/7), k, 0, 6)` differ only by rounding, so it is 0. */
 function withoutNoise(sum: number, carry: number, size: number): number {
@@ -19,19 +21,34 @@ export function createFiniteSum(): SeriesAccumulator {
   let terms = 0;
   let imaginary: SeriesAccumulator | undefined;
 
-  function add(term: Scalar): boolean {
-    if (typeof term !== 'number') {
-      imaginary ??= createFiniteSum();
-      imaginary.add(term.im);
-      return add(term.re);
+  function addImaginary({ re, im }: Complex): number {
+    (imaginary ??= createFiniteSum()).add(im);
+    return re;
+  }
+
+  function addRange(term: () => Scalar, index: { v: unknown }, first: number, last: number): void {
+    // Hermes is much quicker with locals that it knows to be numbers.
+    let total = +sum;
+    let lost = 0;
+    let bulk = 0;
+    for (let k = +first, end = +last; k <= end; k++) {
+      index.v = k;
+      const value = term();
+      const x = +(typeof value === 'number' ? value : addImaginary(value));
+      const after = total + x;
+      const added = after - total;
+      lost += total - (after - added) + (x - added);
+      total = after;
+      bulk += x < 0 ? -x : x;
     }
-    const before = sum;
-    const after = before + term;
-    const added = after - before;
-    carry += before - (after - added) + (term - added);
-    sum = after;
-    size += term < 0 ? -term : term;
-    terms++;
+    sum = total;
+    carry += lost;
+    size += bulk;
+    terms += last - first + 1;
+  }
+
+  function add(term: Scalar): boolean {
+    addRange(() => term, UNUSED_INDEX, 0, 0);
     return false;
   }
 
@@ -40,7 +57,7 @@ export function createFiniteSum(): SeriesAccumulator {
     return { value: complex(withoutNoise(sum, carry, size), im), details: { terms } };
   }
 
-  return { add, finish };
+  return { add, addRange, finish };
 }
 
 const SHELF = 2 ** 500;

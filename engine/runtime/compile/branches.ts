@@ -5,10 +5,10 @@ import type { Span } from '../../core/refusal';
 import { isScalar, type Scalar, type Value } from '../../core/value';
 import type { CallNode, LogicNode } from '../../syntax/tree';
 import { placed, type Machine, type Step } from '../machine/machine';
-import { placeOf, type Compiler } from './compiler';
+import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
 import { closure, constant, QUICK_COST, type Operand } from './operand';
 import { applyUnary } from './operators';
-import { assignStep, compileBlock, hold, linkSteps, liveCell, perform, type Block } from './steps';
+import { assignStep, compileBlock, hold, linkBlock, liveCell, perform } from './steps';
 
 type Branch = () => Operand;
 
@@ -57,11 +57,11 @@ function chooseOne(compiler: Compiler, test: Operand, node: Span, ifTrue: Branch
   if (yes.links.length + no.links.length === 0) return branchClosure(test, place, yes.result, no.result);
 
   const target = liveCell(compiler, yes.result.scalar && no.result.scalar);
-  compiler.links.push((next) => {
-    const enter = (block: Block): Step =>
-      linkSteps(block.links, assignStep(machine, target, block.result, next));
-    return branchStep(machine, test, place, enter(yes), enter(no));
-  });
+  const linkArms = (handOver: HandOver): Step =>
+    branchStep(machine, test, place, linkBlock(yes, handOver), linkBlock(no, handOver));
+  const link: Link = (next) => linkArms((result) => assignStep(machine, target, result, next));
+  link.branch = { target, linkArms };
+  compiler.links.push(link);
   return target;
 }
 

@@ -2,11 +2,12 @@ import { Refusal } from '../../core/refusal';
 import type { Value } from '../../core/value';
 import type { CallNode } from '../../syntax/tree';
 import type { UserFunction } from '../functions';
-import { enter, leave, type CallSite, type Procedure } from '../machine/frames';
+import { closeCall, openCall, type CallSite, type Cell, type Procedure } from '../machine/frames';
 import type { Machine, Step } from '../machine/machine';
+import { createMemo, recall, type Argument } from '../machine/memo';
 import { createCompiler, placeOf, type Binding, type Compiler } from './compiler';
-import { allAre, closure, costOf, failing, QUICK_COST, readInto, type Operand } from './operand';
-import { assignStep, compileAll, compileBlock, linkSteps, liveCell } from './steps';
+import { allAre, closure, costOf, failing, QUICK_COST, type Operand } from './operand';
+import { assignStep, compileAll, compileBlock, linkBlock, liveCell } from './steps';
 
 // Calls to users' functions. A small one with no loop or recursion is inlined. Any other is a procedure, which
 // is compiled when it is first called, so compiling never follows a long chain of definitions.
@@ -63,7 +64,7 @@ function returnStep(machine: Machine, result: Operand): Step {
   const cost = result.cost + 1;
   return () => {
     machine.fuel -= cost;
-    return leave(machine, run ? run() : result.v);
+    return closeCall(machine, run ? run() : result.v);
   };
 }
 
@@ -73,13 +74,10 @@ function compileProcedure(caller: Compiler, user: UserFunction, args: readonly O
   compiler.origin = { user, place: undefined };
   compiler.repeats = true;
   const params = args.map((arg) => liveCell(compiler, arg.scalar));
-  const { links, result } = compileBlock(compiler, () => compileBody(compiler, user, params));
+  const body = compileBlock(compiler, () => compileBody(compiler, user, params));
   machine.spend(user.definition.body.length * FUEL_PER_COMPILED_CHARACTER + QUICK_COST);
-  return {
-    params,
-    entry: linkSteps(links, returnStep(machine, result)),
-    memo: user.reachesRand ? undefined : new Map(),
-  };
+  const entry = linkBlock(body, (result) => returnStep(machine, result));
+  return { params, entry, memo: user.reachesRand ? undefined : createMemo() };
 }
 
 /** A function is compiled once for each pattern of arguments, so that numbers never pay for lists. */
@@ -90,21 +88,44 @@ function procedureFor(caller: Compiler, user: UserFunction, args: readonly Opera
   return procedure;
 }
 
+/** An argument on its way to a parameter. It waits in `v`, since later arguments may read that parameter. */
+interface Transfer extends Argument {
+  readonly run: () => Value;
+  readonly param: Cell<Value>;
+}
+
+function callStep(machine: Machine, site: CallSite, args: readonly Operand[], procedure: Procedure): Step {
+  const { memo, params, entry: body } = procedure;
+  let cost = costOf(args) + CALL_COST;
+  for (let saved = site.live; saved; saved = saved.below) cost++;
+  let first: Transfer | null = null;
+  for (let at = args.length - 1; at >= 0; at--) {
+    const arg = args[at];
+    first = { v: 0, run: arg.run ?? (() => arg.v), param: params[at], more: first };
+  }
+  return () => {
+    machine.fuel -= cost;
+    for (let arg = first; arg; arg = arg.more) arg.v = arg.run();
+    const entry = memo && recall(machine, memo, first);
+    if (entry && entry.result !== null) {
+      site.result.v = entry.result;
+      return site.next;
+    }
+    openCall(machine, site, entry);
+    for (let arg = first; arg; arg = arg.more) arg.param.v = arg.v;
+    return body;
+  };
+}
+
 function call(compiler: Compiler, user: UserFunction, args: readonly Operand[], node: CallNode): Operand {
-  const { machine } = compiler;
   const place = placeOf(compiler, node);
   // Nothing calls the line back, and only a recursion can come back to a function.
   const live = compiler.origin && user.reachesRecursion ? compiler.live : undefined;
   const result = liveCell(compiler, !user.reachesLists && allAre(args, 'scalar'));
-  const cost = costOf(args) + CALL_COST;
-  const values: Value[] = [];
-  let procedure: Procedure | undefined;
   compiler.links.push((next) => {
-    const site: CallSite = { live, result, next, place };
-    return () => {
-      machine.fuel -= cost;
-      return enter(machine, (procedure ??= procedureFor(compiler, user, args)), readInto(values, args), site);
-    };
+    const site: CallSite = { spare: null, live, result, next, place };
+    let step: Step | undefined;
+    return () => (step ??= callStep(compiler.machine, site, args, procedureFor(compiler, user, args)))();
   });
   return result;
 }

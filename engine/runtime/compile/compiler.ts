@@ -7,7 +7,14 @@ import type { Workspace } from '../workspace';
 import type { Operand } from './operand';
 
 /** A step that doesn't know its successor yet. Steps are written first to last, and linked last to first. */
-export type Link = (next: Step) => Step;
+export interface Link {
+  (next: Step): Step;
+  /** A branch that ends a block needn't put its value in `target`: each arm can hand it over itself. */
+  branch?: { readonly target: Operand; readonly linkArms: (handOver: HandOver) => Step };
+}
+
+/** Makes the step that takes a block's result where it belongs. */
+export type HandOver = (result: Operand) => Step;
 
 /** A parameter or an index, and those around it. */
 export interface Binding {

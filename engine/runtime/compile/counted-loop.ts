@@ -3,7 +3,7 @@ import type { Span } from '../../core/refusal';
 import type { Answer, Value } from '../../core/value';
 import type { CallNode } from '../../syntax/tree';
 import type { Cell } from '../machine/frames';
-import type { Machine, Step } from '../machine/machine';
+import { TANK, type Machine, type Step } from '../machine/machine';
 import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
 import { compileTerm, type Term } from './loops';
@@ -14,6 +14,7 @@ import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
 export interface Collector {
   /** True once no more terms are wanted. */
   add(term: Value): boolean;
+  addRange?(term: () => Value, index: Cell, first: number, last: number): void;
   finish(): Answer;
 }
 
@@ -43,22 +44,23 @@ interface Loop {
 
 const START_COST = 32;
 
-/** The hottest loop of the evaluator. It takes terms until the fuel runs out, and says whether any are left. */
+/** Takes as many terms as the fuel pays for, and says whether more are wanted. */
 function takeTerms(machine: Machine, pass: Pass, { index, result }: Term): boolean {
   const { first, stride, scale, count } = pass.range;
-  const { collector } = pass;
-  const { run } = result;
+  const { collector, done } = pass;
+  const run = result.run ?? (() => result.v);
   const cost = result.cost + 1;
-  for (let done = pass.done; done < count;) {
-    index.v = (first + done * stride) / scale;
-    if (collector.add(run ? run() : result.v)) return false;
-    done += 1;
-    if ((machine.fuel -= cost) <= 0) {
-      pass.done = done;
-      return true;
+  const stop = Math.min(count, done + Math.ceil(TANK / cost));
+  machine.fuel -= (stop - done) * cost;
+  pass.done = stop;
+  if (collector.addRange) collector.addRange(run, index, first + done, first + stop - 1);
+  else {
+    for (let at = done; at < stop; at++) {
+      index.v = (first + at * stride) / scale;
+      if (collector.add(run())) return false;
     }
   }
-  return false;
+  return stop < count;
 }
 
 function quickLoop({ machine, state, term, place, finish }: Loop): Step {

@@ -5,6 +5,7 @@ import type { Operand } from './operand';
 // On Hermes a call costs more than the arithmetic in it. So the closures of the commonest operators settle the
 // plain case themselves: two real numbers, a finite result, and no rounding noise in sight. Everything else goes
 // to `meaning`, the operator's one definition, which would give the same in the plain case.
+// They don't even ask for types: arithmetic on a complex number's object gives NaN, which fails each test.
 
 type Meaning = (x: Value, y: Value) => Value;
 type Shape = (a: Operand, b: Operand, meaning: Meaning) => () => Value;
@@ -15,14 +16,12 @@ function sumShape(sign: number): Shape {
     const runA = a.run;
     const runB = b.run;
     return () => {
-      const x = runA ? runA() : a.v;
-      const y = runB ? runB() : b.v;
-      if (typeof x === 'number' && typeof y === 'number') {
-        const term = sign * y;
-        const sum = x + term;
-        const margin = sum * sum + x * term;
-        if ((margin > 0 && margin < 1e308) || ((x | 0) === x && (y | 0) === y)) return sum;
-      }
+      const x = (runA ? runA() : a.v) as number;
+      const y = (runB ? runB() : b.v) as number;
+      const term = sign * y;
+      const sum = x + term;
+      const margin = sum * sum + x * term;
+      if ((margin > 0 && margin < 1e308) || ((x | 0) === x && (y | 0) === y)) return sum;
       return meaning(x, y);
     };
   };
@@ -32,12 +31,10 @@ const productShape: Shape = (a, b, meaning) => {
   const runA = a.run;
   const runB = b.run;
   return () => {
-    const x = runA ? runA() : a.v;
-    const y = runB ? runB() : b.v;
-    if (typeof x === 'number' && typeof y === 'number') {
-      const product = x * y;
-      if (product - product === 0) return product;
-    }
+    const x = (runA ? runA() : a.v) as number;
+    const y = (runB ? runB() : b.v) as number;
+    const product = x * y;
+    if (product - product === 0) return product;
     return meaning(x, y);
   };
 };
@@ -46,12 +43,10 @@ const quotientShape: Shape = (a, b, meaning) => {
   const runA = a.run;
   const runB = b.run;
   return () => {
-    const x = runA ? runA() : a.v;
-    const y = runB ? runB() : b.v;
-    if (typeof x === 'number' && typeof y === 'number') {
-      const quotient = x / y;
-      if (quotient - quotient === 0) return quotient;
-    }
+    const x = (runA ? runA() : a.v) as number;
+    const y = (runB ? runB() : b.v) as number;
+    const quotient = x / y;
+    if (quotient - quotient === 0) return quotient;
     return meaning(x, y);
   };
 };
@@ -59,11 +54,9 @@ const quotientShape: Shape = (a, b, meaning) => {
 const squareShape: Shape = (a, _two, meaning) => {
   const runA = a.run;
   return () => {
-    const x = runA ? runA() : a.v;
-    if (typeof x === 'number') {
-      const square = x * x;
-      if (square < 1e308) return square;
-    }
+    const x = (runA ? runA() : a.v) as number;
+    const square = x * x;
+    if (square < 1e308) return square;
     return meaning(x, 2);
   };
 };
@@ -74,13 +67,11 @@ function comparisonShape(less: number, same: number, greater: number): Shape {
     const runA = a.run;
     const runB = b.run;
     return () => {
-      const x = runA ? runA() : a.v;
-      const y = runB ? runB() : b.v;
-      if (typeof x === 'number' && typeof y === 'number') {
-        const gap = x - y;
-        if (gap * gap > 1e-28 * x * x) return gap < 0 ? less : greater;
-        if (gap === 0) return same;
-      }
+      const x = (runA ? runA() : a.v) as number;
+      const y = (runB ? runB() : b.v) as number;
+      const gap = x - y;
+      if (gap * gap > 1e-28 * x * x) return gap < 0 ? less : greater;
+      if (gap === 0) return same;
       return meaning(x, y);
     };
   };

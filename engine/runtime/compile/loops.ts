@@ -4,7 +4,8 @@ import { describeValue, isScalar, type Value } from '../../core/value';
 import type { CallNode, Node } from '../../syntax/tree';
 import { findUserOf } from '../functions';
 import { dropGuard, isExcused, raiseGuard } from '../machine/guards';
-import { placed } from '../machine/machine';
+import { insist, placed } from '../machine/machine';
+import { findDefinition } from '../workspace';
 import { placeOf, type Compiler } from './compiler';
 import { closure, constant, read, type Operand } from './operand';
 import { assignStep, compileBlock, linkSteps, liveCell, type Block } from './steps';
@@ -19,9 +20,9 @@ export interface Term extends Block {
 const SAMPLE_COST = 16;
 
 function warnIfHidden(compiler: Compiler, name: string, callsBefore: number): void {
-  if (compiler.called.length === callsBefore || !compiler.workspace.find(name)) return;
+  if (compiler.called.length === callsBefore || !findDefinition(compiler.workspace, name)) return;
   const user = findUserOf(name, compiler.called.slice(callsBefore))?.definition.name;
-  if (user) compiler.machine.insist(`${user} uses the stored ${name}, not the ${name} that varies here`);
+  if (user) insist(compiler.machine, `${user} uses the stored ${name}, not the ${name} that varies here`);
 }
 
 /** Compiles the first argument of a call that binds a name, with that name in scope. */

@@ -3,6 +3,7 @@ import { Refusal } from '../../core/refusal';
 import { nearMatch } from '../../syntax/names';
 import type { CallNode, MemberNode, NameNode } from '../../syntax/tree';
 import { hintForUnknown } from '../hints';
+import { findDefinition } from '../workspace';
 import { findBinding, placeOf, type Compiler } from './compiler';
 import { constant, failing, type Operand } from './operand';
 
@@ -44,7 +45,7 @@ export function compileName(compiler: Compiler, node: NameNode): Operand {
   const { name } = node;
   const bound = compiler.scope && findBinding(compiler, name);
   if (bound) return bound;
-  const definition = compiler.workspace.find(name);
+  const definition = findDefinition(compiler.workspace, name);
   if (!definition) return compileBuiltInName(compiler, node);
   if ('value' in definition) return constant(definition.value);
   if (definition.kind === 'dataset' && !definition.pairedY) return constant(definition.values);
@@ -64,7 +65,7 @@ function compilePhysicalConstant(compiler: Compiler, node: MemberNode): Operand 
 export function compileMemberOfName(compiler: Compiler, owner: NameNode, node: MemberNode): Operand {
   const { workspace } = compiler;
   if (!findBinding(compiler, owner.name)) {
-    const definition = workspace.find(owner.name);
+    const definition = findDefinition(workspace, owner.name);
     if (!definition && owner.name === 'const') return compilePhysicalConstant(compiler, node);
     if (!workspace.kindOf(owner.name)) return unknownName(compiler, owner);
     if (definition?.kind === 'dataset' && definition.pairedY) {

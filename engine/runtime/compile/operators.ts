@@ -9,7 +9,7 @@ import {
 import type { Span } from '../../core/refusal';
 import type { Scalar, Value } from '../../core/value';
 import type { BinarySymbol, ChainNode, Node, PowerNode, UnaryNode } from '../../syntax/tree';
-import { placed } from '../machine/machine';
+import { insist, placed } from '../machine/machine';
 import { applyToScalar, fold } from './closures';
 import { placeOf, type Compiler } from './compiler';
 import { binaryClosure } from './fast-paths';
@@ -100,7 +100,7 @@ export function compileArithmetic(compiler: Compiler, node: ChainNode): Operand 
 export function compileExponent(compiler: Compiler, node: Node): Operand {
   const { degreeSigns, machine } = compiler;
   const exponent = compiler.compile(compiler, node);
-  if (compiler.degreeSigns > degreeSigns && machine.angleUnit === 'deg') machine.insist(DEGREES_IN_EXPONENT);
+  if (compiler.degreeSigns > degreeSigns && machine.angleUnit === 'deg') insist(machine, DEGREES_IN_EXPONENT);
   return exponent;
 }
 

@@ -3,7 +3,7 @@ import { Refusal, type ErrorKind } from '../../core/refusal';
 import type { Answer } from '../../core/value';
 import type { Sampler } from '../../core/work';
 import { withoutBrackets, type CallNode, type Node } from '../../syntax/tree';
-import type { Step } from '../machine/machine';
+import { insist, type Step } from '../machine/machine';
 import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
 import { compileSample, compileTerm } from './loops';
@@ -45,7 +45,8 @@ export function compileSampling(
     compileSample(compiler, expression, EXCUSES),
   );
   if (word.warnsInDegrees && machine.angleUnit === 'deg' && compiler.angularCalls > angularCalls) {
-    machine.insist(
+    insist(
+      machine,
       `Angles are in degrees here, so ${word.name} differs from the textbook's result in radians`,
     );
   }

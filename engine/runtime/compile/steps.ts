@@ -5,7 +5,7 @@ import type { Work } from '../../core/work';
 import type { Node } from '../../syntax/tree';
 import type { Cell } from '../machine/frames';
 import { awaitWork, isWork, placed, type Machine, type Step } from '../machine/machine';
-import { placeOf, type Compiler, type Link } from './compiler';
+import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
 import { cell, closure, costOf, QUICK_COST, readInto, type Operand } from './operand';
 
 // The plain kinds of step. Branches, loops and calls have files of their own.
@@ -33,6 +33,12 @@ export function linkSteps(links: readonly Link[], last: Step): Step {
   let step = last;
   for (let at = links.length - 1; at >= 0; at--) step = links[at](step);
   return step;
+}
+
+export function linkBlock({ links, result }: Block, handOver: HandOver): Step {
+  const branch = links.length > 0 ? links[links.length - 1].branch : undefined;
+  if (branch?.target !== result) return linkSteps(links, handOver(result));
+  return linkSteps(links.slice(0, -1), branch.linkArms(handOver));
 }
 
 /** A cell that keeps its value through any call compiled after it. */

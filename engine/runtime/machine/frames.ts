@@ -2,7 +2,7 @@ import { MAX_CALL_DEPTH } from '../../core/limits';
 import { Refusal, type Span } from '../../core/refusal';
 import type { Value } from '../../core/value';
 import type { Machine, Step } from './machine';
-import { memoFor, remember, type Memo } from './memo';
+import { remember, type Memo, type MemoEntry } from './memo';
 
 // A function has one set of cells, however many of its calls are open. So a call that may come back round to
 // its caller saves the caller's cells in a frame, and its return puts them back. Frames are linked on the heap,
@@ -28,22 +28,30 @@ export interface CallSite {
   readonly result: Cell<Value>;
   readonly next: Step;
   readonly place: Span | undefined;
+  /** Frames of calls from here that have ended. Using one again is much cheaper than making one. */
+  spare: Frame | null;
 }
 
 interface Saved {
   readonly cell: Cell;
-  readonly v: unknown;
-  readonly more: Saved | undefined;
+  v: unknown;
+  readonly more: Saved | null;
 }
 
 export interface Frame {
-  readonly caller: Frame | undefined;
+  /** The frame of the call that made this one; in a spare frame, the next spare. */
+  caller: Frame | null;
+  depth: number;
   readonly site: CallSite;
-  readonly saved: Saved | undefined;
-  /** Where to remember the result, and under which last argument. */
-  readonly memo: Memo | undefined;
-  readonly key: Value;
-  readonly mutedWarnings: number;
+  readonly saved: Saved | null;
+  /** Where to remember the result, if anywhere. */
+  entry: MemoEntry | undefined;
+}
+
+function createFrame(site: CallSite): Frame {
+  let saved: Saved | null = null;
+  for (let cell = site.live; cell; cell = cell.below) saved = { cell, v: 0, more: saved };
+  return { caller: null, depth: 0, site, saved, entry: undefined };
 }
 
 function tooDeep(): Refusal {
@@ -52,39 +60,30 @@ function tooDeep(): Refusal {
   });
 }
 
-/** Starts a call, or skips it where its result is remembered. */
-export function enter(machine: Machine, procedure: Procedure, args: readonly Value[], site: CallSite): Step {
-  const count = args.length;
-  const key = count > 0 ? args[count - 1] : 0;
-  let { memo } = procedure;
-  if (memo && count > 1) memo = memoFor(machine, memo, args);
-  const known = memo && (memo.get(key) as Value | undefined);
-  if (known !== undefined) {
-    site.result.v = known;
-    return site.next;
-  }
-  if (machine.depth >= MAX_CALL_DEPTH) throw tooDeep();
-
-  let saved: Saved | undefined;
-  for (let cell = site.live; cell; cell = cell.below) saved = { cell, v: cell.v, more: saved };
-  machine.frame = { caller: machine.frame, site, saved, memo, key, mutedWarnings: machine.mutedWarnings };
-  machine.depth++;
-  const { params } = procedure;
-  for (let at = 0; at < count; at++) params[at].v = args[at];
-  return procedure.entry;
+export function openCall(machine: Machine, site: CallSite, entry: MemoEntry | undefined): void {
+  const caller = machine.frame;
+  const depth = caller ? caller.depth + 1 : 1;
+  if (depth > MAX_CALL_DEPTH) throw tooDeep();
+  const frame = site.spare || createFrame(site);
+  site.spare = frame.caller;
+  frame.caller = caller;
+  frame.depth = depth;
+  frame.entry = entry;
+  for (let saved = frame.saved; saved; saved = saved.more) saved.v = saved.cell.v;
+  machine.frame = frame;
 }
 
 /** Ends the innermost call: with its value, or with none where the call is abandoned. */
-export function leave(machine: Machine, value: Value | undefined): Step {
+export function closeCall(machine: Machine, value: Value | undefined): Step {
   const frame = machine.frame as Frame;
-  const { site, memo } = frame;
+  const { site, entry } = frame;
   machine.frame = frame.caller;
-  machine.depth--;
+  frame.caller = site.spare;
+  site.spare = frame;
   for (let saved = frame.saved; saved; saved = saved.more) saved.cell.v = saved.v;
   if (value !== undefined) {
     site.result.v = value;
-    // A call whose warning was muted has to run again, in case the next one isn't.
-    if (memo && frame.mutedWarnings === machine.mutedWarnings) remember(machine, memo, frame.key, value);
+    if (entry) remember(machine, entry, value);
   }
   return site.next;
 }

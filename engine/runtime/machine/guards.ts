@@ -1,13 +1,13 @@
 import { Refusal, type ErrorKind } from '../../core/refusal';
-import { leave, outermostPlace } from './frames';
+import { closeCall, outermostPlace, type Frame } from './frames';
 import { placed, type Machine, type Step } from './machine';
 
 /** The steps' own try/catch: it stands around a sample, where a refusal only means "no value here". */
 export interface Guard {
-  readonly outer: Guard | undefined;
+  readonly outer: Guard | null;
   readonly excuses: readonly ErrorKind[];
-  /** How many calls were open when the sample began. */
-  readonly depth: number;
+  /** The call that the sample began in. */
+  readonly frame: Frame | null;
   readonly onRefusal: Step;
 }
 
@@ -16,12 +16,12 @@ export function isExcused(error: unknown, excuses: readonly ErrorKind[]): boolea
 }
 
 export function raiseGuard(machine: Machine, excuses: readonly ErrorKind[], onRefusal: Step): void {
-  machine.guard = { outer: machine.guard, excuses, depth: machine.depth, onRefusal };
+  machine.guard = { outer: machine.guard, excuses, frame: machine.frame, onRefusal };
   machine.muted++;
 }
 
 export function dropGuard(machine: Machine): void {
-  machine.guard = machine.guard?.outer;
+  machine.guard = machine.guard?.outer ?? null;
   machine.muted--;
 }
 
@@ -30,7 +30,7 @@ export function recover(machine: Machine, error: unknown): Step {
   for (let guard = machine.guard; guard; guard = machine.guard) {
     dropGuard(machine);
     if (!isExcused(error, guard.excuses)) continue;
-    while (machine.depth > guard.depth) leave(machine, undefined);
+    while (machine.frame !== guard.frame) closeCall(machine, undefined);
     return guard.onRefusal;
   }
   throw placed(error, outermostPlace(machine));

@@ -15,43 +15,54 @@ const MOST_KEPT_CELLS = 1_000_000;
 const NO_DETAILS: Details = {};
 
 /** The state of one evaluation that its steps share. */
-export class Machine implements Environment {
-  readonly angleUnit: AngleUnit;
-  readonly warnings: string[] = [];
-  details = NO_DETAILS;
-  fuel = TANK;
+export interface Machine extends Environment {
+  readonly warnings: string[];
+  details: Details;
+  fuel: number;
 
-  /** The innermost call to a user's function, and how many are open. */
-  frame: Frame | undefined = undefined;
-  depth = 0;
+  /** The innermost open call to a user's function. */
+  frame: Frame | null;
   /** The innermost sample being taken. */
-  guard: Guard | undefined = undefined;
+  guard: Guard | null;
 
   /** While this is above 0, warnings are only counted: a solver's probes aren't the user's concern. */
-  muted = 0;
-  mutedWarnings = 0;
+  muted: number;
+  mutedWarnings: number;
 
   /** How many more calls may be remembered, and how many more list values kept for loops. */
-  memoRoom = MOST_REMEMBERED_CALLS;
-  keepRoom = MOST_KEPT_CELLS;
+  memoRoom: number;
+  keepRoom: number;
+}
 
-  constructor(angleUnit: AngleUnit) {
-    this.angleUnit = angleUnit;
-  }
+/** Warns even while muted, of something in how the line is written. */
+export function insist({ warnings }: Machine, message: string): void {
+  if (!warnings.includes(message)) warnings.push(message);
+}
 
-  warn(message: string): void {
-    if (this.muted > 0) this.mutedWarnings++;
-    else this.insist(message);
-  }
+function warn(this: Machine, message: string): void {
+  if (this.muted > 0) this.mutedWarnings++;
+  else insist(this, message);
+}
 
-  /** Warns even while muted, of something in how the line is written. */
-  insist(message: string): void {
-    if (!this.warnings.includes(message)) this.warnings.push(message);
-  }
+function spend(this: Machine, fuel: number): void {
+  this.fuel -= fuel;
+}
 
-  spend(fuel: number): void {
-    this.fuel -= fuel;
-  }
+export function createMachine(angleUnit: AngleUnit): Machine {
+  return {
+    frame: null,
+    guard: null,
+    muted: 0,
+    mutedWarnings: 0,
+    fuel: TANK,
+    memoRoom: MOST_REMEMBERED_CALLS,
+    keepRoom: MOST_KEPT_CELLS,
+    angleUnit,
+    warnings: [],
+    details: NO_DETAILS,
+    warn,
+    spend,
+  };
 }
 
 /** Gives a refusal its place in the line, unless it has one. */
