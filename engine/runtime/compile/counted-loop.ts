@@ -15,7 +15,7 @@ export interface Collector {
   /** True once no more terms are wanted. */
   add(term: Value): boolean;
   addRange?(term: () => Value, index: Cell, first: number, last: number): void;
-  finish(): Answer;
+  finish(overflowed?: boolean): Answer;
 }
 
 /** One run of a loop. It lives in a cell, because a recursion may start the same loop again before it ends. */

@@ -1,4 +1,3 @@
-import type { ErrorKind } from '../../core/refusal';
 import { Refusal } from '../../core/refusal';
 import { describeValue, isScalar, type Value } from '../../core/value';
 import type { CallNode, Node } from '../../syntax/tree';
@@ -46,11 +45,8 @@ function realOrNaN(value: Value): number {
   throw new Refusal('usage', `The expression must give one number, not ${describeValue(value)}`);
 }
 
-/**
- * Compiles an expression as a sample: it warns of nothing, and gives NaN where its value is complex or it is
- * refused for one of the `excuses`.
- */
-export function compileSample(compiler: Compiler, node: Node, excuses: readonly ErrorKind[]): Operand {
+/** Compiles an expression as a sample: it warns of nothing, and gives NaN where it has no real value. */
+export function compileSample(compiler: Compiler, node: Node): Operand {
   const { machine } = compiler;
   const place = placeOf(compiler, node);
   const { links, result } = compileBlock(compiler, () => compiler.compile(compiler, node));
@@ -59,7 +55,7 @@ export function compileSample(compiler: Compiler, node: Node, excuses: readonly 
     try {
       return realOrNaN(read(result));
     } catch (error) {
-      if (isExcused(error, excuses)) return NaN;
+      if (isExcused(error)) return NaN;
       throw placed(error, place);
     } finally {
       machine.muted--;

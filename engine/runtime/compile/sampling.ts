@@ -1,5 +1,5 @@
 import type { SamplingWord } from '../../builtins/word';
-import { Refusal, type ErrorKind } from '../../core/refusal';
+import { Refusal } from '../../core/refusal';
 import type { Answer } from '../../core/value';
 import type { Sampler } from '../../core/work';
 import { withoutBrackets, type CallNode, type Node } from '../../syntax/tree';
@@ -10,7 +10,6 @@ import { compileSample, compileTerm } from './loops';
 import { costOf, failing, read, readInto, type Operand } from './operand';
 import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
 
-const EXCUSES: readonly ErrorKind[] = ['domain'];
 /** What a method does between two samples. */
 const METHOD_COST = 16;
 
@@ -41,9 +40,7 @@ export function compileSampling(
   const args = compileAll(compiler, node.operands.slice(2));
   const { live, angularCalls } = compiler;
   const sampler = liveState<Sampler<Answer>>(compiler);
-  const { index, links, result } = compileTerm(compiler, node, () =>
-    compileSample(compiler, expression, EXCUSES),
-  );
+  const { index, links, result } = compileTerm(compiler, node, () => compileSample(compiler, expression));
   if (word.warnsInDegrees && machine.angleUnit === 'deg' && compiler.angularCalls > angularCalls) {
     insist(
       machine,

@@ -2,7 +2,7 @@ import { OVERFLOW } from '../../builtins/arithmetic/warnings';
 import { assemble, checkItem } from '../../builtins/collections';
 import { applyOperator, BINARY_OPERATORS } from '../../builtins/operators';
 import { sequenceRange, seriesRange } from '../../builtins/ranges';
-import { Refusal, type ErrorKind } from '../../core/refusal';
+import { Refusal } from '../../core/refusal';
 import { describeValue, isScalar, type Answer, type Value } from '../../core/value';
 import { createSeries } from '../../numerics/series/accumulators';
 import { mentionsOf } from '../../syntax/mentions';
@@ -21,10 +21,9 @@ interface SeriesPass extends Pass {
   readonly infinite: boolean;
   /** The running total by the language's own operator, kept only where the terms may be lists or matrices. */
   total: Value;
+  readonly overflowsBefore: number;
+  readonly warningsBefore: number;
 }
-
-/** A table has a gap where a method gives up, too: the slope of abs(x) at 0. */
-const TABLE_EXCUSES: readonly ErrorKind[] = ['domain', 'method'];
 
 /** `sum(a, b, c, d)` could be four values, or a series whose term doesn't use its index. */
 function isAmbiguous(compiler: Compiler, node: CallNode): boolean {
@@ -64,26 +63,41 @@ function divertCollections(
   return closure(divert, true, 2);
 }
 
-function endSeries(machine: Machine, { collector, total }: SeriesPass): Answer {
-  const answer = collector.finish();
-  if (!isScalar(total)) return { ...answer, value: total };
-  const isInfinite = answer.value === Infinity || answer.value === -Infinity;
-  // An infinite term has warned already, so this is a total that overflowed.
-  if (isInfinite && machine.warnings.length === 0) machine.warn(OVERFLOW);
+function beginSeries(machine: Machine, isSum: boolean, from: Value, to: Value): SeriesPass {
+  const range = seriesRange(from, to);
+  const infinite = to === Infinity;
+  return {
+    done: 0,
+    range,
+    collector: createSeries(isSum ? 'sum' : 'product', infinite, range.first),
+    infinite,
+    total: isSum ? 0 : 1,
+    overflowsBefore: machine.overflows,
+    warningsBefore: machine.warnings.length,
+  };
+}
+
+function endSeries(machine: Machine, pass: SeriesPass): Answer {
+  const { warnings } = machine;
+  const overflowed = machine.overflows > pass.overflowsBefore;
+  const answer = pass.collector.finish(overflowed);
+  if (!isScalar(pass.total)) return { ...answer, value: pass.total };
+  if (answer.value === Infinity || answer.value === -Infinity) {
+    // An infinite term has warned already; otherwise the total overflowed.
+    if (warnings.length === 0) machine.warn(OVERFLOW);
+  } else if (pass.infinite && warnings.includes(OVERFLOW, pass.warningsBefore)) {
+    // The accumulator was told of the overflow, and found that the series had converged before it.
+    warnings.splice(warnings.indexOf(OVERFLOW), 1);
+  }
   return answer;
 }
 
 /** `sum(term, k, from, to)` and `prod`. */
 export function compileSeries(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
   if (isAmbiguous(compiler, node)) return failing(() => ambiguity(node), placeOf(compiler, node));
-  const isSum = node.name === 'sum';
   let isOfNumbers = true;
   return compileCountedLoop<SeriesPass>(compiler, node, delivery, {
-    begin: (args) => {
-      const infinite = args[1] === Infinity;
-      const collector = createSeries(isSum ? 'sum' : 'product', infinite);
-      return { range: seriesRange(args[0], args[1]), collector, done: 0, infinite, total: isSum ? 0 : 1 };
-    },
+    begin: (args) => beginSeries(compiler.machine, node.name === 'sum', args[0], args[1]),
     term: (state) => {
       const term = compiler.compile(compiler, node.operands[0]);
       isOfNumbers = term.scalar;
@@ -107,7 +121,7 @@ function createSequence(): Collector {
 }
 
 function compileTableEntry(compiler: Compiler, node: CallNode): Operand {
-  const sample = compileSample(compiler, node.operands[0], TABLE_EXCUSES);
+  const sample = compileSample(compiler, node.operands[0]);
   return applyToScalar(
     compiler,
     sample,

@@ -1,22 +1,22 @@
-import { Refusal, type ErrorKind } from '../../core/refusal';
+import { Refusal } from '../../core/refusal';
 import { closeCall, outermostPlace, type Frame } from './frames';
 import { placed, type Machine, type Step } from './machine';
 
 /** The steps' own try/catch: it stands around a sample, where a refusal only means "no value here". */
 export interface Guard {
   readonly outer: Guard | null;
-  readonly excuses: readonly ErrorKind[];
   /** The call that the sample began in. */
   readonly frame: Frame | null;
   readonly onRefusal: Step;
 }
 
-export function isExcused(error: unknown, excuses: readonly ErrorKind[]): boolean {
-  return error instanceof Refusal && excuses.includes(error.kind);
+/** The sample is outside a function's domain, or a method inside it gave up there. */
+export function isExcused(error: unknown): boolean {
+  return error instanceof Refusal && (error.kind === 'domain' || error.kind === 'method');
 }
 
-export function raiseGuard(machine: Machine, excuses: readonly ErrorKind[], onRefusal: Step): void {
-  machine.guard = { outer: machine.guard, excuses, frame: machine.frame, onRefusal };
+export function raiseGuard(machine: Machine, onRefusal: Step): void {
+  machine.guard = { outer: machine.guard, frame: machine.frame, onRefusal };
   machine.muted++;
 }
 
@@ -29,7 +29,7 @@ export function dropGuard(machine: Machine): void {
 export function recover(machine: Machine, error: unknown): Step {
   for (let guard = machine.guard; guard; guard = machine.guard) {
     dropGuard(machine);
-    if (!isExcused(error, guard.excuses)) continue;
+    if (!isExcused(error)) continue;
     while (machine.frame !== guard.frame) closeCall(machine, undefined);
     return guard.onRefusal;
   }

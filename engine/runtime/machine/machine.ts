@@ -1,3 +1,4 @@
+import { OVERFLOW } from '../../builtins/arithmetic/warnings';
 import { Refusal, type Span } from '../../core/refusal';
 import type { AngleUnit, Environment } from '../../core/settings';
 import type { Details, Value } from '../../core/value';
@@ -28,6 +29,8 @@ export interface Machine extends Environment {
   /** While this is above 0, warnings are only counted: a solver's probes aren't the user's concern. */
   muted: number;
   mutedWarnings: number;
+  /** Muted or not. */
+  overflows: number;
 
   /** How many more calls may be remembered, and how many more list values kept for loops. */
   memoRoom: number;
@@ -40,6 +43,7 @@ export function insist({ warnings }: Machine, message: string): void {
 }
 
 function warn(this: Machine, message: string): void {
+  if (message === OVERFLOW) this.overflows++;
   if (this.muted > 0) this.mutedWarnings++;
   else insist(this, message);
 }
@@ -54,6 +58,7 @@ export function createMachine(angleUnit: AngleUnit): Machine {
     guard: null,
     muted: 0,
     mutedWarnings: 0,
+    overflows: 0,
     fuel: TANK,
     memoRoom: MOST_REMEMBERED_CALLS,
     keepRoom: MOST_KEPT_CELLS,
