@@ -65,6 +65,8 @@ export const historyEntrySchema = v.object({
   pinned: v.boolean(),
   createdAt: timestampSchema,
   angleUnit: v.optional(angleUnit),
+  /** The line reached a word that follows the angle unit. */
+  usesAngles: v.optional(v.boolean()),
   /** The input was too long to keep whole, so it can't be run again. */
   inputCut: v.optional(v.boolean()),
 });

@@ -1,9 +1,11 @@
 import type { AngleUnit, Success } from '@/engine';
+import { usesAngles } from '@/lib/angle-use';
 import { variableFields, withRecord } from '@/lib/definitions';
 import { markRecursion } from '@/lib/dependents';
 import type { HistoryKind, UserFunction, Variable } from '@/lib/records';
 
 import { useFunctions, useLastAnswer, useVariables } from './collections';
+import { currentContext } from './context';
 import { addHistoryEntry } from './history';
 import { roomProblem } from './room';
 
@@ -42,7 +44,8 @@ export function commitOutcome(
   const plan = planDefinitions(success.definitions);
   const resultText = success.unit ? `${success.text} ${success.unit}` : success.text;
   const noRoom = success.definitions.length > 0 ? roomProblem(plan) : undefined;
-  const problem = noRoom ?? addHistoryEntry({ input, resultText, kind, angleUnit });
+  const angles = usesAngles(input, currentContext()) && { usesAngles: true };
+  const problem = noRoom ?? addHistoryEntry({ input, resultText, kind, angleUnit, ...angles });
   if (problem) return problem;
   if (plan.variables) useVariables.setState({ records: plan.variables });
   if (plan.functions) useFunctions.setState({ records: plan.functions });

@@ -40,7 +40,7 @@ function putFirst(entry: HistoryEntry): string | undefined {
 export function addHistoryEntry({
   angleUnit = useSettings.getState().angleUnit,
   ...fields
-}: Pick<HistoryEntry, 'input' | 'resultText' | 'kind' | 'angleUnit'>): string | undefined {
+}: Pick<HistoryEntry, 'input' | 'resultText' | 'kind' | 'angleUnit' | 'usesAngles'>): string | undefined {
   const createdAt = new Date().toISOString();
   return putFirst(shortenEntry({ id: newId(), ...fields, pinned: false, createdAt, angleUnit }));
 }

@@ -1,4 +1,4 @@
-import { ANGLE_UNIT_NAMES, relevantAngleUnit } from '@/lib/history-labels';
+import { ANGLE_UNIT_NAMES } from '@/lib/history-labels';
 import type { HistoryEntry } from '@/lib/records';
 
 import { insertIntoLine } from './line';
@@ -12,9 +12,9 @@ export function reuseEntry(entry: HistoryEntry): boolean {
     return false;
   }
   insertIntoLine(entry.input);
-  const angleUnit = relevantAngleUnit(entry);
+  const { angleUnit, usesAngles } = entry;
   const current = useSettings.getState().angleUnit;
-  if (angleUnit && angleUnit !== current) {
+  if (usesAngles && angleUnit && angleUnit !== current) {
     showToast({
       message: `That line was worked in ${ANGLE_UNIT_NAMES[angleUnit]}, and the calculator is in ${ANGLE_UNIT_NAMES[current]}`,
       action: { label: 'Switch', run: () => updateSettings({ angleUnit }) },

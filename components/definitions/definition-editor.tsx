@@ -11,7 +11,8 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { TextField } from '@/components/ui/text-field';
 import { useLayout } from '@/hooks/use-layout';
-import { isTooLongToEdit, type DefinitionForm } from '@/lib/definition-form';
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
+import { formFor, isEdited, isTooLongToEdit, type DefinitionForm } from '@/lib/definition-form';
 import { joinWithAnd } from '@/lib/phrases';
 
 import { closeForm } from './editing';
@@ -32,6 +33,8 @@ const WORDING = {
     advice: 'It can use your definitions, and call itself',
   },
 };
+
+const ONE_LINE_LENGTH = 30;
 
 function EditorCard({ title, actions, children }: DialogProps): ReactNode {
   return (
@@ -56,6 +59,9 @@ export function DefinitionEditor({ form }: { readonly form: DefinitionForm }): R
   const advice = isTooLongToEdit(original)
     ? 'Too long to show. Leave this empty to keep it.'
     : wording.advice;
+  const opensLong = formFor(kind, original).text.length > ONE_LINE_LENGTH;
+  useUnloadGuard(isEdited(form));
+
   const actions = (
     <>
       <Button label="Cancel" look="outline" grow onPress={closeForm} />
@@ -79,7 +85,7 @@ export function DefinitionEditor({ form }: { readonly form: DefinitionForm }): R
         ref={textInput}
         label={wording.label}
         placeholder={wording.example}
-        enterKeyHint="done"
+        {...(opensLong ? { multiline: true, numberOfLines: 4 } : { enterKeyHint: 'done' })}
         {...field('text', advice)}
       />
       {preview?.warnings.map((warning) => (

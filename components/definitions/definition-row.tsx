@@ -1,17 +1,19 @@
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow, RowValue } from '@/components/ui/list-row';
 import { Fill, Row } from '@/components/ui/row';
 import { CORNER, SPACE } from '@/constants/theme';
-import { sendToCalculator } from '@/hooks/send-to-calculator';
+import { TOOL_REGISTRY } from '@/constants/tools';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { themedStyles } from '@/hooks/use-theme';
 import type { DefinitionRecord } from '@/lib/definition-form';
 import { summarise } from '@/lib/definition-summary';
-import { formatMoment } from '@/lib/phrases';
 
 import { deleteDefinition, editDefinition, useEditing } from './editing';
 
@@ -23,15 +25,17 @@ export const DefinitionRow = memo(function DefinitionRow({
   const styles = useStyles();
   const isOpen = useEditing(({ form }) => form?.original?.id === record.id);
   const { title, text, marks } = summarise(record, useNumberFormat());
-  const { name } = record;
+  const { name, updatedAt } = record;
   const actions = (
     <View style={styles.actions}>
-      <IconButton
-        icon="calculator-outline"
-        label={`Use ${name} in the calculator`}
-        look="bare"
-        onPress={() => sendToCalculator('body' in record ? `${name}(` : name)}
-      />
+      {'params' in record && record.params.length === 1 && (
+        <IconButton
+          icon={TOOL_REGISTRY.graph.icon}
+          label={`Graph ${name}`}
+          look="bare"
+          onPress={() => router.push({ pathname: '/tools/graph', params: { plot: `${name}(x)` } })}
+        />
+      )}
       <IconButton
         icon="trash-outline"
         label={`Delete ${name}`}
@@ -58,9 +62,9 @@ export const DefinitionRow = memo(function DefinitionRow({
             </AppText>
           ))}
         </Row>
-        <AppText numberOfLines={3}>{text}</AppText>
+        <RowValue variant="body">{text}</RowValue>
         <AppText variant="caption" tone="muted">
-          Updated {formatMoment(record.updatedAt)}
+          Updated {format(updatedAt, isToday(updatedAt) ? "'today,' HH:mm" : 'd MMM yyyy')}
         </AppText>
       </Fill>
     </ListRow>

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow, RowValue } from '@/components/ui/list-row';
 import { Fill } from '@/components/ui/row';
 import { entryNotes } from '@/lib/history-labels';
 import { shortenResult } from '@/lib/history-limits';
@@ -52,9 +52,7 @@ export const EntryRow = memo(function EntryRow({
             {input}
           </AppText>
         )}
-        <AppText variant="heading" numberOfLines={3}>
-          {resultText}
-        </AppText>
+        <RowValue variant="heading">{resultText}</RowValue>
         <AppText variant="caption" tone="muted">
           {[format(createdAt, 'HH:mm'), ...entryNotes(entry)].join(' · ')}
           {pinned && (

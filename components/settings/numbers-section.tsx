@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { DisplayGround } from '@/components/calculator/display-ground';
 import { DisplayText } from '@/components/calculator/display-text';
+import { AppText } from '@/components/ui/app-text';
 import { FittedText } from '@/components/ui/fitted-text';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
@@ -33,6 +34,7 @@ export function NumbersSection(): ReactNode {
         <Sample line="sin(30)" />
         <Sample line="20000 ÷ 3" />
       </DisplayGround>
+      <Label>Angle unit</Label>
       <Segmented
         role="radio"
         label="Angle unit"
@@ -40,6 +42,7 @@ export function NumbersSection(): ReactNode {
         value={settings.angleUnit}
         onChange={(angleUnit) => updateSettings({ angleUnit })}
       />
+      <Label>Notation</Label>
       <Segmented
         role="radio"
         label="Notation"
@@ -47,6 +50,7 @@ export function NumbersSection(): ReactNode {
         value={settings.notation}
         onChange={(notation) => updateSettings({ notation })}
       />
+      <Label>Display digits</Label>
       <Stepper
         labels={['Fewer digits', 'More digits']}
         value={settings.digits}
@@ -55,6 +59,15 @@ export function NumbersSection(): ReactNode {
         onChange={(digits) => updateSettings({ digits })}
       />
     </Section>
+  );
+}
+
+/** For the eye alone: each control names itself to a screen reader. */
+function Label({ children }: { readonly children: string }): ReactNode {
+  return (
+    <AppText aria-hidden variant="label" tone="muted">
+      {children}
+    </AppText>
   );
 }
 

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
+import { AppText, type AppTextProps } from './app-text';
 import { useCardStyles } from './card';
+import { FittedText } from './fitted-text';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'style'> {
@@ -22,6 +24,18 @@ export function ListRow({ chosen, actions, ...props }: ListRowProps): ReactNode 
         {actions}
       </View>
     </View>
+  );
+}
+
+/** A figure this long may not fit a row's width at large text. */
+const LONG_FIGURE = /^[-\d.e]{15,25}$/;
+
+/** A row's value or formula. A long figure shrinks, where other text wraps. */
+export function RowValue(props: AppTextProps & { readonly children: string }): ReactNode {
+  return LONG_FIGURE.test(props.children) ? (
+    <FittedText {...props} />
+  ) : (
+    <AppText numberOfLines={3} {...props} />
   );
 }
 

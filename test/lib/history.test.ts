@@ -44,7 +44,12 @@ it('heads each local day once', () => {
 describe('a report', () => {
   it('has a block of time, input and result for each entry, oldest first', () => {
     const entries = [
-      entry('solve(sin(x) = 0.5, x, 20)', '30', { kind: 'solve', angleUnit: 'deg', ...at(14, 9, 5) }),
+      entry('solve(sin(x) = 0.5, x, 20)', '30', {
+        kind: 'solve',
+        angleUnit: 'deg',
+        usesAngles: true,
+        ...at(14, 9, 5),
+      }),
       entry('a = 3\na*2', '6', { angleUnit: 'deg', ...at(13, 17, 30) }),
     ];
     expect(writeReport(entries).split('\n\n')).toEqual([

@@ -38,8 +38,9 @@ it('puts a deleted entry back in its place, once', async () => {
 
 it('offers the angle unit that a reused line was worked in', async () => {
   await launchStores({ 'calc.v1.settings': { angleUnit: 'deg' } });
-  await enter('sin(30)');
-  await enter('2*(3+4)');
+  await enter('rise(x) = 2sin(x); loop(n) = if(n > 0, loop(n-1), 0)');
+  await enter('rise(30)');
+  await enter('loop(3) °C to K');
   updateSettings({ angleUnit: 'rad' });
   reuseEntry(entries()[0]);
   expect(toasts()).toEqual([]);
