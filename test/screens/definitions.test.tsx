@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { narrowWindow } from '../support/narrow-window';
 import { fill, launchApp, press, settle } from '../support/phone';
 import { userFunction, variable } from '../support/records';
 import { namesOf, stored } from '../support/stores';
@@ -21,6 +22,8 @@ async function openFunctions(work: object = WORK) {
   return storage;
 }
 
+beforeAll(narrowWindow);
+
 it('adds a variable from the empty list, previewing its value', async () => {
   const storage = await launchApp('/definitions');
   expect(screen.getByText('No definitions yet')).toBeOnTheScreen();
@@ -29,7 +32,7 @@ it('adds a variable from the empty list, previewing its value', async () => {
   await fill('Value', '1 ÷ (1 + 2');
   expect(screen.getByText('0.3333333333')).toBeOnTheScreen();
   await press('Save');
-  expect(screen.getByRole('button', { name: /^third.*Updated today/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'third' })).toHaveTextContent(/0.3333333333Updated today/);
   expect(stored(storage, 'variables')).toMatchObject([{ name: 'third', valueText: `${1 / 3}` }]);
   expect(stored(storage, 'history')).toBeNull();
 });
@@ -111,7 +114,7 @@ it('marks a fitted function until its formula is changed', async () => {
   await press(/^trend\(x\)/);
   await fill('Name', 'growth');
   await press('Save');
-  await press(/^growth\(x\).*Fitted/);
+  await press('Fitted');
   await fill('Body', '3x # by eye');
   await press('Save');
   expect(screen.getByText('3x # by eye')).toBeOnTheScreen();

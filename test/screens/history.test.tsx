@@ -4,6 +4,7 @@ import { Share } from 'react-native';
 
 import { useLine } from '@/stores/line';
 
+import { narrowWindow } from '../support/narrow-window';
 import { fill, launchApp, press } from '../support/phone';
 import { entry, manyEntries } from '../support/records';
 import { stored } from '../support/stores';
@@ -19,6 +20,8 @@ const HISTORY = [
 const openHistory = (history = HISTORY) => launchApp('/history', { stored: { history } });
 const listed = () =>
   screen.queryAllByLabelText(/^Actions for /).map(({ props }) => props.accessibilityLabel.slice(12));
+
+beforeAll(narrowWindow);
 
 it('says what to do while it is empty', async () => {
   await openHistory([]);
