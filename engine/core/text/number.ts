@@ -4,6 +4,7 @@ import type { NumberFormat } from '../settings';
 const MOST_DIGITS = 15;
 /** With this few digits shown, the last three of a double can be spared to tell a tie through its noise. */
 const NOISE_FREE_DIGITS = 12;
+const TIE_NUDGE = 1 + 1e-15;
 const FIRST_LONG_WHOLE = 1e15;
 const SMALLEST_PLAIN_EXPONENT = -6;
 
@@ -57,6 +58,11 @@ function positionalIfItFits(number: Digits, count: number): string {
 function writeAuto(size: number, count: number): string {
   const whole = nearestWhole(size);
   if (whole !== undefined && whole < FIRST_LONG_WHOLE) return `${whole}`;
+  if (count <= NOISE_FREE_DIGITS && size < FIRST_LONG_WHOLE) {
+    // Most results end here, with one native call. The nudge tips a tie over, as `rounded` would.
+    const text = (size * TIE_NUDGE).toPrecision(count);
+    if (!text.includes('e')) return text[text.length - 1] === '0' ? `${+text}` : text;
+  }
   return positionalIfItFits(trimmed(rounded(size, count)), count);
 }
 

@@ -22,7 +22,7 @@ export function exponential(z: Scalar): Scalar {
 }
 
 /** ln √(x² + y²), with no square to overflow, and no digits lost where the larger part is 1. */
-export function logModulus(x: number, y: number): number {
+function logModulus(x: number, y: number): number {
   const larger = Math.max(Math.abs(x), Math.abs(y));
   const smaller = Math.min(Math.abs(x), Math.abs(y));
   if (smaller === 0 || larger === Infinity) return Math.log(larger);
