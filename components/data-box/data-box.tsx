@@ -17,6 +17,7 @@ import { BoxAction } from './box-action';
 import { ReadingStatus } from './reading-status';
 import { SaveDataDialog } from './save-data-dialog';
 import { SavedDataSheet } from './saved-data-sheet';
+import { useLongPaste } from './use-long-paste';
 
 /** A text field lays out all that it holds on every key, so longer text shows only its start. */
 const LONGEST_SHOWN = 20_000;
@@ -59,6 +60,7 @@ export function DataBox({
   const isLong = value.length > LONGEST_SHOWN;
   if (unfolded && !isLong) setUnfolded(false);
   const folded = isLong && !unfolded;
+  const input = useLongPaste(LONGEST_SHOWN, onChangeText);
   const close = (): void => setOverlay(undefined);
 
   const replace = (text: string): void => {
@@ -82,6 +84,7 @@ export function DataBox({
   return (
     <View style={styles.box}>
       <TextField
+        ref={input}
         multiline
         label={label}
         value={folded ? `${value.slice(0, PREVIEW_LENGTH)}…` : value}

@@ -30,6 +30,16 @@ export function SavedDataSheet<Box extends BoxKind>({
   const [renaming, setRenaming] = useState<NamedData>();
   const [records, plural] = kind === 'matrix' ? [matrices, 'matrices'] : [datasets, 'datasets'];
 
+  if (renaming) {
+    return (
+      <NameDialog
+        title={`Rename ${renaming.name}`}
+        initialName={renaming.name}
+        onSave={(name) => renameData(renaming, name)}
+        onClose={() => setRenaming(undefined)}
+      />
+    );
+  }
   return (
     <Sheet title={`Saved ${plural}`} onClose={onClose}>
       <View>
@@ -54,14 +64,6 @@ export function SavedDataSheet<Box extends BoxKind>({
           />
         )}
       </View>
-      {renaming && (
-        <NameDialog
-          title={`Rename ${renaming.name}`}
-          initialName={renaming.name}
-          onSave={(name) => renameData(renaming, name)}
-          onClose={() => setRenaming(undefined)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -46,7 +46,7 @@ export function GraphCard({ graph }: { readonly graph: Graph }): ReactNode {
     if (!trace) return [...lines, marks];
     const ys = [...trace.heights.values()];
     return [
-      ...curves,
+      ...lines,
       { kind: 'guide', x: trace.x },
       marks,
       { kind: 'points', xs: ys.map(() => trace.x), ys },

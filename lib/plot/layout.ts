@@ -110,7 +110,7 @@ export function* layOutPlot(content: PlotContent, size: PlotSize): Sliced<PlotLa
   const y = hasHeights ? drawable(content.yRange ?? (yield* findYRange(layers, x))) : { min: 0, max: 1 };
 
   const top = Math.round(line / 2);
-  const height = Math.max(1, Math.round(size.height - top - 1.5 * line));
+  const height = Math.max(1, Math.floor(size.height - top - 1.5 * line));
   const up = hasHeights ? fitAxis(y, height, () => line + LABEL_GAP, content.wholeY ? 1 : 0) : { ticks: [] };
   const left = Math.ceil(longestLabel(up) * figure) + LABEL_GAP + 2;
   const width = Math.max(1, Math.floor(size.width - left - RIGHT_MARGIN));

@@ -73,9 +73,13 @@ function axisWithStep(range: Range, step: number): Axis {
 export function fitAxis(range: Range, length: number, roomFor: (axis: Axis) => number, leastStep = 0): Axis {
   const span = range.max - range.min;
   let step = roundStep(Math.max(leastStep, (span / length) * roomFor({ ticks: [] })));
-  for (;;) {
-    const axis = axisWithStep(range, step);
-    if (axis.ticks.length < 2 || (step / span) * length >= roomFor(axis)) return axis;
+  let axis = axisWithStep(range, step);
+  while (axis.ticks.length > 2 && (step / span) * length < roomFor(axis)) {
     step = roundStep(1.5 * step);
+    const sparser = axisWithStep(range, step);
+    // One label gives no scale, so the outer two are kept instead.
+    const outer = [axis.ticks[0], axis.ticks[axis.ticks.length - 1]];
+    axis = sparser.ticks.length >= 2 ? sparser : { ...axis, ticks: outer };
   }
+  return axis;
 }

@@ -38,3 +38,11 @@ export const manyEntries = (count: number, fields: (n: number) => object = () =>
     const createdAt = new Date(Date.parse(DATE) + n * 600_000).toISOString();
     return entry(`${n}+1`, `${n + 1}`, { createdAt, ...fields(n) });
   });
+
+export const dataset = (name: string, values: number[], pairedY?: number[]) => ({
+  id: `dataset-${name}`,
+  name,
+  values,
+  pairedY,
+  updatedAt: DATE,
+});
