@@ -31,6 +31,7 @@ function circular(
     kind: 'scalar',
     name,
     angular: true,
+    native: raw,
     real: (x, env) => {
       const value = env.angleUnit === 'rad' ? raw(x) : 0;
       const square = value * value;

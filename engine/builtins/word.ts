@@ -10,6 +10,8 @@ export interface ScalarWord {
   readonly kind: 'scalar';
   readonly name: string;
   readonly real: (x: number, env: Environment) => Scalar;
+  /** Agrees with `real` (in radians, if angular) wherever the size of its value is between 1e-9 and 1e9. */
+  readonly native?: (x: number) => number;
   /** Without this, a complex argument is refused. */
   readonly complex?: (z: Complex, env: Environment) => Scalar;
   /** It follows the angle unit, so calculus over it in degree mode is warned. */

@@ -1,17 +1,17 @@
 import type { Value } from '../core/value';
 import type { Reader } from '../syntax/reader';
-import { closedText, openLine, parseStatement } from '../syntax/statement';
+import { closedText, parseStatement } from '../syntax/statement';
 import type { Statement } from '../syntax/tree';
 import { createCompiler } from './compile/compiler';
 import { compileExpression, compileResult } from './compile/expression';
-import { read } from './compile/operand';
+import { read } from './machine/operand';
 import { linkSteps } from './compile/steps';
-import type { Context, EvaluateOptions, Success } from './contract';
+import type { EvaluateOptions, Success } from './contract';
 import { checkBody, checkHeading } from './definitions';
 import { FUEL_PER_CHARACTER, loadFunctions } from './functions';
 import { awaitWork, createMachine, type Machine, type Step } from './machine/machine';
 import { unitOf, writeResult } from './result-text';
-import { createWorkspace, define, findDefinition, type Workspace } from './workspace';
+import { define, findDefinition, type Workspace } from './workspace';
 
 // A line's own stages are steps too, so the driver can pause between any two of them:
 // read a statement → load the functions it calls → compile → run → store → the next statement, or the text.
@@ -27,13 +27,11 @@ export interface Line {
   outcome: Success | undefined;
 }
 
-export function createLine(text: string, context: Context, options: EvaluateOptions): Line {
-  const workspace = createWorkspace(context);
-  const machine = createMachine(options.angleUnit);
+export function createLine(reader: Reader, workspace: Workspace, options: EvaluateOptions): Line {
   return {
-    reader: openLine(text, workspace),
+    reader,
     workspace,
-    machine,
+    machine: createMachine(options.angleUnit),
     options,
     ans: undefined,
     outcome: undefined,
@@ -80,25 +78,33 @@ function callsUserFunction({ reader, workspace }: Line): boolean {
   return false;
 }
 
+function prepareStatement(line: Line, statement: Statement): Step {
+  const { reader, workspace, machine } = line;
+  const compile = (): Step => compileStatement(line, statement);
+  if (!callsUserFunction(line)) return compile;
+  return awaitWork(machine, loadFunctions(reader.takenForFunctions, workspace), undefined, () => compile);
+}
+
+function storeFunction(
+  line: Line,
+  name: string,
+  params: readonly string[],
+  { body, isLast }: Statement,
+): Step | undefined {
+  checkBody(body, params, line.workspace);
+  const text = closedText(line.reader, body);
+  define(line.workspace, { kind: 'function', name, params, body: text });
+  return isLast ? succeed(line, `${name}(${params.join(', ')}) = ${text}`) : () => runStatement(line);
+}
+
 /** The first step of the line's next statement. */
 export function runStatement(line: Line): Step | undefined {
-  const { reader, workspace, machine } = line;
+  const { reader } = line;
   const { start } = reader;
   const statement = parseStatement(reader);
-  const { heading, body } = statement;
-  machine.fuel -= (reader.start - start) * FUEL_PER_CHARACTER;
-  if (heading) checkHeading(heading, workspace);
-  if (!heading?.params) {
-    const compile = (): Step => compileStatement(line, statement);
-    if (!callsUserFunction(line)) return compile;
-    return awaitWork(machine, loadFunctions(reader.takenForFunctions, workspace), undefined, () => compile);
-  }
-
-  const { name, params } = heading;
-  checkBody(body, params, workspace);
-  const text = closedText(reader, body);
-  define(workspace, { kind: 'function', name, params, body: text });
-  return statement.isLast
-    ? succeed(line, `${name}(${params.join(', ')}) = ${text}`)
-    : () => runStatement(line);
+  const { heading } = statement;
+  line.machine.fuel -= (reader.start - start) * FUEL_PER_CHARACTER;
+  if (heading) checkHeading(heading, line.workspace);
+  if (heading?.params) return storeFunction(line, heading.name, heading.params, statement);
+  return prepareStatement(line, statement);
 }

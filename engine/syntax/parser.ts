@@ -56,21 +56,24 @@ function parseTerm(reader: Reader): Node {
   return parseAbove(reader, Level.Sum);
 }
 
-/** Reads an operand with every operator that binds tighter than `floor`. */
+/** Reads an operand with every operator that binds tighter than `floor`. It leaves `reader.level` set. */
 function parseAbove(reader: Reader, floor: Level): Node {
-  let node = parseOperand(reader, floor);
-  let postfixes = 0;
-  for (let level = levelAfter(reader, node); level > floor; level = levelAfter(reader, node)) {
-    if (level <= Level.And) node = parseLogic(reader, node, level);
-    else if (level < Level.Power) node = parseChain(reader, node, level);
-    else if (level === Level.Power) node = parsePower(reader, node);
-    else if (reader.nesting + postfixes++ > MAX_NESTING) throw nestedTooDeep(reader);
-    else node = parsePostfix(reader, node);
+  let node = reader.token === Token.Number ? parseNumber(reader) : parseOperand(reader, floor);
+  let level = LEVEL_OF_TOKEN[reader.token];
+  if (level === Level.Postfix || level === Level.Comparison || reader.startsRow) {
+    for (let count = 0; (level = levelAfter(reader, node)) === Level.Postfix; count++) {
+      if (reader.nesting + count > MAX_NESTING) throw nestedTooDeep(reader);
+      node = parsePostfix(reader, node);
+    }
+  }
+  for (reader.level = level; level > floor; level = reader.level) {
+    if (level === Level.Power) node = parsePower(reader, node);
+    else node = level > Level.And ? parseChain(reader, node, level) : parseLogic(reader, node, level);
   }
   return node;
 }
 
-/** The level of the current token as an operator after `left`. */
+/** The level of the current token after `left`, in the places where the table doesn't settle it. */
 function levelAfter(reader: Reader, left: Node): Level {
   const { token } = reader;
   if (reader.startsRow && token !== Token.And && token !== Token.Or) {
@@ -105,24 +108,25 @@ function parseLogic(reader: Reader, first: Node, level: Level): Node {
 }
 
 function parseChain(reader: Reader, first: Node, level: Level): Node {
-  const operands = [first];
-  const symbols: BinarySymbol[] = [];
+  // These start with room for one operator, since growing an array is slow on Hermes.
+  const operands = [first, first];
+  const symbols: BinarySymbol[] = ['*'];
   let last = first;
   let hasPercentage = false;
-  do {
+  for (let at = 0; reader.level === level; at++) {
     const symbol = SYMBOL_OF_TOKEN[reader.token];
     if (reader.startsRow && symbol === '-') warnOfJoinedRow(reader);
     if (symbol) advance(reader);
     else checkSideBySide(reader, last);
-    last = parseAbove(reader, level);
-    if (!symbol) warnOfSideBySide(reader, operands, symbols, last);
-    if (level === Level.Sum && reader.text[last.end - 1] === '%') hasPercentage = true;
-    operands.push(last);
-    symbols.push(symbol ?? '*');
-  } while (levelAfter(reader, last) === level);
+    const next = parseAbove(reader, level);
+    if (!symbol) warnOfSideBySide(reader, first, at > 0 ? symbols[at - 1] : '*', last, next);
+    if (level === Level.Sum && reader.text[reader.previousEnd - 1] === '%') hasPercentage = true;
+    operands[at + 1] = last = next;
+    symbols[at] = symbol || '*';
+  }
   if (hasPercentage) markRelativePercentages(operands, symbols);
   const kind = level === Level.Comparison ? 'comparison' : 'arithmetic';
-  return { kind, start: first.start, end: last.end, operands, symbols };
+  return { kind, start: first.start, end: reader.previousEnd, operands, symbols };
 }
 
 function parsePower(reader: Reader, base: Node): Node {
@@ -161,13 +165,14 @@ function parsePostfix(reader: Reader, operand: Node): Node {
   );
 }
 
+function parseNumber(reader: Reader): Node {
+  const node: Node = { kind: 'number', start: reader.start, end: reader.end, value: reader.number };
+  advance(reader);
+  return node;
+}
+
 function parseOperand(reader: Reader, floor: Level): Node {
-  const { token, start, end } = reader;
-  if (token === Token.Number) {
-    const value = reader.number;
-    advance(reader);
-    return { kind: 'number', start, end, value };
-  }
+  const { token, start } = reader;
   if (token === Token.Name || token === Token.Mod) return parseName(reader);
   if (token === Token.OpenRound) {
     open(reader);

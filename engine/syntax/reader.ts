@@ -1,7 +1,7 @@
 import { MAX_LINE_LENGTH } from '../core/limits';
 import { Refusal } from '../core/refusal';
 import type { Value } from '../core/value';
-import { Token } from './tokens';
+import { Level, Token } from './tokens';
 
 /** What the parser must know of names, since `x(x + 1)` is a product and `f(x + 1)` a call. */
 export interface Vocabulary {
@@ -39,6 +39,8 @@ export interface Reader {
   previousEnd: number;
   /** A new line, outside all brackets, comes before the token. */
   startsRow: boolean;
+  /** How tightly the token binds, once it is known to follow an operand. */
+  level: Level;
 
   brackets: number;
   nesting: number;
@@ -79,6 +81,7 @@ export function createReader(text: string, vocabulary: Vocabulary): Reader {
     suspicion: null,
     hindsight: null,
     token: Token.End,
+    level: Level.None,
     following: text.charCodeAt(0),
     text,
     vocabulary,

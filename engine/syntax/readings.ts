@@ -31,18 +31,18 @@ function isOpenEnded(node: Node): boolean {
   return node.kind === 'unary' && node.symbol === '√' && node.operand.kind !== 'group';
 }
 
-/** Warns of `1/2π`, `e^2x` and `√2π`, where `next` is about to join the factors with no sign between. */
+/** Warns of `1/2π`, `e^2x` and `√2π`: a product that reads `first … symbol previous next`. */
 export function warnOfSideBySide(
   reader: Reader,
-  factors: readonly Node[],
-  symbols: readonly BinarySymbol[],
+  first: Node,
+  symbol: BinarySymbol,
+  previous: Node,
   next: Node,
 ): void {
-  const last = withoutSigns(factors[factors.length - 1]);
-  const before = symbols.length > 0 ? symbols[symbols.length - 1] : undefined;
-  const afterDivisor = before === '/' || before === 'mod';
+  const last = withoutSigns(previous);
+  const afterDivisor = symbol === '/' || symbol === 'mod';
   if (!afterDivisor && !isOpenEnded(last)) return;
-  const left = quote(reader, afterDivisor ? factors[0].start : last.start, last.end);
+  const left = quote(reader, afterDivisor ? first.start : last.start, last.end);
   warn(reader, `Read as (${left})·${quote(reader, next.start, next.end)}`);
 }
 

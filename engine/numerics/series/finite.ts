@@ -34,7 +34,9 @@ export function createFiniteSum(): SeriesAccumulator {
     for (let k = +first, end = +last; k <= end; k++) {
       index.v = k;
       const value = term();
-      const x = +(typeof value === 'number' ? value : addImaginary(value));
+      let x = +value;
+      // Only NaN, which a complex number also converts to, fails this.
+      if (!(x >= x) && typeof value !== 'number') x = +addImaginary(value);
       const after = total + x;
       const added = after - total;
       lost += total - (after - added) + (x - added);

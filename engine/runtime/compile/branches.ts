@@ -6,7 +6,7 @@ import { isScalar, type Scalar, type Value } from '../../core/value';
 import type { CallNode, LogicNode } from '../../syntax/tree';
 import { placed, type Machine, type Step } from '../machine/machine';
 import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
-import { closure, constant, QUICK_COST, type Operand } from './operand';
+import { closure, constant, QUICK_COST, type Operand } from '../machine/operand';
 import { applyUnary } from './operators';
 import { assignStep, compileBlock, hold, linkBlock, liveCell, perform } from './steps';
 

@@ -2,17 +2,16 @@ import { Refusal } from '../../core/refusal';
 import type { Value } from '../../core/value';
 import type { CallNode } from '../../syntax/tree';
 import type { UserFunction } from '../functions';
-import { closeCall, openCall, type CallSite, type Cell, type Procedure } from '../machine/frames';
-import type { Machine, Step } from '../machine/machine';
-import { createMemo, recall, type Argument } from '../machine/memo';
+import { callStep, returnStep, type Procedure } from '../machine/frames';
+import type { Step } from '../machine/machine';
+import { createMemo } from '../machine/memo';
 import { createCompiler, placeOf, type Binding, type Compiler } from './compiler';
-import { allAre, closure, costOf, failing, QUICK_COST, type Operand } from './operand';
+import { allAre, closure, failing, QUICK_COST, type Operand } from '../machine/operand';
 import { assignStep, compileAll, compileBlock, linkBlock, liveCell } from './steps';
 
 // Calls to users' functions. A small one with no loop or recursion is inlined. Any other is a procedure, which
 // is compiled when it is first called, so compiling never follows a long chain of definitions.
 
-const CALL_COST = 8;
 const FUEL_PER_COMPILED_CHARACTER = 8;
 
 function compileBody(compiler: Compiler, user: UserFunction, params: readonly Operand[]): Operand {
@@ -59,62 +58,35 @@ function inline(compiler: Compiler, user: UserFunction, args: readonly Operand[]
   return result;
 }
 
-function returnStep(machine: Machine, result: Operand): Step {
-  const { run } = result;
-  const cost = result.cost + 1;
-  return () => {
-    machine.fuel -= cost;
-    return closeCall(machine, run ? run() : result.v);
-  };
-}
-
-function compileProcedure(caller: Compiler, user: UserFunction, args: readonly Operand[]): Procedure {
-  const { machine } = caller;
-  const compiler = createCompiler(machine, caller.workspace, caller.compile);
+/** A procedure whose first step, the first time, compiles the rest. */
+function createProcedure(
+  { machine, workspace, compile }: Compiler,
+  user: UserFunction,
+  args: readonly Operand[],
+): Procedure {
+  const compiler = createCompiler(machine, workspace, compile);
   compiler.origin = { user, place: undefined };
   compiler.repeats = true;
   const params = args.map((arg) => liveCell(compiler, arg.scalar));
-  const body = compileBlock(compiler, () => compileBody(compiler, user, params));
-  machine.spend(user.definition.body.length * FUEL_PER_COMPILED_CHARACTER + QUICK_COST);
-  const entry = linkBlock(body, (result) => returnStep(machine, result));
-  return { params, entry, memo: user.reachesRand ? undefined : createMemo() };
+  const compileSteps: Step = () => {
+    machine.spend(user.definition.body.length * FUEL_PER_COMPILED_CHARACTER + QUICK_COST);
+    const body = compileBlock(compiler, () => compileBody(compiler, user, params));
+    return (procedure.entry = linkBlock(body, (result) => returnStep(machine, result)));
+  };
+  const procedure: Procedure = {
+    params,
+    entry: compileSteps,
+    memo: user.reachesRand ? undefined : createMemo(),
+  };
+  return procedure;
 }
 
 /** A function is compiled once for each pattern of arguments, so that numbers never pay for lists. */
 function procedureFor(caller: Compiler, user: UserFunction, args: readonly Operand[]): Procedure {
   const pattern = args.map((arg) => (arg.scalar ? 'number' : 'any')).join();
-  const procedure = user.procedures.get(pattern) ?? compileProcedure(caller, user, args);
+  const procedure = user.procedures.get(pattern) ?? createProcedure(caller, user, args);
   user.procedures.set(pattern, procedure);
   return procedure;
-}
-
-/** An argument on its way to a parameter. It waits in `v`, since later arguments may read that parameter. */
-interface Transfer extends Argument {
-  readonly run: () => Value;
-  readonly param: Cell<Value>;
-}
-
-function callStep(machine: Machine, site: CallSite, args: readonly Operand[], procedure: Procedure): Step {
-  const { memo, params, entry: body } = procedure;
-  let cost = costOf(args) + CALL_COST;
-  for (let saved = site.live; saved; saved = saved.below) cost++;
-  let first: Transfer | null = null;
-  for (let at = args.length - 1; at >= 0; at--) {
-    const arg = args[at];
-    first = { v: 0, run: arg.run ?? (() => arg.v), param: params[at], more: first };
-  }
-  return () => {
-    machine.fuel -= cost;
-    for (let arg = first; arg; arg = arg.more) arg.v = arg.run();
-    const entry = memo && recall(machine, memo, first);
-    if (entry && entry.result !== null) {
-      site.result.v = entry.result;
-      return site.next;
-    }
-    openCall(machine, site, entry);
-    for (let arg = first; arg; arg = arg.more) arg.param.v = arg.v;
-    return body;
-  };
 }
 
 function call(compiler: Compiler, user: UserFunction, args: readonly Operand[], node: CallNode): Operand {
@@ -122,11 +94,10 @@ function call(compiler: Compiler, user: UserFunction, args: readonly Operand[], 
   // Nothing calls the line back, and only a recursion can come back to a function.
   const live = compiler.origin && user.reachesRecursion ? compiler.live : undefined;
   const result = liveCell(compiler, !user.reachesLists && allAre(args, 'scalar'));
-  compiler.links.push((next) => {
-    const site: CallSite = { spare: null, live, result, next, place };
-    let step: Step | undefined;
-    return () => (step ??= callStep(compiler.machine, site, args, procedureFor(compiler, user, args)))();
-  });
+  const procedure = procedureFor(compiler, user, args);
+  compiler.links.push((next) =>
+    callStep(compiler.machine, procedure, args, { live, result, next, place, spare: null }),
+  );
   return result;
 }
 

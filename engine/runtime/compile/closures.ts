@@ -1,81 +1,56 @@
 import type { Span } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar, Value } from '../../core/value';
-import { STRIDE } from '../../core/work';
 import type { UnaryRule } from '../../builtins/mapping';
-import { placed, type Machine } from '../machine/machine';
+import { placed } from '../machine/machine';
+import { rehearsalIn } from '../rehearsal';
 import { placeOf, type Compiler } from './compiler';
-import { allAre, closure, constant, costOf, readInto, type Operand } from './operand';
+import { allAre, closure, constant, costOf, readInto, type Operand } from '../machine/operand';
 
-// The general shapes of closure. The binary operators have faster ones, in `fast-paths.ts`.
+// The general shapes of closure. The commonest operations have faster ones, in `fast-paths.ts`.
 
 export type QuickRule = (args: readonly Value[], env: Environment) => Value;
 
 const UNARY_COST = 4;
 const RULE_COST = 16;
 
-/**
- * Works out a rule on constants while compiling. If that warns or is refused, it gives nothing and the rule is
- * left to run in its turn, which may never come: `if(x = 0, 0, 1/0)`.
- */
-export function fold<A, B>(
-  machine: Machine,
-  rule: (a: A, b: B, env: Environment) => Value,
-  a: A,
-  b: B,
-): Operand | undefined {
-  const { mutedWarnings } = machine;
-  let value: Value | undefined;
-  machine.muted++;
+/** Works out a rule on constants while compiling; nothing if it would warn or be refused. */
+export function fold(compiler: Compiler, work: (env: Environment) => Value): Operand | undefined {
   try {
-    value = rule(a, b, machine);
+    return constant(work(rehearsalIn(compiler.machine.angleUnit)));
   } catch {
-    value = undefined;
+    return undefined;
   }
-  machine.muted--;
-  if (machine.mutedWarnings === mutedWarnings) return value === undefined ? undefined : constant(value);
-  machine.mutedWarnings = mutedWarnings;
-  return undefined;
 }
 
-/** A function of an operand that is one number: `real` takes a plain number, and `scalar` a complex one. */
+/** Makes a faster closure for a function of one number, given the function's full meaning. */
+export type FastPath = (operand: Operand, meaning: (x: Value) => Value) => () => Value;
+
+/** A function of an operand that is one number. */
 export function applyToScalar(
   compiler: Compiler,
   operand: Operand,
   node: Span,
-  real: UnaryRule<number>,
-  scalar: UnaryRule,
+  rule: UnaryRule,
+  fastPath?: FastPath,
 ): Operand {
+  const folded = operand.constant && fold(compiler, (env) => rule(operand.v as Scalar, env));
+  if (folded) return folded;
   const { machine } = compiler;
-  if (operand.constant) {
-    const x = operand.v as Scalar;
-    const folded =
-      typeof x === 'number' ? fold(machine, real, x, machine) : fold(machine, scalar, x, machine);
-    if (folded) return folded;
-  }
-  return closure(
-    unaryClosure(machine, operand, placeOf(compiler, node), real, scalar),
-    true,
-    operand.cost + UNARY_COST,
-  );
-}
-
-function unaryClosure(
-  machine: Machine,
-  operand: Operand,
-  place: Span | undefined,
-  real: UnaryRule<number>,
-  scalar: UnaryRule,
-): () => Value {
-  const { run } = operand;
-  return () => {
-    const x = run ? run() : operand.v;
+  const place = placeOf(compiler, node);
+  const meaning = (x: Value): Value => {
     try {
-      return typeof x === 'number' ? real(x, machine) : scalar(x as Scalar, machine);
+      return rule(x as Scalar, machine);
     } catch (error) {
       throw placed(error, place);
     }
   };
+  const { run } = operand;
+  const apply =
+    fastPath && !machine.expectsComplex
+      ? fastPath(operand, meaning)
+      : (): Value => meaning(run ? run() : operand.v);
+  return closure(apply, true, operand.cost + (fastPath ? 1 : UNARY_COST));
 }
 
 /** A rule that is run afresh each time, even on constants. */
@@ -108,10 +83,9 @@ export function applyQuickly(
   scalar: boolean,
   rule: QuickRule,
 ): Operand {
-  const { machine } = compiler;
-  // Compiling can't pause, so it stops folding once it is deep in debt.
-  if (allAre(operands, 'constant') && (machine.fuel -= RULE_COST) > -STRIDE) {
-    const folded = fold(machine, rule, readInto([], operands), machine);
+  // Compiling can't pause, so it folds only so many rules.
+  if (allAre(operands, 'constant') && compiler.foldRoom-- > 0) {
+    const folded = fold(compiler, (env) => rule(readInto([], operands), env));
     if (folded) return folded;
   }
   return runEachTime(compiler, operands, node, scalar, rule);

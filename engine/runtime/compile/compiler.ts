@@ -1,10 +1,9 @@
 import type { Span } from '../../core/refusal';
 import type { Node } from '../../syntax/tree';
 import type { UserFunction } from '../functions';
-import type { Cell } from '../machine/frames';
 import type { Machine, Step } from '../machine/machine';
 import type { Workspace } from '../workspace';
-import type { Operand } from './operand';
+import type { Cell, Operand } from '../machine/operand';
 
 /** A step that doesn't know its successor yet. Steps are written first to last, and linked last to first. */
 export interface Link {
@@ -32,6 +31,7 @@ export interface Origin {
 
 /** A thousand calls to a large function mustn't become a thousand copies of it. */
 const MOST_INLINED_NODES = 2_000;
+const MOST_FOLDED_RULES = 64;
 
 /** The state of compiling one statement or one function. */
 export interface Compiler {
@@ -48,6 +48,7 @@ export interface Compiler {
   /** What is being compiled may run many times. */
   repeats: boolean;
   inlineRoom: number;
+  foldRoom: number;
   /** What has been compiled so far, for the warnings about degrees and hidden variables. */
   angularCalls: number;
   degreeSigns: number;
@@ -69,6 +70,7 @@ export function createCompiler(
     origin: undefined,
     repeats: false,
     inlineRoom: MOST_INLINED_NODES,
+    foldRoom: MOST_FOLDED_RULES,
     angularCalls: 0,
     degreeSigns: 0,
     called: [],

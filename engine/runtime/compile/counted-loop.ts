@@ -2,12 +2,11 @@ import type { Range } from '../../builtins/ranges';
 import type { Span } from '../../core/refusal';
 import type { Answer, Value } from '../../core/value';
 import type { CallNode } from '../../syntax/tree';
-import type { Cell } from '../machine/frames';
 import { TANK, type Machine, type Step } from '../machine/machine';
 import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
 import { compileTerm, type Term } from './loops';
-import { costOf, read, readInto, type Operand } from './operand';
+import { costOf, read, readInto, type Cell, type Operand } from '../machine/operand';
 import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
 
 /** Takes a loop's terms one by one. */

@@ -12,7 +12,7 @@ import { applyQuickly } from './closures';
 import { placeOf, type Compiler } from './compiler';
 import { pickingDetail, showingDetails, VALUE_ONLY, type Delivery } from './details';
 import { compileMemberOfName, compileName, unknownName } from './names';
-import { allAre, constant, failing, QUICK_COST, type Operand } from './operand';
+import { allAre, constant, failing, QUICK_COST, type Operand } from '../machine/operand';
 import { compileArithmetic, compileComparison, compilePower, compileUnary } from './operators';
 import { compileSampling } from './sampling';
 import { compileSequence, compileSeries } from './series';
@@ -102,6 +102,8 @@ function compileByKind(compiler: Compiler, node: Node): Operand {
 /** Compiles any node. The steps that it needs go to `compiler.links`, and what is returned is quick to read. */
 export function compileExpression(compiler: Compiler, node: Node): Operand {
   const operand = compileByKind(compiler, node);
+  if (operand.constant && operand.scalar && typeof operand.v !== 'number')
+    compiler.machine.expectsComplex = true;
   return operand.cost > QUICK_COST ? hold(compiler, operand) : operand;
 }
 

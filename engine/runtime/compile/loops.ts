@@ -6,7 +6,7 @@ import { dropGuard, isExcused, raiseGuard } from '../machine/guards';
 import { insist, placed } from '../machine/machine';
 import { findDefinition } from '../workspace';
 import { placeOf, type Compiler } from './compiler';
-import { closure, constant, read, type Operand } from './operand';
+import { closure, constant, read, type Operand } from '../machine/operand';
 import { assignStep, compileBlock, linkSteps, liveCell, type Block } from './steps';
 
 // What series, sequences and the sampling methods share: a term that is evaluated for many values of an index.
@@ -74,7 +74,7 @@ export function compileSample(compiler: Compiler, node: Node): Operand {
       return finish;
     });
     return () => {
-      raiseGuard(machine, excuses, onRefusal);
+      raiseGuard(machine, onRefusal);
       return body;
     };
   });

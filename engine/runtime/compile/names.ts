@@ -5,7 +5,7 @@ import type { CallNode, MemberNode, NameNode } from '../../syntax/tree';
 import { hintForUnknown } from '../hints';
 import { findDefinition } from '../workspace';
 import { findBinding, placeOf, type Compiler } from './compiler';
-import { constant, failing, type Operand } from './operand';
+import { constant, failing, type Operand } from '../machine/operand';
 
 // No statement can change a definition while it runs, so every stored value compiles to a constant.
 

@@ -7,30 +7,36 @@ import {
   type BinaryOperator,
 } from '../../builtins/operators';
 import type { Span } from '../../core/refusal';
+import type { Environment } from '../../core/settings';
 import type { Scalar, Value } from '../../core/value';
 import type { BinarySymbol, ChainNode, Node, PowerNode, UnaryNode } from '../../syntax/tree';
 import { insist, placed } from '../machine/machine';
-import { applyToScalar, fold } from './closures';
+import { applyToScalar, fold, type FastPath } from './closures';
 import { placeOf, type Compiler } from './compiler';
-import { binaryClosure } from './fast-paths';
-import { closure, QUICK_COST, type Operand } from './operand';
+import { binaryClosure, byMeaning, scaled } from './fast-paths';
+import { closure, QUICK_COST, type Operand } from '../machine/operand';
 import { hold, perform } from './steps';
 
 const DEGREES_IN_EXPONENT = 'An exponential takes radians, but in degree mode ° leaves the angle in degrees';
 
+function applyOperatorToScalars(operator: BinaryOperator, x: Value, y: Value, env: Environment): Scalar {
+  if (typeof x === 'number' && typeof y === 'number') return operator.real(x, y, env);
+  return operator.scalar(x as Scalar, y as Scalar, env);
+}
+
 function onScalars(compiler: Compiler, symbol: BinarySymbol, a: Operand, b: Operand, node: Span): Operand {
   const { machine } = compiler;
-  const { real, scalar }: BinaryOperator = BINARY_OPERATORS[symbol];
+  const operator = BINARY_OPERATORS[symbol];
   const place = placeOf(compiler, node);
   const meaning = (x: Value, y: Value): Value => {
     try {
-      if (typeof x === 'number' && typeof y === 'number') return real(x, y, machine);
-      return scalar(x as Scalar, y as Scalar, machine);
+      return applyOperatorToScalars(operator, x, y, machine);
     } catch (error) {
       throw placed(error, place);
     }
   };
-  const result = closure(binaryClosure(symbol, a, b, meaning), true, a.cost + b.cost + 1);
+  const run = machine.expectsComplex ? byMeaning(a, b, meaning) : binaryClosure(symbol, a, b, meaning);
+  const result = closure(run, true, a.cost + b.cost + 1);
   return result.cost > QUICK_COST ? hold(compiler, result) : result;
 }
 
@@ -49,16 +55,11 @@ export function applyBinary(
   end: number,
 ): Operand {
   if (!a.scalar || !b.scalar) return onAnyValues(compiler, symbol, a, b, { start, end });
-  if (a.constant && b.constant) {
-    const operator: BinaryOperator = BINARY_OPERATORS[symbol];
-    const x = a.v as Scalar;
-    const y = b.v as Scalar;
-    const folded =
-      typeof x === 'number' && typeof y === 'number'
-        ? fold(compiler.machine, operator.real, x, y)
-        : fold(compiler.machine, operator.scalar, x, y);
-    if (folded) return folded;
-  }
+  const folded =
+    a.constant &&
+    b.constant &&
+    fold(compiler, (env) => applyOperatorToScalars(BINARY_OPERATORS[symbol], a.v, b.v, env));
+  if (folded) return folded;
   return onScalars(compiler, symbol, a, b, { start, end });
 }
 
@@ -73,16 +74,24 @@ export function applyUnary(
   operand: Operand,
   node: Span,
   rule: UnaryRule,
-  real: UnaryRule<number> = rule,
+  fastPath?: FastPath,
 ): Operand {
   return operand.scalar
-    ? applyToScalar(compiler, operand, node, real, rule)
+    ? applyToScalar(compiler, operand, node, rule, fastPath)
     : mapOverCells(compiler, operand, node, rule);
 }
 
+const negated: FastPath = (operand, meaning) => scaled(operand, -1, meaning);
+
 export function compileUnary(compiler: Compiler, node: UnaryNode): Operand {
   if (node.symbol === '°') compiler.degreeSigns++;
-  return applyUnary(compiler, compiler.compile(compiler, node.operand), node, UNARY_OPERATORS[node.symbol]);
+  return applyUnary(
+    compiler,
+    compiler.compile(compiler, node.operand),
+    node,
+    UNARY_OPERATORS[node.symbol],
+    node.symbol === '-' ? negated : undefined,
+  );
 }
 
 export function compileArithmetic(compiler: Compiler, node: ChainNode): Operand {

@@ -7,7 +7,7 @@ import { insist, type Step } from '../machine/machine';
 import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
 import { compileSample, compileTerm } from './loops';
-import { costOf, failing, read, readInto, type Operand } from './operand';
+import { costOf, failing, read, readInto, type Operand } from '../machine/operand';
 import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
 
 /** What a method does between two samples. */

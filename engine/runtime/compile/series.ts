@@ -7,14 +7,13 @@ import { describeValue, isScalar, type Answer, type Value } from '../../core/val
 import { createSeries } from '../../numerics/series/accumulators';
 import { mentionsOf } from '../../syntax/mentions';
 import type { CallNode } from '../../syntax/tree';
-import type { Cell } from '../machine/frames';
 import type { Machine } from '../machine/machine';
 import { applyToScalar } from './closures';
 import { findBinding, placeOf, type Compiler } from './compiler';
 import { compileCountedLoop, type Collector, type Pass } from './counted-loop';
 import type { Delivery } from './details';
 import { compileSample } from './loops';
-import { closure, failing, read, type Operand } from './operand';
+import { closure, failing, read, type Cell, type Operand } from '../machine/operand';
 import { hold, perform } from './steps';
 
 interface SeriesPass extends Pass {
@@ -122,13 +121,7 @@ function createSequence(): Collector {
 
 function compileTableEntry(compiler: Compiler, node: CallNode): Operand {
   const sample = compileSample(compiler, node.operands[0]);
-  return applyToScalar(
-    compiler,
-    sample,
-    node,
-    (y) => (y - y === 0 ? y : NaN),
-    () => NaN,
-  );
+  return applyToScalar(compiler, sample, node, (y) => (Number.isFinite(y) ? y : NaN));
 }
 
 /** `seq(term, k, from, to, [step])` and `tabulate`. */

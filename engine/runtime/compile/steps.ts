@@ -3,10 +3,9 @@ import type { Span } from '../../core/refusal';
 import type { Value } from '../../core/value';
 import type { Work } from '../../core/work';
 import type { Node } from '../../syntax/tree';
-import type { Cell } from '../machine/frames';
 import { awaitWork, isWork, placed, type Machine, type Step } from '../machine/machine';
 import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
-import { cell, closure, costOf, QUICK_COST, readInto, type Operand } from './operand';
+import { cell, closure, costOf, QUICK_COST, readInto, type Cell, type Operand } from '../machine/operand';
 
 // The plain kinds of step. Branches, loops and calls have files of their own.
 

@@ -8,7 +8,8 @@ import type { CallNode } from '../../syntax/tree';
 import { applyQuickly, runEachTime, type QuickRule } from './closures';
 import type { Compiler } from './compiler';
 import { VALUE_ONLY, type Delivery } from './details';
-import { allAre, type Operand } from './operand';
+import { natively } from './fast-paths';
+import { allAre, type Operand } from '../machine/operand';
 import { applyUnary, compileExponent } from './operators';
 import { compileAll, perform } from './steps';
 
@@ -27,7 +28,14 @@ export function compileScalarWord(compiler: Compiler, word: ScalarWord, node: Ca
     // The ° of exp(sin(30°)) belongs to the sine.
     compiler.degreeSigns = degreeSigns;
   }
-  return applyUnary(compiler, operand, node, ruleOf(word), word.real);
+  const native = word.angular && compiler.machine.angleUnit === 'deg' ? undefined : word.native;
+  return applyUnary(
+    compiler,
+    operand,
+    node,
+    ruleOf(word),
+    native && ((x, meaning) => natively(x, native, meaning)),
+  );
 }
 
 /** A rule of single numbers, mapped over any arguments that are lists or matrices. */
@@ -53,13 +61,7 @@ export function compilePlainWord(
       : (values, env) =>
           delivery.take({ value: word.run(values, env), details: word.details?.(values, env) });
   if (word.maps) return applyMapped(compiler, args, node, rule);
-  return (word.random ? runEachTime : applyQuickly)(
-    compiler,
-    args,
-    node,
-    word.givesScalar === true || word.random === true,
-    rule,
-  );
+  return (word.random ? runEachTime : applyQuickly)(compiler, args, node, word.givesScalar === true, rule);
 }
 
 function* delivered(work: Work<Answer>, delivery: Delivery): Work<Value> {

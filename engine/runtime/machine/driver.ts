@@ -21,17 +21,19 @@ function burnTank(machine: Machine, first: Step): Step | undefined {
   }
 }
 
+export function checkSignal({ signal }: EvaluateOptions): void {
+  if (signal?.aborted) throw new Refusal('cancelled', 'Evaluation cancelled');
+}
+
 /** Runs steps for one slice of time from `start`, and returns the next one. */
-export function runSlice(
-  machine: Machine,
-  first: Step,
-  start: number,
-  options: EvaluateOptions,
-): Step | undefined {
-  if (options.signal?.aborted) throw new Refusal('cancelled', 'Evaluation cancelled');
+export function runSlice(machine: Machine, first: Step, start: number): Step | undefined {
   let step: Step | undefined = first;
   do step = burnTank(machine, step);
-  while (step && Math.abs(Date.now() - start) < SLICE_MS);
+  while (
+    // A clock that is set back mustn't stretch the slice.
+    step &&
+    Math.abs(Date.now() - start) < SLICE_MS
+  );
   return step;
 }
 
@@ -43,8 +45,11 @@ export async function runRemainingSlices(
   options: EvaluateOptions,
 ): Promise<void> {
   const deadline = start + (options.timeoutMs ?? TIMEOUT_MS);
-  for (let step: Step | undefined = first; step; step = runSlice(machine, step, Date.now(), options)) {
+  let step: Step | undefined = first;
+  while (step) {
     if (Date.now() >= deadline) throw new Refusal('timeout', 'Evaluation timed out');
     await new Promise<void>(afterTurn);
+    checkSignal(options);
+    step = runSlice(machine, step, Date.now());
   }
 }

@@ -2,22 +2,18 @@ import { MAX_CALL_DEPTH } from '../../core/limits';
 import { Refusal, type Span } from '../../core/refusal';
 import type { Value } from '../../core/value';
 import type { Machine, Step } from './machine';
-import { remember, type Memo, type MemoEntry } from './memo';
+import { recall, remember, type Argument, type Memo, type MemoEntry } from './memo';
+import { costOf, type Cell, type Operand } from './operand';
 
 // A function has one set of cells, however many of its calls are open. So a call that may come back round to
 // its caller saves the caller's cells in a frame, and its return puts them back. Frames are linked on the heap,
-// which is why users' recursion never grows the native stack.
+// which is why users' recursion never grows the native stack. Everything here is a linked list, because Hermes
+// follows a link faster than it indexes an array.
 
-/** Holds a parameter, an index, a result or a loop's progress. The cells in use are linked through `below`. */
-export interface Cell<Content = unknown> {
-  v: Content;
-  readonly below: Cell | undefined;
-}
-
-/** A user's function, compiled to steps. */
+/** A user's function as steps. */
 export interface Procedure {
   readonly params: readonly Cell<Value>[];
-  readonly entry: Step;
+  entry: Step;
   /** Absent where the function reaches `rand`. */
   readonly memo: Memo | undefined;
 }
@@ -48,10 +44,25 @@ export interface Frame {
   entry: MemoEntry | undefined;
 }
 
+/** An argument on its way to a parameter. It waits in `v`, since later arguments may read that parameter. */
+interface Transfer extends Argument {
+  readonly run: () => Value;
+  readonly param: Cell<Value>;
+}
+
+const CALL_COST = 4;
+
 function createFrame(site: CallSite): Frame {
   let saved: Saved | null = null;
   for (let cell = site.live; cell; cell = cell.below) saved = { cell, v: 0, more: saved };
   return { caller: null, depth: 0, site, saved, entry: undefined };
+}
+
+function linkTransfers(args: readonly Operand[], params: readonly Cell<Value>[]): Transfer | null {
+  return args.reduceRight<Transfer | null>(
+    (more, arg, at) => ({ v: 0, run: arg.run ?? (() => arg.v), param: params[at], more }),
+    null,
+  );
 }
 
 function tooDeep(): Refusal {
@@ -60,32 +71,60 @@ function tooDeep(): Refusal {
   });
 }
 
-export function openCall(machine: Machine, site: CallSite, entry: MemoEntry | undefined): void {
-  const caller = machine.frame;
-  const depth = caller ? caller.depth + 1 : 1;
-  if (depth > MAX_CALL_DEPTH) throw tooDeep();
-  const frame = site.spare || createFrame(site);
-  site.spare = frame.caller;
-  frame.caller = caller;
-  frame.depth = depth;
-  frame.entry = entry;
-  for (let saved = frame.saved; saved; saved = saved.more) saved.v = saved.cell.v;
-  machine.frame = frame;
+/** Works out the arguments and goes to the procedure, or straight on where the result is remembered. */
+export function callStep(
+  machine: Machine,
+  procedure: Procedure,
+  args: readonly Operand[],
+  site: CallSite,
+): Step {
+  const { memo } = procedure;
+  const transfers = linkTransfers(args, procedure.params);
+  let cost = costOf(args) + CALL_COST;
+  for (let cell = site.live; cell; cell = cell.below) cost++;
+  return () => {
+    machine.fuel -= cost;
+    for (let arg = transfers; arg; arg = arg.more) arg.v = arg.run();
+    const entry = memo && --memo.rest < 0 ? recall(machine, memo, transfers) : undefined;
+    if (entry && entry.result !== null) {
+      site.result.v = entry.result;
+      return site.next;
+    }
+
+    const caller = machine.frame;
+    const frame = site.spare || createFrame(site);
+    if ((frame.depth = caller ? caller.depth + 1 : 1) > MAX_CALL_DEPTH) throw tooDeep();
+    site.spare = frame.caller;
+    frame.caller = caller;
+    frame.entry = entry;
+    machine.frame = frame;
+    for (let saved = frame.saved; saved; saved = saved.more) saved.v = saved.cell.v;
+    for (let arg = transfers; arg; arg = arg.more) arg.param.v = arg.v;
+    return procedure.entry;
+  };
 }
 
-/** Ends the innermost call: with its value, or with none where the call is abandoned. */
-export function closeCall(machine: Machine, value: Value | undefined): Step {
+/** Ends the innermost call, and gives the caller its cells back. */
+export function closeFrame(machine: Machine): Frame {
   const frame = machine.frame as Frame;
-  const { site, entry } = frame;
+  const { site } = frame;
   machine.frame = frame.caller;
   frame.caller = site.spare;
   site.spare = frame;
   for (let saved = frame.saved; saved; saved = saved.more) saved.cell.v = saved.v;
-  if (value !== undefined) {
-    site.result.v = value;
+  return frame;
+}
+
+export function returnStep(machine: Machine, result: Operand): Step {
+  const { run, cost } = result;
+  return () => {
+    machine.fuel -= cost;
+    const value = run ? run() : result.v;
+    const { site, entry } = closeFrame(machine);
     if (entry) remember(machine, entry, value);
-  }
-  return site.next;
+    site.result.v = value;
+    return site.next;
+  };
 }
 
 /** The call in the line that led to whatever is running. */

@@ -32,6 +32,9 @@ export interface Machine extends Environment {
   /** Muted or not. */
   overflows: number;
 
+  /** A complex constant has been met. The fast paths would only slow such a line down, so they are left out. */
+  expectsComplex: boolean;
+
   /** How many more calls may be remembered, and how many more list values kept for loops. */
   memoRoom: number;
   keepRoom: number;
@@ -59,6 +62,7 @@ export function createMachine(angleUnit: AngleUnit): Machine {
     muted: 0,
     mutedWarnings: 0,
     overflows: 0,
+    expectsComplex: false,
     fuel: TANK,
     memoRoom: MOST_REMEMBERED_CALLS,
     keepRoom: MOST_KEPT_CELLS,

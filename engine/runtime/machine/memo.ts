@@ -19,25 +19,26 @@ export interface MemoEntry {
 /** A function's results within one evaluation, which is what makes `fib(90)` instant. */
 export interface Memo {
   readonly root: MemoEntry;
-  callsSinceHit: number;
+  missesInARow: number;
+  /** How many more calls are to go by without a look-up. */
+  rest: number;
 }
 
-// Remembering costs as much as a call does. So a function that never repeats its arguments is only looked up
-// for a trial at the start of each period; any hit starts a new trial.
-const TRIAL_CALLS = 4_096;
-const PERIOD_CALLS = 131_072;
+// Remembering costs as much as a call does, so a function that isn't repeating its arguments is given a rest.
+const MISSES_BEFORE_REST = 2_048;
+const CALLS_OF_REST = 100_000;
 
 function createEntry(): MemoEntry {
   return { longer: null, result: null, mutedWarnings: 0 };
 }
 
 export function createMemo(): Memo {
-  return { root: createEntry(), callsSinceHit: 0 };
+  return { root: createEntry(), missesInARow: 0, rest: 0 };
 }
 
 /** The entry for a call, which has a result if the call was made before. */
 export function recall(machine: Machine, memo: Memo, first: Argument | null): MemoEntry | undefined {
-  if (memo.callsSinceHit++ % PERIOD_CALLS >= TRIAL_CALLS) return undefined;
+  if (++memo.missesInARow % MISSES_BEFORE_REST === 0) memo.rest = CALLS_OF_REST;
   let entry = memo.root;
   for (let argument = first; argument; argument = argument.more) {
     const arg = argument.v;
@@ -49,7 +50,7 @@ export function recall(machine: Machine, memo: Memo, first: Argument | null): Me
     else longer.set(arg, (entry = createEntry()));
   }
   if (entry.result === null) entry.mutedWarnings = machine.mutedWarnings;
-  else memo.callsSinceHit = 0;
+  else memo.missesInARow = 0;
   return entry;
 }
 

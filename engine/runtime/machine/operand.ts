@@ -1,7 +1,12 @@
 import type { Refusal, Span } from '../../core/refusal';
 import { isScalar, type Value } from '../../core/value';
-import type { Cell } from '../machine/frames';
-import { placed } from '../machine/machine';
+import { placed } from './machine';
+
+/** Holds a parameter, an index, a result or a loop's progress. The cells in use are linked through `below`. */
+export interface Cell<Content = unknown> {
+  v: Content;
+  readonly below: Cell | undefined;
+}
 
 /**
  * What an expression compiles to: a constant, a cell that a step fills, or a closure. All three have one layout,
