@@ -1,38 +1,38 @@
-import { STRIDE, type Work } from '../../core/work';
-import { decimalSum } from '../real/decimal';
-import { listInStrides } from './strides';
+import type { Work } from '../../core/work';
+import { decimalSum, decimalUnits, fromDecimal, lastPlace } from '../real/decimal';
+import { inStrides, listInStrides } from './strides';
 
-const DECIMAL_FUEL = 16;
-
-/** a − b as the decimals that were typed; NaN where digits cancel and either is no such decimal. */
-function decimalDifference(a: number, b: number): number {
-  const plain = a - b;
-  const share = plain / a;
-  const cancels = share !== 0 && share < 0.01 && share > -0.01;
-  return cancels && (a % 1 !== 0 || b % 1 !== 0 || a * a > 1e32) ? decimalSum(a, -b) : plain;
-}
+/** Reading a value as a decimal costs this many passes of a simple loop. */
+const DECIMAL_FUEL = 8;
 
 /** a − b, where 1000000.2 − 1000000.1 is 0.1 to the last digit. */
 export function difference(a: number, b: number): number {
-  const decimal = decimalDifference(a, b);
+  const decimal = Math.abs(a - b) < 0.01 * Math.abs(a) ? decimalSum(a, -b) : NaN;
   return Number.isNaN(decimal) ? a - b : decimal;
 }
 
-/** Each value less its partner. They are read as decimals only if all can be: computed data stays binary. */
-export function* differences(values: readonly number[], partner: (at: number) => number): Work<number[]> {
+/**
+ * Each value less its partner, or less one number; `size` is the largest of them all. They are subtracted as
+ * the decimals that were typed only if all are such decimals, so computed data keeps every bit.
+ */
+export function* differences(
+  values: readonly number[],
+  partners: readonly number[] | number,
+  size: number,
+): Work<number[]> {
+  const places = lastPlace(size || 1);
+  const shared = typeof partners === 'number';
+  const sharedUnits = shared ? decimalUnits(partners, places) : NaN;
   const result: number[] = [];
-  const subtractDecimals = (start: number, end: number): boolean => {
+  const subtractDecimals = (start: number, end: number): void => {
     for (let at = start; at < end; at++) {
-      result[at] = decimalDifference(values[at], partner(at));
-      if (Number.isNaN(result[at])) return false;
+      const units =
+        decimalUnits(values[at], places) - (shared ? sharedUnits : decimalUnits(partners[at], places));
+      if (units !== units) return;
+      result.push(fromDecimal(units, -places));
     }
-    return true;
   };
-  let decimal = true;
-  for (let start = 0; decimal && start < values.length; start += STRIDE / DECIMAL_FUEL) {
-    const end = Math.min(start + STRIDE / DECIMAL_FUEL, values.length);
-    decimal = subtractDecimals(start, end);
-    yield (end - start) * DECIMAL_FUEL;
-  }
-  return decimal ? result : yield* listInStrides(values.length, (at) => values[at] - partner(at));
+  yield* inStrides(values.length, subtractDecimals, DECIMAL_FUEL);
+  if (result.length === values.length) return result;
+  return yield* listInStrides(values.length, (at) => values[at] - (shared ? partners : partners[at]));
 }

@@ -31,7 +31,7 @@ export interface Moments extends Centred {
 export function* centre(data: readonly number[]): Work<Centred> {
   const { min, max, sum, mean } = yield* totals(data);
   const origin = max - min < 0.001 * Math.abs(min) ? min : 0;
-  const values = origin === 0 ? data : yield* differences(data, () => origin);
+  const values = origin === 0 ? data : yield* differences(data, origin, Math.max(max, -min));
   const shift = origin === 0 ? mean : (yield* totals(values)).mean;
   const scale = unitScale(Math.max(max - origin, origin - min));
   return { min, max, sum, mean, origin, shift, values, scale };

@@ -1,5 +1,6 @@
 import { nearestWhole, nearlyEqual } from '../../core/noise';
 import type { Work } from '../../core/work';
+import { tidy } from '../real/decimal';
 import { sortedAround } from './order';
 import { listInStrides } from './strides';
 
@@ -9,7 +10,7 @@ function interpolate(values: readonly number[], position: number): number {
   const below = values[place];
   if (share === 0) return below;
   const above = values[place + 1];
-  if (below >= 0 || above <= 0) return below + share * (above - below);
+  if (below >= 0 || above <= 0) return tidy(below + share * (above - below));
   // Across 0 the gap could overflow, and the two parts can cancel.
   const down = (share - 1) * below;
   const up = share * above;

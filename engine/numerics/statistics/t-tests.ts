@@ -56,11 +56,13 @@ export function* twoSampleTest(first: Sample, second: Sample, options: TestOptio
 }
 
 export function* pairedTest(first: Sample, second: Sample, options: TestOptions): Work<TestResult> {
-  const changes = yield* differences(first, (at) => second[at]);
-  const data = yield* totals(first);
+  const a = yield* totals(first);
+  const b = yield* totals(second);
+  const size = Math.max(a.max, -a.min, b.max, -b.min);
+  const changes = yield* differences(first, second, size);
   const { min, max } = yield* totals(changes);
-  // 1.1 − 1 and 2.2 − 2.1 differ, but only by the rounding of the data.
-  if (isNoise(max - min, Math.max(data.max, -data.min, max, -min))) {
+  // The differences of x + π from x vary, but only by the rounding of the data.
+  if (isNoise(max - min, size)) {
     throw noSpread('The differences are constant');
   }
   return yield* oneSampleTest(changes, 0, options);

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+
+import { Examples } from '@/components/tool/examples';
+import { fieldProps } from '@/components/tool/field-props';
+import { ResultArea } from '@/components/tool/result-area';
+import { RunButton } from '@/components/tool/run-button';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import type { Choice } from '@/components/ui/choice';
+import { ChoiceChips } from '@/components/ui/choice-chips';
+import { ExpressionField } from '@/components/ui/expression-field';
+import { Panes } from '@/components/ui/panes';
+import { MAX_ALPHA, MIN_ALPHA } from '@/engine';
+import { useToolRun } from '@/hooks/use-tool-run';
+import { hasTails, type Tail, type TestName } from '@/lib/tools/statistics/test-form';
+import { prepareTest } from '@/lib/tools/statistics/tests';
+
+import { useDataDraft } from './drafts';
+import { TEST_EXAMPLES } from './examples';
+import { TestFields } from './test-fields';
+import { TestResult } from './test-result';
+
+const TESTS: readonly Choice<TestName>[] = [
+  { value: 'ttest', label: 'One-sample t' },
+  { value: 'ttest2', label: 'Two-sample t' },
+  { value: 'ttestpaired', label: 'Paired t' },
+  { value: 'proptest', label: 'One-proportion z' },
+  { value: 'chi2gof', label: 'Chi-square fit' },
+  { value: 'anova', label: 'ANOVA' },
+];
+
+const PURPOSES: Readonly<Record<TestName, string>> = {
+  ttest: 'Compares the mean of one sample with a claimed value.',
+  ttest2: 'Welch’s test compares the means of two independent samples, whose spreads may differ.',
+  ttestpaired: 'Compares two measurements of the same subjects.',
+  proptest: 'Compares a share of successes with a claimed one, with no continuity correction.',
+  chi2gof: 'The goodness-of-fit test compares counts in categories with those expected.',
+  anova: 'One-way analysis of variance compares the means of several groups.',
+};
+
+const TAILS: readonly Choice<Tail>[] = [
+  { value: 0, label: 'Two-sided' },
+  { value: -1, label: 'Less' },
+  { value: 1, label: 'Greater' },
+];
+
+export function TestsTab(): ReactNode {
+  const tool = useToolRun(useDataDraft, prepareTest);
+  const { test, tail } = tool.form;
+  return (
+    <Panes
+      first={
+        <>
+          <Examples examples={TEST_EXAMPLES} onPick={tool.change} />
+          <Card>
+            <ChoiceChips
+              label="Test"
+              showLabel
+              choices={TESTS}
+              value={test}
+              onChange={(chosen) => tool.change({ test: chosen })}
+            />
+            <AppText variant="caption" tone="muted">
+              {PURPOSES[test]}
+            </AppText>
+          </Card>
+          <Card>
+            <TestFields key={test} tool={tool} />
+          </Card>
+          <Card>
+            {hasTails(test) && (
+              <ChoiceChips
+                label="Alternative (tail)"
+                showLabel
+                choices={TAILS}
+                value={tail}
+                onChange={(chosen) => tool.change({ tail: chosen })}
+              />
+            )}
+            <ExpressionField
+              label="Significance level α"
+              hint={`From ${MIN_ALPHA} to ${MAX_ALPHA}`}
+              {...fieldProps(tool, 'alpha')}
+            />
+          </Card>
+          <RunButton label="Run test" tool={tool} />
+        </>
+      }
+      second={
+        <ResultArea
+          tool={tool}
+          waiting={{
+            icon: 'stats-chart-outline',
+            message: 'Choose a test and enter its data to get a p-value and a decision.',
+          }}
+        >
+          {(outcome, request) => <TestResult outcome={outcome} request={request} />}
+        </ResultArea>
+      }
+    />
+  );
+}
