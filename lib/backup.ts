@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import * as v from 'valibot';
 
 import { markRecursion } from './dependents';
-import { MAX_HISTORY_ENTRIES } from './history-limits';
 import { countOf, formatMoment, joinWithAnd } from './phrases';
 import { timestampSchema } from './records';
 import { collectionBytes, MAX_COLLECTION_BYTES, MAX_SHARED_BYTES, SHARING_COLLECTIONS } from './storage/size';
@@ -11,11 +10,12 @@ import { formatOf, type StoredData } from './storage/stored-data';
 
 const APP = 'Mantissa';
 const VERSION = 1;
+const NOT_A_BACKUP = "This file isn't a Mantissa backup.";
 
 /** Several times what the app can hold, since an editor may have indented the file. */
 const MAX_FILE_BYTES = 30_000_000;
 
-const identitySchema = v.object({ app: v.literal(APP), version: v.number() });
+const identitySchema = v.object({ app: v.literal(APP), version: v.unknown() });
 const fileSchema = v.object({
   version: v.literal(VERSION),
   createdAt: timestampSchema,
@@ -62,10 +62,16 @@ function repeatedName({ variables, functions, datasets, matrices }: StoredData):
 function fits(data: StoredData): boolean {
   const sizes = SHARING_COLLECTIONS.map((name) => collectionBytes(data[name].records));
   return (
-    data.history.records.length <= MAX_HISTORY_ENTRIES &&
     Math.max(collectionBytes(data.history.records), ...sizes) <= MAX_COLLECTION_BYTES &&
     sizes.reduce((total, size) => total + size) <= MAX_SHARED_BYTES
   );
+}
+
+/** What is wrong with collections that are each valid alone. */
+export function restoreProblem(data: StoredData): string | undefined {
+  const repeated = repeatedName(data);
+  if (repeated) return `This backup defines '${repeated}' twice.`;
+  return fits(data) ? undefined : 'This backup holds more than Mantissa can store.';
 }
 
 function readCollections(collections: Record<string, unknown>): StoredData | string {
@@ -77,28 +83,15 @@ function readCollections(collections: Record<string, unknown>): StoredData | str
     states.push([name, state]);
   }
   const data: StoredData = Object.fromEntries(states);
-  const repeated = repeatedName(data);
-  if (repeated) return `This backup defines '${repeated}' twice.`;
-  if (!fits(data)) return 'This backup holds more than Mantissa can store.';
+  const problem = restoreProblem(data);
+  if (problem) return problem;
   return { ...data, functions: { records: markRecursion(data.functions.records) } };
 }
 
-function parseJson(text: string): unknown {
-  try {
-    // Trimming also drops a byte order mark.
-    return JSON.parse(text.trim());
-  } catch {
-    return undefined;
-  }
-}
-
-/** Checks the whole file. Gives a message in place of the backup if any part of it is bad. */
-export async function readBackup(file: PickedFile): Promise<Backup | string> {
-  if (file.size > MAX_FILE_BYTES) return 'This file is too large to be a Mantissa backup.';
-  const json = parseJson(await file.text());
-  if (json === undefined) return "This file isn't a whole Mantissa backup: it doesn't read as JSON in UTF-8.";
-  if (!v.is(identitySchema, json)) return "This file isn't a Mantissa backup.";
-  if (json.version > VERSION) return 'This backup is from a newer Mantissa. Update the app, then restore it.';
+function readEnvelope(json: unknown): Backup | string {
+  if (!v.is(identitySchema, json)) return NOT_A_BACKUP;
+  if (Number(json.version) > VERSION)
+    return 'This backup is from a newer Mantissa. Update the app, then restore it.';
   const envelope = v.safeParse(fileSchema, json);
   if (!envelope.success)
     return `This backup is damaged: it has no valid '${v.getDotPath(envelope.issues[0])}'.`;
@@ -106,8 +99,22 @@ export async function readBackup(file: PickedFile): Promise<Backup | string> {
   return typeof data === 'string' ? data : { createdAt: envelope.output.createdAt, data };
 }
 
+/** Checks the whole file. Gives a message in place of the backup if any part of it is bad. */
+export async function readBackup(file: PickedFile): Promise<Backup | string> {
+  if (file.size > MAX_FILE_BYTES) return 'This file is too large to be a Mantissa backup.';
+  // Trimming also drops a byte order mark.
+  const text = (await file.text()).trim();
+  if (text === '') return 'This file is empty.';
+  if (!text.startsWith('{')) return NOT_A_BACKUP;
+  try {
+    return readEnvelope(JSON.parse(text));
+  } catch (error) {
+    return `This file is cut short or damaged (${(error as Error).message}).`;
+  }
+}
+
 /** "2 variables, 1 function and 40 history entries"; empty when there are no records. */
-export function describeRecords(data: Omit<StoredData, 'settings' | 'ans'>): string {
+function describeRecords(data: StoredData): string {
   const counts: Parameters<typeof countOf>[] = [
     [data.variables.records.length, 'variable'],
     [data.functions.records.length, 'function'],

@@ -1,18 +1,18 @@
 import type { HistoryEntry } from './records';
 import { collectionBytes, MAX_COLLECTION_BYTES, recordBytes } from './storage/size';
 
-export const MAX_HISTORY_ENTRIES = 5_000;
+const MAX_HISTORY_ENTRIES = 5_000;
 // Unpinning an entry makes it a byte longer, and must always fit.
 const MAX_BYTES = MAX_COLLECTION_BYTES - MAX_HISTORY_ENTRIES;
 const MAX_INPUT_LENGTH = 2_000;
 const MAX_RESULT_LENGTH = 400;
 
-/** Ends at a comma or a space, because half a number reads as another number. */
+/** Ends at a space, or in a list at a comma, because half a number reads as another number. */
 export function shortenResult(text: string, limit: number = MAX_RESULT_LENGTH): string {
   if (text.length <= limit) return text;
   const start = text.slice(0, limit - 2);
-  const end = start.lastIndexOf(',') + 1 || start.lastIndexOf(' ');
-  return `${end > 0 ? start.slice(0, end) : start} …`;
+  const end = start.startsWith('[') ? start.lastIndexOf(',') + 1 : start.lastIndexOf(' ');
+  return `${end > limit / 4 ? start.slice(0, end) : start} …`;
 }
 
 /** Shortens an entry's texts, so that a few huge lines can't push the rest of history out. */

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { HistoryEntry, HistoryKind } from './records';
+import { eachRange, runInSlices } from './slices';
 
 export interface HistoryFilter {
   readonly query: string;
@@ -38,6 +39,11 @@ function searchText(entry: HistoryEntry): string {
     searchTexts.set(entry, text);
   }
   return text;
+}
+
+/** Does the first search's work ahead of it, between frames. */
+export function prepareSearch(entries: readonly HistoryEntry[]): void {
+  void runInSlices(eachRange(entries.length, (from, to) => entries.slice(from, to).forEach(searchText)));
 }
 
 /** Matches inputs and results, whatever their case and spacing. */

@@ -12,7 +12,13 @@ export function countOf(count: number, one: string, many: string = `${one}s`): s
   return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
 }
 
-/** "7 Jan 2027, 14:05", in local time. */
-export function formatMoment(moment: Date | string): string {
-  return format(moment, 'd MMM yyyy, HH:mm');
+// date-fns reads its pattern afresh at each call, which is too slow for each line of a long report.
+const dateTexts = new Map<string, string>();
+
+/** "14 Mar 2025, 14:05", in local time. */
+export function formatMoment(timestamp: string): string {
+  const moment = new Date(timestamp);
+  const day = moment.toDateString();
+  if (!dateTexts.has(day)) dateTexts.set(day, format(moment, 'd MMM yyyy'));
+  return `${dateTexts.get(day)}, ${moment.toTimeString().slice(0, 5)}`;
 }

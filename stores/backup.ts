@@ -1,4 +1,11 @@
-import { backupFileName, describeBackup, readBackup, writeBackup, type PickedFile } from '@/lib/backup';
+import {
+  backupFileName,
+  describeBackup,
+  readBackup,
+  restoreProblem,
+  writeBackup,
+  type PickedFile,
+} from '@/lib/backup';
 import { COLLECTION_NAMES, listCollections } from '@/lib/storage/storage';
 import type { StoredData } from '@/lib/storage/stored-data';
 
@@ -12,19 +19,19 @@ function currentData(): StoredData {
   return Object.fromEntries(states);
 }
 
-/** Everything as one file, unsaved changes too. Asks first if storage keeps some of it back. */
+/** Everything as one file, unsaved changes too. Asks first if it would be incomplete, or wouldn't restore. */
 export async function prepareBackup(): Promise<{ name: string; json: string } | undefined> {
   const { unread, damaged } = await findUnloaded();
-  const agreed =
-    unread.length === 0 ||
-    (await confirm({
-      title: 'Back up the rest?',
-      message: `Your saved ${listCollections(unread)} couldn't be read, so this backup won't be complete.`,
-      confirmLabel: 'Back up',
-    }));
-  if (!agreed) return undefined;
+  const data = currentData();
+  const problem = restoreProblem(data);
+  const message =
+    unread.length > 0
+      ? `Your saved ${listCollections(unread)} couldn't be read, so this backup won't be complete.`
+      : problem && `${problem} It can't be restored until that is mended.`;
+  if (message && !(await confirm({ title: 'Back up anyway?', message, confirmLabel: 'Back up' })))
+    return undefined;
   const createdAt = new Date().toISOString();
-  return { name: backupFileName(createdAt), json: writeBackup({ createdAt, data: currentData() }, damaged) };
+  return { name: backupFileName(createdAt), json: writeBackup({ createdAt, data }, damaged) };
 }
 
 /** Checks the file, says what it holds and asks, then puts it in place of everything. */

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListPanes } from '@/components/ui/list-panes';
 import { Fill, Row } from '@/components/ui/row';
 import { ScreenFrame } from '@/components/ui/screen-frame';
+import { ScrollPane } from '@/components/ui/scroll-pane';
 import { SearchField } from '@/components/ui/search-field';
 import { Segmented } from '@/components/ui/segmented';
 import { useLayout } from '@/hooks/use-layout';
@@ -37,13 +38,10 @@ export function DefinitionsScreen(): ReactNode {
 
   return (
     <ScreenFrame title="Definitions" accent="violet">
-      <ListPanes
-        toolbar={<Toolbar hasRecords={records.length > 0} />}
-        beside={<OpenForm otherwise={<EditorHint />} />}
-      >
+      <ListPanes toolbar={<Toolbar hasRecords={records.length > 0} />} beside={<EditorPane />}>
         <DefinitionList records={records} />
       </ListPanes>
-      {!twoPanes && <OpenForm />}
+      {!twoPanes && <EditorDialog />}
     </ScreenFrame>
   );
 }
@@ -75,9 +73,18 @@ function Toolbar({ hasRecords }: { readonly hasRecords: boolean }): ReactNode {
   );
 }
 
-function OpenForm({ otherwise }: { readonly otherwise?: ReactNode }): ReactNode {
+function EditorDialog(): ReactNode {
   const form = useEditing((editing) => editing.form);
-  return form ? <DefinitionEditor key={form.original?.id ?? form.kind} form={form} /> : otherwise;
+  return form && <DefinitionEditor form={form} />;
+}
+
+function EditorPane(): ReactNode {
+  const form = useEditing((editing) => editing.form);
+  return (
+    <ScrollPane key={form?.original?.id ?? form?.kind}>
+      {form ? <DefinitionEditor form={form} /> : <EditorHint />}
+    </ScrollPane>
+  );
 }
 
 function EditorHint(): ReactNode {

@@ -58,7 +58,12 @@ export function storeDefinition(
   { original, text }: DefinitionForm,
   definition: Success['definitions'][number],
 ): string | undefined {
-  if (definition.kind === 'variable') return saveVariable(definition, original?.name);
+  if (definition.kind === 'variable') {
+    // Evaluating a value's text again could drop a last bit as rounding noise.
+    const isSame = original && 'valueText' in original && original.valueText === text;
+    const value = isSame ? valueOfVariable(original) : definition.value;
+    return saveVariable({ name: definition.name, value }, original?.name);
+  }
   // A comment is worth keeping as typed, and a fit stays a fit until its formula is changed.
   const body = text.includes('#') ? text.trim() : definition.body;
   const source =

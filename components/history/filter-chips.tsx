@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { useLayout } from '@/hooks/use-layout';
 import { KIND_LABELS } from '@/lib/history-labels';
 import type { HistoryFilter } from '@/lib/history-search';
 import { HISTORY_KINDS } from '@/lib/records';
@@ -15,9 +16,10 @@ export interface FilterProps {
 export function FilterChips({ filter, onFilter }: FilterProps): ReactNode {
   const entries = useHistory((history) => history.records);
   const present = useMemo(() => new Set(entries.map((entry) => entry.kind)), [entries]);
+  const { isTablet } = useLayout();
   const { query, pinnedOnly, kind: chosen } = filter;
   return (
-    <ChipRow scroll role="group" aria-label="Filters">
+    <ChipRow scroll={!isTablet} role="group" aria-label="Filters">
       <Chip
         label="All"
         checked={!pinnedOnly && !chosen}

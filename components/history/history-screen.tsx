@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { BlankSlate } from '@/components/ui/blank-slate';
 import { ListPanes } from '@/components/ui/list-panes';
 import { ScreenFrame } from '@/components/ui/screen-frame';
 import { ScrollPane } from '@/components/ui/scroll-pane';
-import { filterHistory, NO_FILTER } from '@/lib/history-search';
+import { filterHistory, NO_FILTER, prepareSearch } from '@/lib/history-search';
 import type { HistoryEntry } from '@/lib/records';
 import { useHistory } from '@/stores/history';
 
@@ -44,10 +44,16 @@ function Entries({ entries }: { readonly entries: readonly HistoryEntry[] }): Re
   const settledFilter = useDeferredValue(filter);
   const shown = useMemo(() => filterHistory(entries, settledFilter), [entries, settledFilter]);
 
+  useEffect(() => prepareSearch(entries), [entries]);
+
   return (
     <ListPanes
       toolbar={<HistoryToolbar filter={filter} onFilter={setFilter} selection={selection} />}
-      beside={<ReportPane selection={selection} />}
+      beside={
+        <ScrollPane>
+          <ReportPane selection={selection} />
+        </ScrollPane>
+      }
     >
       <EntryList
         entries={shown}

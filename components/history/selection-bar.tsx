@@ -53,8 +53,8 @@ export function SelectionBar({ selection: { ids, entries, setIds }, shown }: Sel
 
 const useStyles = themedStyles(({ colors, accent }) => ({
   bar: {
-    margin: SPACE.sm,
-    marginTop: 0,
+    marginHorizontal: SPACE.md,
+    marginBottom: SPACE.sm,
     padding: SPACE.sm,
     borderRadius: CORNER.xl,
     borderWidth: 1,

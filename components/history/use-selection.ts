@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { HistoryEntry } from '@/lib/records';
@@ -21,5 +22,7 @@ export function useSelection(history: readonly HistoryEntry[]): Selection {
       return after;
     });
   }, []);
+  // Back leaves the choosing before it leaves the screen.
+  usePreventRemove(ids !== undefined, () => setIds(undefined));
   return { ids, entries, toggle, setIds };
 }

@@ -5,7 +5,6 @@ import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 
 import { Fill } from './row';
-import { ScrollPane } from './scroll-pane';
 
 interface ListPanesProps {
   /** Stays above the list. */
@@ -24,11 +23,7 @@ export function ListPanes({ toolbar, beside, children }: ListPanesProps): ReactN
         <View style={styles.toolbar}>{toolbar}</View>
         {children}
       </Fill>
-      {twoPanes && (
-        <Fill style={styles.beside}>
-          <ScrollPane>{beside}</ScrollPane>
-        </Fill>
-      )}
+      {twoPanes && <Fill style={styles.beside}>{beside}</Fill>}
     </Fill>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { shortenResult } from '@/lib/history-limits';
 
 import { AppText, type AppTextProps } from './app-text';
 import { useCardStyles } from './card';
@@ -30,13 +31,12 @@ export function ListRow({ chosen, actions, ...props }: ListRowProps): ReactNode 
 /** A figure this long may not fit a row's width at large text. */
 const LONG_FIGURE = /^[-\d.e]{15,25}$/;
 
-/** A row's value or formula. A long figure shrinks, where other text wraps. */
-export function RowValue(props: AppTextProps & { readonly children: string }): ReactNode {
-  return LONG_FIGURE.test(props.children) ? (
-    <FittedText {...props} />
-  ) : (
-    <AppText numberOfLines={3} {...props} />
-  );
+const MAX_VALUE_LENGTH = 90;
+
+/** A row's value or formula. A long figure shrinks; other text wraps, and stops after a whole number. */
+export function RowValue({ children, ...props }: AppTextProps & { readonly children: string }): ReactNode {
+  const ValueText = LONG_FIGURE.test(children) ? FittedText : AppText;
+  return <ValueText {...props}>{shortenResult(children, MAX_VALUE_LENGTH)}</ValueText>;
 }
 
 const styles = StyleSheet.create({

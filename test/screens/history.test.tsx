@@ -67,6 +67,16 @@ it('pins, copies and deletes from the sheet, and undoes the delete', async () =>
   expect(stored(storage, 'history')[0]).toEqual({ ...HISTORY[0], pinned: true });
 });
 
+it('leaves the choosing of entries before it leaves the screen', async () => {
+  await launchApp('/', { stored: { history: HISTORY } });
+  await press('History');
+  await press('Report');
+  await press('Back');
+  expect(listed()).toHaveLength(3);
+  await press('Back');
+  expect(screen).toHavePathname('/');
+});
+
 describe('a report', () => {
   const share = jest.spyOn(Share, 'share');
   beforeEach(() => share.mockReset());
