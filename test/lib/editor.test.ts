@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CARET_KEYS, KEYPADS, type EditAction } from '@/constants/keypads';
 import type { Definition } from '@/engine';

@@ -181,7 +181,7 @@ describe('the Calculator', () => {
 
     resize(1180, 820);
     await press('abs');
-    await press(/^r\b/);
+    fireEvent.press(screen.getByText('r'));
     await keys('Minus', '7');
     expect(result()).toHaveTextContent('15');
   });
