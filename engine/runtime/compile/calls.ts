@@ -71,11 +71,11 @@ function createProcedure(
   const compileSteps: Step = () => {
     machine.spend(user.definition.body.length * FUEL_PER_COMPILED_CHARACTER + QUICK_COST);
     const body = compileBlock(compiler, () => compileBody(compiler, user, params));
-    return (procedure.entry = linkBlock(body, (result) => returnStep(machine, result)));
+    return (procedure.firstStep = linkBlock(body, (result) => returnStep(machine, result)));
   };
   const procedure: Procedure = {
     params,
-    entry: compileSteps,
+    firstStep: compileSteps,
     memo: user.reachesRand ? undefined : createMemo(),
   };
   return procedure;
@@ -93,12 +93,12 @@ function call(compiler: Compiler, user: UserFunction, args: readonly Operand[], 
   const place = placeOf(compiler, node);
   // Nothing calls the line back, and only a recursion can come back to a function.
   const live = compiler.origin && user.reachesRecursion ? compiler.live : undefined;
-  const result = liveCell(compiler, !user.reachesLists && allAre(args, 'scalar'));
+  const target = liveCell(compiler, !user.reachesLists && allAre(args, 'scalar'));
   const procedure = procedureFor(compiler, user, args);
   compiler.links.push((next) =>
-    callStep(compiler.machine, procedure, args, { live, result, next, place, spare: null }),
+    callStep(compiler.machine, procedure, args, { live, target, next, place, spare: null }),
   );
-  return result;
+  return target;
 }
 
 export function compileUserCall(compiler: Compiler, user: UserFunction, node: CallNode): Operand {

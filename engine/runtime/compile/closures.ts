@@ -11,8 +11,8 @@ import { allAre, closure, constant, costOf, readInto, type Operand } from '../ma
 
 export type QuickRule = (args: readonly Value[], env: Environment) => Value;
 
-const UNARY_COST = 4;
-const RULE_COST = 16;
+const UNARY_COST = 8;
+const RULE_COST = 32;
 
 /** Works out a rule on constants while compiling; nothing if it would warn or be refused. */
 export function fold(compiler: Compiler, work: (env: Environment) => Value): Operand | undefined {

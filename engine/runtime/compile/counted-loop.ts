@@ -42,15 +42,12 @@ interface Loop {
 }
 
 const START_COST = 32;
+const FIRST_BATCH = 4;
 
-/** Takes as many terms as the fuel pays for, and says whether more are wanted. */
-function takeTerms(machine: Machine, pass: Pass, { index, result }: Term): boolean {
-  const { first, stride, scale, count } = pass.range;
+/** Takes the terms before the `stop`th, and says whether the collector wants more. */
+function takeTerms(pass: Pass, index: Operand, run: () => Value, stop: number): boolean {
+  const { first, stride, scale } = pass.range;
   const { collector, done } = pass;
-  const run = result.run ?? (() => result.v);
-  const cost = result.cost + 1;
-  const stop = Math.min(count, done + Math.ceil(TANK / cost));
-  machine.fuel -= (stop - done) * cost;
   pass.done = stop;
   if (collector.addRange) collector.addRange(run, index, first + done, first + stop - 1);
   else {
@@ -59,11 +56,23 @@ function takeTerms(machine: Machine, pass: Pass, { index, result }: Term): boole
       if (collector.add(run())) return false;
     }
   }
-  return stop < count;
+  return true;
 }
 
-function quickLoop({ machine, state, term, place, finish }: Loop): Step {
-  const loop: Step = stepAt(place, () => (takeTerms(machine, state.v, term) ? loop : finish));
+/** Each step takes a batch of terms. Batches grow until one spends about a tank of fuel. */
+function quickLoop({ machine, state, term: { index, result }, place, finish }: Loop): Step {
+  const run = result.run ?? ((): Value => result.v);
+  let batch = FIRST_BATCH;
+  const loop: Step = stepAt(place, () => {
+    const pass = state.v;
+    const { fuel } = machine;
+    const count = Math.min(batch, pass.range.count - pass.done);
+    const wantsMore = takeTerms(pass, index, run, pass.done + count);
+    machine.fuel -= count * (result.cost + 1);
+    if (!wantsMore || pass.done === pass.range.count) return finish;
+    batch = Math.min(2 * batch, Math.ceil((count * TANK) / (fuel - machine.fuel)));
+    return loop;
+  });
   return loop;
 }
 

@@ -10,37 +10,61 @@ import type { Operand } from '../machine/operand';
 // test. `r - r < 1` is the cheapest test that r is finite. Where one side is a real constant, `c`, the closure
 // holds the number itself.
 
-type Meaning = (x: Value, y: Value) => Value;
-type Closure = () => Value;
+export type Meaning = (x: Value, y: Value) => Value;
+export type UnaryMeaning = (x: Value) => Value;
 
-/** x + sign·y. The margin is positive and finite where no leading digit cancels and nothing overflows. */
-function sum(a: Operand, sign: number, b: Operand, meaning: Meaning): Closure {
+/** One operation on `operand`, which the closure around it can do itself and so save a call. */
+interface Inner {
+  readonly operand: Operand;
+  readonly meaning: UnaryMeaning;
+}
+
+interface Multiple extends Inner {
+  readonly factor: number;
+}
+
+export interface Closure {
+  (): Value;
+  multiple?: Multiple;
+  square?: Inner;
+}
+
+function asMultiple(operand: Operand): Multiple {
+  return (operand.run as Closure | undefined)?.multiple ?? { factor: 1, operand, meaning: (x) => x };
+}
+
+/** a ± b. The margin is positive and finite where no leading digit cancels and nothing overflows. */
+export function sum(a: Operand, sign: number, b: Operand, meaning: Meaning): Closure {
+  const { operand, factor, meaning: multiply } = asMultiple(b);
+  const signedFactor = sign * factor;
   const runA = a.run;
-  const runB = b.run;
+  const runB = operand.run;
   return () => {
     const x = (runA ? runA() : a.v) as number;
-    const y = (runB ? runB() : b.v) as number;
+    const y = (runB ? runB() : operand.v) as number;
     const left = +x;
-    const right = sign * y;
+    const right = signedFactor * y;
     const r = left + right;
     const margin = r * r + left * right;
-    return margin > 0 && margin < 1e308 ? r : meaning(x, y);
+    return margin > 0 && margin < 1e308 ? r : meaning(x, multiply(y));
   };
 }
 
-/** x + c. Small whole numbers, such as a recursion's `n - 1`, are exact even where they cancel. */
-function shifted(a: Operand, c: number, meaning: (x: Value) => Value): Closure {
-  const runA = a.run;
+/** a + c. Small whole numbers, such as a recursion's `n - 1`, are exact even where they cancel. */
+export function shifted(a: Operand, c: number, meaning: UnaryMeaning): Closure {
+  const { operand, factor, meaning: multiply } = asMultiple(a);
+  const { run } = operand;
   const isWhole = (c | 0) === c;
   return () => {
-    const x = (runA ? runA() : a.v) as number;
-    const r = +x + c;
-    const margin = r * r + x * c;
-    return (margin > 0 && margin < 1e308) || (isWhole && (x | 0) === x) ? r : meaning(x);
+    const x = (run ? run() : operand.v) as number;
+    const left = factor * x;
+    const r = left + c;
+    const margin = r * r + left * c;
+    return (margin > 0 && margin < 1e308) || (isWhole && (left | 0) === left) ? r : meaning(multiply(x));
   };
 }
 
-function product(a: Operand, b: Operand, meaning: Meaning): Closure {
+export function product(a: Operand, b: Operand, meaning: Meaning): Closure {
   const runA = a.run;
   const runB = b.run;
   return () => {
@@ -51,16 +75,18 @@ function product(a: Operand, b: Operand, meaning: Meaning): Closure {
   };
 }
 
-export function scaled(a: Operand, c: number, meaning: (x: Value) => Value): Closure {
-  const runA = a.run;
-  return () => {
-    const x = (runA ? runA() : a.v) as number;
-    const r = c * x;
+export function scaled(operand: Operand, factor: number, meaning: UnaryMeaning): Closure {
+  const { run } = operand;
+  const closure: Closure = () => {
+    const x = (run ? run() : operand.v) as number;
+    const r = factor * x;
     return r - r < 1 ? r : meaning(x);
   };
+  closure.multiple = { operand, factor, meaning };
+  return closure;
 }
 
-function quotient(a: Operand, b: Operand, meaning: Meaning): Closure {
+export function quotient(a: Operand, b: Operand, meaning: Meaning): Closure {
   const runA = a.run;
   const runB = b.run;
   return () => {
@@ -71,37 +97,56 @@ function quotient(a: Operand, b: Operand, meaning: Meaning): Closure {
   };
 }
 
-function constantOver(c: number, b: Operand, meaning: Meaning): Closure {
-  const runB = b.run;
+export function overConstant(a: Operand, c: number, meaning: UnaryMeaning): Closure {
+  const { operand, factor, meaning: multiply } = asMultiple(a);
+  const { run } = operand;
   return () => {
-    const y = (runB ? runB() : b.v) as number;
-    const r = c / y;
-    return r - r < 1 ? r : meaning(c, y);
+    const x = (run ? run() : operand.v) as number;
+    const r = (factor * x) / c;
+    return r - r < 1 ? r : meaning(multiply(x));
   };
 }
 
-function square(a: Operand, meaning: Meaning): Closure {
-  const runA = a.run;
+function overSquare(c: number, { operand, meaning: toSquare }: Inner, meaning: UnaryMeaning): Closure {
+  const { run } = operand;
   return () => {
-    const x = (runA ? runA() : a.v) as number;
-    const r = x * x;
-    return r < 1e308 ? r : meaning(x, 2);
+    const x = (run ? run() : operand.v) as number;
+    const divisor = x * x;
+    const r = c / divisor;
+    return (r + divisor) * 0 < 1 ? r : meaning(toSquare(x));
   };
+}
+
+export function constantOver(c: number, b: Operand, meaning: UnaryMeaning): Closure {
+  const run: Closure | undefined = b.run;
+  if (run?.square) return overSquare(c, run.square, meaning);
+  return () => {
+    const y = (run ? run() : b.v) as number;
+    const r = c / y;
+    return r - r < 1 ? r : meaning(y);
+  };
+}
+
+export function square(operand: Operand, meaning: UnaryMeaning): Closure {
+  const { run } = operand;
+  const closure: Closure = () => {
+    const x = (run ? run() : operand.v) as number;
+    const r = x * x;
+    return r < 1e308 ? r : meaning(x);
+  };
+  closure.square = { operand, meaning };
+  return closure;
 }
 
 /** A comparison's answers for a left side that is plainly less, the same, and plainly greater. */
-type Verdicts = readonly [less: number, same: number, greater: number];
+export type Verdicts = readonly [less: number, same: number, greater: number];
 
-const VERDICTS: Partial<Record<BinarySymbol, Verdicts>> = {
-  '==': [0, 1, 0],
-  '!=': [1, 0, 1],
-  '<': [1, 0, 0],
-  '<=': [1, 1, 0],
-  '>': [0, 0, 1],
-  '>=': [0, 1, 1],
-};
-
-function comparison(a: Operand, b: Operand, [less, same, greater]: Verdicts, meaning: Meaning): Closure {
+export function comparison(
+  a: Operand,
+  b: Operand,
+  [less, same, greater]: Verdicts,
+  meaning: Meaning,
+): Closure {
   const runA = a.run;
   const runB = b.run;
   return () => {
@@ -120,7 +165,7 @@ export function byMeaning(a: Operand, b: Operand, meaning: Meaning): Closure {
 }
 
 /** A word by its `native` function, whose value stands where its size is between 1e-9 and 1e9. */
-export function natively(a: Operand, native: (x: number) => number, meaning: (x: Value) => Value): Closure {
+export function natively(a: Operand, native: (x: number) => number, meaning: UnaryMeaning): Closure {
   const runA = a.run;
   return () => {
     const x = (runA ? runA() : a.v) as number;
@@ -128,49 +173,4 @@ export function natively(a: Operand, native: (x: number) => number, meaning: (x:
     const size = r * r;
     return size > 1e-18 && size < 1e18 ? r : meaning(x);
   };
-}
-
-function realConstant(operand: Operand): number | undefined {
-  return operand.constant && typeof operand.v === 'number' ? operand.v : undefined;
-}
-
-function withLeftConstant(
-  symbol: BinarySymbol,
-  c: number,
-  b: Operand,
-  meaning: Meaning,
-): Closure | undefined {
-  if (symbol === '+') return shifted(b, c, (y) => meaning(c, y));
-  if (symbol === '*') return scaled(b, c, (y) => meaning(c, y));
-  return symbol === '/' ? constantOver(c, b, meaning) : undefined;
-}
-
-function withRightConstant(
-  symbol: BinarySymbol,
-  a: Operand,
-  c: number,
-  meaning: Meaning,
-): Closure | undefined {
-  if (symbol === '+' || symbol === '-') return shifted(a, symbol === '+' ? c : -c, (x) => meaning(x, c));
-  if (symbol === '*') return scaled(a, c, (x) => meaning(x, c));
-  return symbol === '^' && c === 2 ? square(a, meaning) : undefined;
-}
-
-function withoutConstant(symbol: BinarySymbol, a: Operand, b: Operand, meaning: Meaning): Closure {
-  if (symbol === '+' || symbol === '-') return sum(a, symbol === '+' ? 1 : -1, b, meaning);
-  if (symbol === '*') return product(a, b, meaning);
-  if (symbol === '/') return quotient(a, b, meaning);
-  const verdicts = VERDICTS[symbol];
-  return verdicts ? comparison(a, b, verdicts, meaning) : byMeaning(a, b, meaning);
-}
-
-/** The closure for an operator between two operands that are each one number. */
-export function binaryClosure(symbol: BinarySymbol, a: Operand, b: Operand, meaning: Meaning): Closure {
-  const left = realConstant(a);
-  const right = realConstant(b);
-  return (
-    (right !== undefined && withRightConstant(symbol, a, right, meaning)) ||
-    (left !== undefined && withLeftConstant(symbol, left, b, meaning)) ||
-    withoutConstant(symbol, a, b, meaning)
-  );
 }

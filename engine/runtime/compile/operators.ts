@@ -13,7 +13,8 @@ import type { BinarySymbol, ChainNode, Node, PowerNode, UnaryNode } from '../../
 import { insist, placed } from '../machine/machine';
 import { applyToScalar, fold, type FastPath } from './closures';
 import { placeOf, type Compiler } from './compiler';
-import { binaryClosure, byMeaning, scaled } from './fast-paths';
+import { binaryClosure } from './binary-closure';
+import { byMeaning, scaled } from './fast-paths';
 import { closure, QUICK_COST, type Operand } from '../machine/operand';
 import { hold, perform } from './steps';
 

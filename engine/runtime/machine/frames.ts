@@ -3,17 +3,18 @@ import { Refusal, type Span } from '../../core/refusal';
 import type { Value } from '../../core/value';
 import type { Machine, Step } from './machine';
 import { recall, remember, type Argument, type Memo, type MemoEntry } from './memo';
-import { costOf, type Cell, type Operand } from './operand';
+import { constant, costOf, type Cell, type Operand } from './operand';
 
 // A function has one set of cells, however many of its calls are open. So a call that may come back round to
 // its caller saves the caller's cells in a frame, and its return puts them back. Frames are linked on the heap,
 // which is why users' recursion never grows the native stack. Everything here is a linked list, because Hermes
-// follows a link faster than it indexes an array.
+// follows a link faster than it indexes an array; and no two of these types share a field's name, because it
+// caches one layout for each name in a function.
 
 /** A user's function as steps. */
 export interface Procedure {
   readonly params: readonly Cell<Value>[];
-  entry: Step;
+  firstStep: Step;
   /** Absent where the function reaches `rand`. */
   readonly memo: Memo | undefined;
 }
@@ -21,7 +22,7 @@ export interface Procedure {
 export interface CallSite {
   /** The caller's cells that the call could overwrite. */
   readonly live: Cell | undefined;
-  readonly result: Cell<Value>;
+  readonly target: Cell<Value>;
   readonly next: Step;
   readonly place: Span | undefined;
   /** Frames of calls from here that have ended. Using one again is much cheaper than making one. */
@@ -30,7 +31,7 @@ export interface CallSite {
 
 interface Saved {
   readonly cell: Cell;
-  v: unknown;
+  content: unknown;
   readonly more: Saved | null;
 }
 
@@ -44,7 +45,7 @@ export interface Frame {
   entry: MemoEntry | undefined;
 }
 
-/** An argument on its way to a parameter. It waits in `v`, since later arguments may read that parameter. */
+/** An argument on its way to a parameter. It waits in `value`, since later arguments may read that parameter. */
 interface Transfer extends Argument {
   readonly run: () => Value;
   readonly param: Cell<Value>;
@@ -54,13 +55,13 @@ const CALL_COST = 4;
 
 function createFrame(site: CallSite): Frame {
   let saved: Saved | null = null;
-  for (let cell = site.live; cell; cell = cell.below) saved = { cell, v: 0, more: saved };
+  for (let cell = site.live; cell; cell = cell.below) saved = { cell, content: 0, more: saved };
   return { caller: null, depth: 0, site, saved, entry: undefined };
 }
 
 function linkTransfers(args: readonly Operand[], params: readonly Cell<Value>[]): Transfer | null {
   return args.reduceRight<Transfer | null>(
-    (more, arg, at) => ({ v: 0, run: arg.run ?? (() => arg.v), param: params[at], more }),
+    (following, arg, at) => ({ value: 0, run: arg.run ?? (() => arg.v), param: params[at], following }),
     null,
   );
 }
@@ -84,10 +85,10 @@ export function callStep(
   for (let cell = site.live; cell; cell = cell.below) cost++;
   return () => {
     machine.fuel -= cost;
-    for (let arg = transfers; arg; arg = arg.more) arg.v = arg.run();
+    for (let arg = transfers; arg; arg = arg.following) arg.value = arg.run();
     const entry = memo && --memo.rest < 0 ? recall(machine, memo, transfers) : undefined;
     if (entry && entry.result !== null) {
-      site.result.v = entry.result;
+      site.target.v = entry.result;
       return site.next;
     }
 
@@ -98,33 +99,37 @@ export function callStep(
     frame.caller = caller;
     frame.entry = entry;
     machine.frame = frame;
-    for (let saved = frame.saved; saved; saved = saved.more) saved.v = saved.cell.v;
-    for (let arg = transfers; arg; arg = arg.more) arg.param.v = arg.v;
-    return procedure.entry;
+    for (let saved = frame.saved; saved; saved = saved.more) saved.content = saved.cell.v;
+    for (let arg = transfers; arg; arg = arg.following) arg.param.v = arg.value;
+    return procedure.firstStep;
   };
 }
 
-/** Ends the innermost call, and gives the caller its cells back. */
-export function closeFrame(machine: Machine): Frame {
-  const frame = machine.frame as Frame;
-  const { site } = frame;
-  machine.frame = frame.caller;
-  frame.caller = site.spare;
-  site.spare = frame;
-  for (let saved = frame.saved; saved; saved = saved.more) saved.cell.v = saved.v;
-  return frame;
-}
-
+/** Ends the innermost call: gives the caller its cells back, and the result. */
 export function returnStep(machine: Machine, result: Operand): Step {
   const { run, cost } = result;
   return () => {
     machine.fuel -= cost;
     const value = run ? run() : result.v;
-    const { site, entry } = closeFrame(machine);
+    const frame = machine.frame as Frame;
+    const { site, entry } = frame;
+    machine.frame = frame.caller;
+    frame.caller = site.spare;
+    site.spare = frame;
+    for (let saved = frame.saved; saved; saved = saved.more) saved.cell.v = saved.content;
     if (entry) remember(machine, entry, value);
-    site.result.v = value;
+    site.target.v = value;
     return site.next;
   };
+}
+
+/** Ends every call made since `frame` was the innermost, and remembers none of them. */
+export function abandonCalls(machine: Machine, frame: Frame | null): void {
+  const abandon = returnStep(machine, constant(NaN));
+  while (machine.frame && machine.frame !== frame) {
+    machine.frame.entry = undefined;
+    abandon();
+  }
 }
 
 /** The call in the line that led to whatever is running. */

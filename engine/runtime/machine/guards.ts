@@ -1,5 +1,5 @@
 import { Refusal } from '../../core/refusal';
-import { closeFrame, outermostPlace, type Frame } from './frames';
+import { abandonCalls, outermostPlace, type Frame } from './frames';
 import { placed, type Machine, type Step } from './machine';
 
 /** The steps' own try/catch: it stands around a sample, where a refusal only means "no value here". */
@@ -30,7 +30,7 @@ export function recover(machine: Machine, error: unknown): Step {
   for (let guard = machine.guard; guard; guard = machine.guard) {
     dropGuard(machine);
     if (!isExcused(error)) continue;
-    while (machine.frame !== guard.frame) closeFrame(machine);
+    abandonCalls(machine, guard.frame);
     return guard.onRefusal;
   }
   throw placed(error, outermostPlace(machine));

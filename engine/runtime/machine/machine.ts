@@ -10,7 +10,7 @@ import type { Guard } from './guards';
 export type Step = () => Step | undefined;
 
 /** The fuel between two looks at the clock: little enough that a poor estimate of cost still pauses in time. */
-export const TANK = 1024;
+export const TANK = 4096;
 const MOST_REMEMBERED_CALLS = 100_000;
 const MOST_KEPT_CELLS = 1_000_000;
 const NO_DETAILS: Details = {};

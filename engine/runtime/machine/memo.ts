@@ -3,8 +3,8 @@ import type { Value } from '../../core/value';
 import type { Machine } from './machine';
 
 export interface Argument {
-  v: Value;
-  readonly more: this | null;
+  value: Value;
+  readonly following: this | null;
 }
 
 /** Stands for a list of arguments. Numbers match by value, and anything else by identity. */
@@ -40,8 +40,8 @@ export function createMemo(): Memo {
 export function recall(machine: Machine, memo: Memo, first: Argument | null): MemoEntry | undefined {
   if (++memo.missesInARow % MISSES_BEFORE_REST === 0) memo.rest = CALLS_OF_REST;
   let entry = memo.root;
-  for (let argument = first; argument; argument = argument.more) {
-    const arg = argument.v;
+  for (let argument = first; argument; argument = argument.following) {
+    const arg = argument.value;
     const longer = (entry.longer ??= new Map<Value, MemoEntry>());
     const known = longer.get(arg);
     if (known) entry = known;
