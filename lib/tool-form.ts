@@ -10,7 +10,7 @@ import {
 
 import { createDataPlacer, type DataInLine } from './data-in-line';
 import { readOnce } from './paste/recent';
-import type { BoxData } from './paste/shapes';
+import type { BoxData, ListBox } from './paste/shapes';
 import { runInSlices } from './slices';
 
 /** What a tool's form comes to. */
@@ -46,7 +46,6 @@ export interface NumberEntry {
   readonly value: number;
 }
 
-type ListBox = 'values' | 'pairs';
 export type DataEntry<Box extends ListBox> = BoxData[Box] & DataInLine;
 
 /** Checks a form's fields one by one. Each check throws a `FieldProblem`, which ends up under its field. */

@@ -1,10 +1,8 @@
-import { getStringAsync } from 'expo-clipboard';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { BoxAction } from '@/components/data-box/box-action';
+import { BoxActions } from '@/components/data-box/box-actions';
 import { SaveDataDialog } from '@/components/data-box/save-data-dialog';
-import { SavedDataSheet } from '@/components/data-box/saved-data-sheet';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FieldMessage } from '@/components/ui/field-message';
@@ -17,7 +15,6 @@ import { MAX_GRID_SIDE } from '@/lib/paste/shapes';
 import { countOf } from '@/lib/phrases';
 import { gridOf, isBlank } from '@/lib/tools/cell-grid';
 import { faultIn, readGrid, storable, type Side } from '@/lib/tools/matrix';
-import { showToast } from '@/stores/toast';
 
 import { GridEditor } from './grid-editor';
 import { changeGrid, pasteBlock, replaceGrid, useMatrixDraft } from './matrix-draft';
@@ -34,7 +31,6 @@ interface MatrixCardProps {
 
 export function MatrixCard({ side, errors }: MatrixCardProps): ReactNode {
   const grid = useMatrixDraft((form) => form[side]);
-  const [opening, setOpening] = useState(false);
   // Cells are expressions, so saving them starts by evaluating them.
   const saving = useToolRun(useMatrixDraft, async (form, read) => ({
     line: await readGrid(side, form[side], read),
@@ -50,15 +46,6 @@ export function MatrixCard({ side, errors }: MatrixCardProps): ReactNode {
   }, [error, scroller]);
 
   const label = `Matrix ${side}`;
-  const paste = async (): Promise<void> => {
-    const text = await getStringAsync().catch(() => '');
-    if (/\S/.test(text)) pasteBlock(side, text);
-    else showToast({ message: 'Nothing to paste. Copy a block of cells, or paste straight into the grid.' });
-  };
-  const open = (): void => {
-    Keyboard.dismiss();
-    setOpening(true);
-  };
   const clear = (): void => replaceGrid(side, { ...grid, texts: {} }, `${label} cleared`);
 
   return (
@@ -86,34 +73,17 @@ export function MatrixCard({ side, errors }: MatrixCardProps): ReactNode {
           <FieldMessage error={error} hint="Cells take formulas such as 1/3 or 2+i. An empty one is 0." />
         </View>
       </View>
-      <View style={styles.actions}>
-        <BoxAction verb="Paste" box={label} icon="clipboard-outline" onPress={() => void paste()} />
-        <BoxAction verb="Open" box={label} icon="folder-open-outline" onPress={open} />
-        <BoxAction
-          verb="Save"
-          box={label}
-          icon="save-outline"
-          disabled={isBlank(grid)}
-          onPress={saving.run}
-        />
-        <BoxAction
-          verb="Clear"
-          box={label}
-          icon="backspace-outline"
-          disabled={isBlank(grid)}
-          onPress={clear}
-        />
-      </View>
-      {opening && (
-        <SavedDataSheet
-          kind="matrix"
-          onPick={(matrix) => replaceGrid(side, gridOf(matrix), `Opened as ${label}`)}
-          onClose={() => setOpening(false)}
-        />
-      )}
+      <BoxActions
+        label={label}
+        box="matrix"
+        canSave={!isBlank(grid)}
+        canClear={!isBlank(grid)}
+        onPaste={(text) => pasteBlock(side, text)}
+        onOpen={(matrix) => replaceGrid(side, gridOf(matrix), `Opened as ${label}`)}
+        onSave={saving.run}
+        onClear={clear}
+      />
       {toSave && <SaveDataDialog data={toSave} onClose={saving.cancel} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACE.xs } });

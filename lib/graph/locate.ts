@@ -23,7 +23,7 @@ async function solve(
 ): Promise<number | undefined> {
   const outcome = await evaluate(`solve(${equation}, x, ${guess}, ${bracket.min}, ${bracket.max})`);
   if (!outcome.ok || typeof outcome.value !== 'number') return undefined;
-  const digits = /about (\d+) digits/.exec(outcome.warnings.join());
+  const digits = /about (\d+) digit/.exec(outcome.warnings.join());
   return digits ? Number(outcome.value.toPrecision(Math.max(1, Number(digits[1])))) : outcome.value;
 }
 
@@ -33,26 +33,28 @@ async function lowestCorner(
   { guess, bracket }: Suspect,
   { evaluate }: Calculator,
 ): Promise<Point | undefined> {
-  let corner = { x: guess, y: NaN };
-  let step = (bracket.max - bracket.min) / 2;
+  let corner = { x: guess, y: NaN, step: (bracket.max - bracket.min) / 2 };
   const depths: number[] = [];
-  while (depths.length < CORNER_ROUNDS && !isTooNarrow({ min: corner.x, max: corner.x + step })) {
-    step = roundStep(step / 10.5);
+  while (depths.length < CORNER_ROUNDS && !isTooNarrow({ min: corner.x, max: corner.x + corner.step })) {
+    const step = roundStep(corner.step / 10.5);
     const from = snap(corner.x - (step * (CORNER_SAMPLES - 1)) / 2, step);
-    const ys = tabulated(
-      await evaluate(tabulateLine(expression, 'x', { from, step, count: CORNER_SAMPLES })),
-    );
+    const line = tabulateLine(expression, 'x', { from, step, count: CORNER_SAMPLES });
+    const ys = tabulated(await evaluate(line));
     const y = Math.min(...ys);
     if (!Number.isFinite(y)) return undefined;
     // Past this, rounding would choose the point.
-    if (ys.filter((other) => other === y).length > 2) break;
+    if (ys.filter((other) => other - y <= NOISE * Math.abs(y)).length > 2) break;
     depths.push(Math.max(...ys) - y);
-    corner = { x: snap(from + ys.indexOf(y) * step, step), y };
+    corner = { x: snap(from + ys.indexOf(y) * step, step), y, step };
   }
-  const doubt = depths[depths.length - 1];
+  const depth = depths[depths.length - 1];
   // Around a pole or a jump the values never draw together.
-  if (!(doubt < depths[0] / 100)) return undefined;
-  return { x: corner.x, y: snap(corner.y, decadeAbove(2 * doubt)) };
+  if (!(depth < depths[0] / 100)) return undefined;
+  return { x: certainPart(corner.x, corner.step), y: certainPart(corner.y, depth) };
+}
+
+function certainPart(value: number, doubt: number): number {
+  return snap(value, decadeAbove(5 * doubt));
 }
 
 async function locateExtremum(suspect: Suspect, calculator: Calculator): Promise<Point | undefined> {

@@ -12,6 +12,7 @@ export interface BoxData {
 }
 
 export type BoxKind = keyof BoxData;
+export type ListBox = Exclude<BoxKind, 'matrix'>;
 
 interface NumberTable extends Table {
   readonly numbers: readonly number[];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { drawCurves } from '@/lib/graph/curves';
 import { findFeatures, throughFeatures } from '@/lib/graph/features';
@@ -74,6 +74,23 @@ describe('points in view', () => {
       }),
       { seed: 3, numRuns: 30 },
     );
+  });
+
+  test('a root that the solver is unsure of has no doubtful digits', async () => {
+    const { features } = await explore(['x^3 - 3.3*x^2 + 3.63*x - 1.331'], { min: -130, max: 130 });
+    expect(features.filter(({ kind }) => kind === 'root').map(({ x }) => x)).toEqual([1.1]);
+  });
+
+  test('a turn found without a slope has no doubtful digits', async () => {
+    const drawing = await drawCurves(['cos(x)'], { min: 9, max: 10 }, calculator);
+    const withoutSolver = {
+      ...calculator,
+      evaluate: (line: string) => outcomeOf(line.replace(/^solve.*/, '')),
+    };
+    const [{ x, y }] = (await findFeatures(drawing, findSuspects(drawing), withoutSolver)).features;
+    const digits = `${x}`.length - 1;
+    expect(digits).toBeGreaterThan(5);
+    expect([x, y]).toEqual([Number((3 * Math.PI).toPrecision(digits)), -1]);
   });
 
   test('says when it has listed only some', async () => {

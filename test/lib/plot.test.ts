@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { leftOf, type Box, type Shape } from '@/lib/plot/canvas';
 import type { CurveLayer } from '@/lib/plot/layers';
