@@ -92,6 +92,14 @@ export const INTEGRALS: Families = {
     `integrate(${c}*ceil(x/${s}), x, 0, ${12 * p * s})`,
     c * s * (floor(12 * p) + 1) * (12 * p - floor(12 * p) / 2),
   ],
+  'a train of pulses': ({ s, c, p, q }) => [
+    `integrate(${c}*(mod(x/${s}, 1) < ${p}), x, 0, ${Math.ceil(8 * q) * s})`,
+    c * s * p * Math.ceil(8 * q),
+  ],
+  'two narrow peaks': ({ s, c, p, q }) => [
+    `integrate(${c}*(normpdf(x, ${p * s}, ${s / 1000}) + normpdf(x, ${q * s}, ${s / 500})), x, 0, ${s})`,
+    2 * c,
+  ],
   'a rectified sine': ({ s, c, p }) => [
     `integrate(${c}*abs(sin(x/${s})), x, 0, ${20 * p * s})`,
     c * s * (2 * floor((20 * p) / PI) + 1 - cos((20 * p) % PI)),

@@ -31,7 +31,8 @@ function jumps(x: number, f: number, steps: readonly Step[]): boolean {
 function estimateFrom({ best }: Run, x: number, steps: readonly Step[]): Estimate | undefined {
   const narrower = steps.slice(steps.indexOf(best));
   const rounding = Math.max(...narrower.map(({ slope, h }) => Math.abs(slope - best.slope) * h || 0));
-  if (rounding > ROUNDING * (best.rise + riseWithin(Math.abs(x), steps)) + 10 * best.error * best.h) return undefined;
+  if (rounding > ROUNDING * (best.rise + riseWithin(Math.abs(x), steps)) + 10 * best.error * best.h)
+    return undefined;
   const error = Math.max(best.error, (2 * rounding) / best.h);
   const value = Math.abs(best.slope) <= error ? 0 : (shortDecimalNear(best.slope, error) ?? best.slope);
   return { value, error };

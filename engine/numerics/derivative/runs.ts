@@ -50,7 +50,8 @@ export function shrinks(all: readonly Step[], step: Step, measure: (step: Step) 
 /** The central differences of `abs(x)` at 0 agree perfectly; only its one-sided slopes show the kink. */
 export function isKinked({ steps, best }: Run, all: readonly Step[]): boolean {
   const clear = Math.max(ROUNDING, 10 * doubt(best));
-  const last = steps.findLast((step) => doubt(step) <= clear) ?? best;
+  const last =
+    steps.find(({ h }, at) => h <= best.h && !(steps[at + 1] && doubt(steps[at + 1]) <= clear)) ?? best;
   const bend = ({ ahead, behind, h }: Step): number => Math.abs(ahead - behind) / h;
   return bend(last) > (100 * clear * last.rise) / last.h && !shrinks(all, last, bend);
 }
@@ -72,7 +73,9 @@ function isRoundingOf({ steps, best, flat }: Run, narrow: Run): boolean {
 /** From afar `abs(x - 1e-20)` looks kinked at 0, but close by it follows one arm of the kink. */
 function isArmOf({ best }: Run, narrow: Run): boolean {
   const change = narrow.best.slope * best.h;
-  return [best.ahead, best.behind].some((arm) => Math.abs(arm - change) < Math.abs(best.ahead - best.behind) / 100);
+  return [best.ahead, best.behind].some(
+    (arm) => Math.abs(arm - change) < Math.abs(best.ahead - best.behind) / 100,
+  );
 }
 
 /** As rounding takes over from a run, a few more steps may agree with it by luck. */

@@ -1,5 +1,8 @@
 import type { Sampler } from '../../core/work';
 
+/** Relative to x, the least distance worth probing at. */
+export const RESOLUTION = 1e-13;
+
 /** The variable t that a part of the range is integrated in. */
 export interface Axis {
   place(t: number): number;

@@ -1,32 +1,40 @@
 import type { Sampler } from '../../core/work';
-import { isSingular, sampleAt, type Axis, type Sample } from './axis';
+import { isSingular, RESOLUTION, sampleAt, type Axis, type Sample } from './axis';
+import type { Panel } from './panel';
 
 const MOST_BISECTIONS = 60;
+const ABRUPT = 5;
+const SMOOTH = 1e-4;
+const MOST_TURNS = 4;
 
-/** The gap between samples over which f changes most, among those that change far more than the next ones. */
-function steepestGap(samples: readonly Sample[]): number | undefined {
-  const change = (at: number): number => Math.abs(samples[at + 1].y - samples[at].y);
-  let steepest: number | undefined;
-  let most = 0;
-  for (let at = 1; at < samples.length - 2; at++) {
-    const size = change(at);
-    if (size > most && size > 4 * change(at - 1) && size > 4 * change(at + 1)) {
-      steepest = at;
-      most = size;
-    }
+/** A search for a jump or a kink is wasted where f is smooth, or swings too fast for the nodes to follow. */
+export function mayHoldBreak({ nodes, rule }: Panel): boolean {
+  let turns = 0;
+  for (let at = 2; at < nodes.length; at++) {
+    if (Math.sign(nodes[at].y - nodes[at - 1].y) * (nodes[at - 1].y - nodes[at - 2].y) < 0) turns++;
   }
-  return steepest;
+  return rule.roughness > SMOOTH && turns <= MOST_TURNS;
+}
+
+/** The gaps over which f changes far more than over most of the six gaps around. */
+export function abruptGaps(samples: readonly Sample[]): number[] {
+  const changes: number[] = [];
+  for (let at = 1; at < samples.length; at++) changes.push(Math.abs(samples[at].y - samples[at - 1].y));
+  const gaps: number[] = [];
+  for (let at = 1; at < changes.length - 1; at++) {
+    const small = changes[at] / ABRUPT;
+    let gentle = 0;
+    for (let other = at < 3 ? 0 : at - 3; other <= at + 3; other++) if (changes[other] < small) gentle++;
+    if (gentle > 3 && small > RESOLUTION * Math.abs(samples[at].y)) gaps.push(at);
+  }
+  return gaps;
 }
 
 /**
- * The two sides of a jump among the samples, if there is one. Bisection pins it with 50 samples, where
+ * The two sides of the jump between two samples, if there is one. Bisection pins it with 50 samples, where
  * halving panels takes 1,000: `floor(x)` over 0…10 would exhaust the cap.
  */
-export function* findJump(axis: Axis, samples: readonly Sample[]): Sampler<[Sample, Sample] | undefined> {
-  const gap = steepestGap(samples);
-  if (gap === undefined) return undefined;
-  let left = samples[gap];
-  let right = samples[gap + 1];
+export function* pinJump(axis: Axis, left: Sample, right: Sample): Sampler<[Sample, Sample] | undefined> {
   const least = Math.abs(right.y - left.y) / 2;
   for (let step = 0; step < MOST_BISECTIONS; step++) {
     const t = (left.t + right.t) / 2;

@@ -2,8 +2,9 @@ import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
 import { roughly } from '../decimals';
 import { isSingular } from './axis';
+import { finelyCombedPart, finitePart } from './finite-part';
+import { infinitePart, SWEEPS } from './infinite-part';
 import type { Panel } from './panel';
-import { combedPart, finitePart, infinitePart, SWEEPS } from './parts';
 import { canSubdivide, subdivide } from './subdivide';
 
 const MAX_EVALUATIONS = 2000;
@@ -50,25 +51,20 @@ function* lookAt([from, to]: Range, look: number): Sampler<Panel[]> {
   if (to === Infinity) return yield* infinitePart(from, 1, SWEEPS[look]);
   if (from === -Infinity) return yield* infinitePart(to, -1, SWEEPS[look]);
   if (look === 0) return yield* finitePart(from, to);
-  return look === 1 ? yield* combedPart(from, to) : [];
+  return look === 1 ? yield* finelyCombedPart(from, to) : [];
 }
 
-/** Splits at 0, where integrands so often peak or break, and looks closer for as long as it sees only 0. */
+/** Splits at 0, where integrands so often peak or break, and looks closer at a part that shows only 0. */
 function* firstPanels([from, to]: Range): Sampler<Panel[]> {
-  const parts: Range[] =
-    from < 0 && to > 0
-      ? [
-          [0, to],
-          [from, 0],
-        ]
-      : [[from, to]];
+  const ends = from < 0 && to > 0 ? [to, 0, from] : [to, from];
+  const parts = ends.slice(1).map((start, at): Range => [start, ends[at]]);
   const panels: Panel[] = [];
-  for (let look = 0; look < SWEEPS.length && isBlank(panels); look++) {
-    for (const part of parts) {
-      // The finest sweep is too dear to repeat on the other side once it has found the area.
-      if (look < SWEEPS.length - 1 || isBlank(panels)) panels.push(...(yield* lookAt(part, look)));
-    }
+  for (const part of parts) {
+    const glance = yield* lookAt(part, 0);
+    panels.push(...(isBlank(glance) ? yield* lookAt(part, 1) : glance));
   }
+  // The last look is too dear to take once any area has been found.
+  for (const part of parts) if (isBlank(panels)) panels.push(...(yield* lookAt(part, 2)));
   if (isBlank(panels) && (from === -Infinity || to === Infinity)) {
     throw new Refusal('method', 'The integrand is 0 wherever it was sampled', {
       hint: 'Try finite bounds around the place where it is not.',
@@ -99,15 +95,14 @@ function* capped(method: Sampler<void>): Sampler<number> {
   return evaluations;
 }
 
-function advice(worst?: Panel): string {
-  const edge =
-    worst && ([worst.start, worst.end].find(isSingular) ?? (canSubdivide(worst) ? undefined : worst.start));
-  if (!edge)
-    return 'The integrand varies too much for 2,000 evaluations. Try a shorter range, or add up several.';
-  const place = worst.axis.place(edge.t);
-  return Number.isFinite(place)
-    ? `It may diverge near ${roughly(place)}. Try bounds that stay clear of that point.`
-    : 'It diverges, or its tail fades too slowly to tell. Try a finite bound.';
+function advice(worst: Panel | undefined, infinite: boolean): string {
+  const edge = worst && ([worst.start, worst.end].find(isSingular) ?? (!canSubdivide(worst) && worst.start));
+  const place = edge ? worst.axis.place(edge.t) : NaN;
+  if (Number.isFinite(place))
+    return `It may diverge near ${roughly(place)}. Try bounds that stay clear of it.`;
+  return infinite
+    ? 'It diverges, or its tail fades too slowly to tell. Try a finite bound.'
+    : 'The integrand varies too much for 2,000 evaluations. Try a shorter range, or add up several.';
 }
 
 /** The integral from `from` to a larger `to`, either of which may be infinite. */
@@ -119,7 +114,9 @@ export function* integrate(from: number, to: number, tolerance: number): Sampler
   const usable = Math.max(Math.max(aim, 1e-6) * Math.abs(value), Math.max(aim / 1000, 1e-9) * mass);
   if (mass === Infinity) throw new Refusal('method', 'The integral is too large to compute');
   if (!worst || !(error <= usable)) {
-    throw new Refusal('method', 'The integral did not converge', { hint: advice(worst) });
+    throw new Refusal('method', 'The integral did not converge', {
+      hint: advice(worst, to - from === Infinity),
+    });
   }
   const bound = Math.max(error, ROUNDING * mass);
   return { value: Math.abs(value) <= bound ? 0 : value, error: bound, evaluations };

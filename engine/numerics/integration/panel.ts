@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
 import { roughly } from '../decimals';
-import { isSingular, sampleAll, sampleAt, type Axis, type Sample } from './axis';
+import { isSingular, RESOLUTION, sampleAll, sampleAt, type Axis, type Sample } from './axis';
 import { climb, sizesOf, standsOut } from './peaks';
 import { gaussKronrod, LAST, NODES, type Quadrature } from './gauss-kronrod';
 
@@ -99,4 +99,16 @@ export function* measure(axis: Axis, start: Sample, end: Sample): Sampler<Panel[
   const oneSided = Math.max(before, after) > 100 * (noticeable + Math.min(before, after));
   const blindSpot = oneSided ? nodes[before > after ? 0 : LAST] : undefined;
   return [{ axis, start, end, nodes, rule, value: rule.value, error, blindSpot }];
+}
+
+export function* panelsBetween(axis: Axis, edges: Sample[]): Sampler<Panel[]> {
+  edges.sort((a, b) => a.t - b.t);
+  const panels: Panel[] = [];
+  for (let at = 1; at < edges.length; at++) {
+    const [start, end] = [edges[at - 1], edges[at]];
+    // One singularity can be found twice, a rounding apart.
+    const least = isSingular(start) && isSingular(end) ? RESOLUTION * Math.abs(end.t) : 0;
+    if (end.t - start.t > least) panels.push(...(yield* measure(axis, start, end)));
+  }
+  return panels;
 }

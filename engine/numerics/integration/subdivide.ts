@@ -1,7 +1,7 @@
 import type { Sampler } from '../../core/work';
 import { differences, extrapolate } from '../series/extrapolation';
 import { isSingular, sampleAt, type Sample } from './axis';
-import { findCorner, findJump } from './breaks';
+import { abruptGaps, findCorner, mayHoldBreak, pinJump } from './breaks';
 import { CENTRE } from './gauss-kronrod';
 import { measure, type Panel } from './panel';
 
@@ -10,8 +10,6 @@ const MOST_STALE_HALVINGS = 4;
 const EXTRAPOLATION_MARGIN = 10;
 const WIDE_RATIO = 100;
 const TRUSTED = 1e-6;
-const SMOOTH = 1e-4;
-const MOST_TURNS = 4;
 
 /** Past these, rounding in x or in f only makes a panel worse. */
 export function canSubdivide({ start, end, approach }: Panel): boolean {
@@ -32,22 +30,15 @@ function isTrusted({ start, end, error, rule, approach }: Panel): boolean {
   return isAtEdge && (approach?.stale !== undefined || error < TRUSTED * rule.mass);
 }
 
-/** A search for a jump or a kink is wasted where f is smooth, or swings too fast for the nodes to follow. */
-function mayHoldBreak({ nodes, rule }: Panel): boolean {
-  let turns = 0;
-  for (let at = 2; at < nodes.length; at++) {
-    if (Math.sign(nodes[at].y - nodes[at - 1].y) * (nodes[at - 1].y - nodes[at - 2].y) < 0) turns++;
-  }
-  return rule.roughness > SMOOTH && turns <= MOST_TURNS;
-}
-
 /** Where to cut a panel: the end of its first part and the start of its second. */
 function* chooseCut(panel: Panel): Sampler<[Sample, Sample]> {
   const { axis, nodes, blindSpot } = panel;
   if (isTrusted(panel)) return [nodes[CENTRE], nodes[CENTRE]];
   const isBroken = mayHoldBreak(panel);
-  const jump = isBroken && (yield* findJump(axis, nodes));
-  if (jump) return jump;
+  for (const gap of isBroken ? abruptGaps(nodes) : []) {
+    const jump = yield* pinJump(axis, nodes[gap], nodes[gap + 1]);
+    if (jump) return jump;
+  }
   const cut =
     (yield* geometricMiddle(panel, blindSpot ? WIDE_RATIO ** 2 : WIDE_RATIO)) ??
     blindSpot ??
@@ -71,7 +62,9 @@ function extrapolated(parent: Panel, inner: Panel, outer: Panel): Panel {
   const total = earlier[earlier.length - 1] + (inner.value + outer.value - parent.rule.value);
   const totals = [...earlier, total];
   const inherited = isTrusted(parent) ? parent.error + outer.error : Infinity;
-  const limit = extrapolate(totals);
+  // Away from 0, the rounding of x itself blurs the distance to the edge.
+  const blur = (1e-12 * Math.abs(inner.start.t)) / (inner.end.t - inner.start.t);
+  const limit = extrapolate(totals, blur);
   if (limit && EXTRAPOLATION_MARGIN * limit.error < Math.min(inner.error, inherited)) {
     const value = inner.value + (limit.value - total);
     return { ...inner, value, error: EXTRAPOLATION_MARGIN * limit.error, approach: { totals, stale: 0 } };

@@ -79,6 +79,8 @@ export function watchSum(firstIndex: number, leastScale: number): WatchedSum {
     if (!(size <= peak)) {
       if (!(size < Infinity)) return (broken = true);
       firstSize ||= size;
+      // A sum that tends to 0, such as that of `(k - 1)/2^k`, is no measure for its own terms.
+      otherScale ||= Number.EPSILON * size;
       peak = size;
     }
     if (typeof term !== 'number') {

@@ -16,13 +16,13 @@ export function differences(values: readonly number[]): number[] {
  * Whether the last few sizes shrink at a rate that is becoming steady. Without this check the epsilon
  * algorithm gives a divergent series a value: 1 + 2 + 4 + … comes to −1.
  */
-export function isSettling(sizes: readonly number[]): boolean {
+export function isSettling(sizes: readonly number[], blur: number = 0): boolean {
   if (sizes.length <= RATIOS_CHECKED) return false;
   const last = sizes.slice(-RATIOS_CHECKED - 1);
   const ratios = last.slice(1).map((size, at) => size / last[at]);
   if (!ratios.every((ratio) => ratio > 0 && ratio < SLOWEST_RATIO)) return false;
   const changes = differences(ratios).map(Math.abs);
-  return changes.every((change, at) => at === 0 || change < changes[at - 1] || change < STEADY_RATIO);
+  return changes.every((change, at) => at === 0 || change < changes[at - 1] || change < STEADY_RATIO + blur);
 }
 
 function lastThree(column: readonly number[]): Estimate {
@@ -46,8 +46,8 @@ function wynnEpsilon(totals: readonly number[]): Estimate {
   return best;
 }
 
-/** The limit of a run of totals, where they approach one regularly. */
-export function extrapolate(totals: readonly number[]): Estimate | undefined {
+/** The limit of a run of totals, where they approach one regularly. `blur` is their steps' relative rounding. */
+export function extrapolate(totals: readonly number[], blur?: number): Estimate | undefined {
   const recent = totals.slice(-TOTALS_USED);
-  return isSettling(differences(recent)) ? wynnEpsilon(recent) : undefined;
+  return isSettling(differences(recent), blur) ? wynnEpsilon(recent) : undefined;
 }

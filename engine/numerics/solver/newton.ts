@@ -18,7 +18,7 @@ const MOST_RESCALINGS = 60;
 /** A nearly flat start, as in `cos(x) = 0.5` from 0.01, would otherwise land many roots away. */
 function limited(move: number, x: number): number {
   const size = Math.abs(x);
-  return Math.sign(move) * Math.min(Math.max(Math.abs(move), Number.EPSILON * size), Math.max(size, 1));
+  return Math.sign(move) * Math.min(Math.max(Math.abs(move), 4 * Number.EPSILON * size), Math.max(size, 1));
 }
 
 /** Halves a move until |f| falls: `atan(x - 1)` from 4 overshoots, and `ln(x) = -5` from 1 leaves the domain. */
