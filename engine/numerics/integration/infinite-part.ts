@@ -1,5 +1,5 @@
 import type { Sampler } from '../../core/work';
-import { isSingular, RESOLUTION, sampleAll, sampleAt, tailAxis, type Axis, type Sample } from './axis';
+import { isSingular, RESOLUTION, sampleAll, tailAxis, type Axis, type Sample } from './axis';
 import { finitePart } from './finite-part';
 import { panelsBetween, type Panel } from './panel';
 import { climb, sizesOf, standsOut } from './peaks';
@@ -40,6 +40,14 @@ function fadingProbe(probes: readonly Sample[], sizes: readonly number[]): numbe
   return at < probes.length && !isSingular(probes[at]) ? at : undefined;
 }
 
+/** Extrapolating the tail of `x^-1.1*exp(-(x/1e12)^2)` would run past the cliff that ends it. */
+function isCliff(sizes: readonly number[], at: number): boolean {
+  const [a, b, last] = sizes.slice(at - 3);
+  // `ln(1 + 1/x^2)` ends too, at 1e8, but it stumbles first: that cliff is only rounding.
+  const stumbles = Math.abs((a / b) * (last / b) - 1) > 1e-6;
+  return last > (stumbles && sizes[at] === 0 ? 1e-6 : 1e-12) * Math.max(...sizes);
+}
+
 /**
  * From `start` to infinity in a direction of ±1. The substitution samples well only near its own scale, so
  * probes first find where the area is: `normpdf(x, 170, 7)` is nothing near 1. Seeing only 0, it gives no panels.
@@ -61,13 +69,13 @@ export function* infinitePart(start: number, direction: number, sweep: readonly 
   const peaks = yield* peakDistances(outwards, probes, sizes);
   const fading = fadingProbe(probes, sizes);
   const faded = fading === undefined ? Infinity : probes[fading].t;
-  let reach = 1.5 * Math.max(...peaks);
-  // Extrapolating the tail of `x^-1.1*exp(-(x/1e12)^2)` would run past the cliff that ends it.
-  if (fading !== undefined && faded > 1e4 * reach && sizes[fading] < 1e-3 * sizes[fading - 1]) reach = faded;
-
+  const reach = 1.5 * Math.max(...peaks);
   const turn = outwards.place(reach);
   const near = yield* finitePart(start, turn, peaks.map(outwards.place));
+
   const tail = tailAxis(turn, direction * reach, faded - reach);
-  const edges = [{ t: 0, y: NaN }, yield* sampleAt(tail, 0.5), yield* sampleAt(tail, 1)];
-  return near.concat(yield* panelsBetween(tail, edges));
+  const cliff =
+    fading !== undefined && faded > 1e4 * reach && isCliff(sizes, fading) ? [reach / faded / 2] : [];
+  const edges = yield* sampleAll(tail, [...cliff, 0.5, 1]);
+  return near.concat(yield* panelsBetween(tail, [{ t: 0, y: NaN }, ...edges]));
 }
