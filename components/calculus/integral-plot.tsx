@@ -1,11 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { Plot } from '@/components/plot/plot';
 import { useCurve } from '@/components/plot/use-curve';
 import type { Layer } from '@/lib/plot/layers';
+import { withMargin } from '@/lib/plot/ranges';
 import { integralRange, isBounded, probeLine, type IntegralRequest } from '@/lib/tools/integrate';
 import { roughRange } from '@/lib/tools/rough-figure';
 
+import { ResultPlot } from './result-plot';
 import { useTable } from './use-table';
 
 export function IntegralPlot({ request }: { readonly request: IntegralRequest }): ReactNode {
@@ -17,6 +18,7 @@ export function IntegralPlot({ request }: { readonly request: IntegralRequest })
     [bounded, bounds, probes],
   );
   const curve = useCurve(range && { expression, variable: 'x', range });
+  const frame = useMemo(() => range && withMargin(range), [range]);
   const layers = useMemo(
     (): Layer[] =>
       curve
@@ -28,13 +30,12 @@ export function IntegralPlot({ request }: { readonly request: IntegralRequest })
     [curve, bounds],
   );
   return (
-    <Plot
+    <ResultPlot
       description={`Plot of f(x), with the area ${roughRange(bounds)} shaded`}
       layers={layers}
-      xRange={range}
+      xRange={frame}
       xTitle="x"
       yTitle="f(x)"
-      height={170}
     />
   );
 }

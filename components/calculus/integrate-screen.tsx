@@ -59,6 +59,7 @@ export function IntegrateScreen(): ReactNode {
       </Grid>
       <ExpressionField
         label="Tolerance"
+        placeholder={BLANK_INTEGRAL_FORM.tolerance}
         hint="Relative to the size of the integral"
         {...fieldProps(tool, 'tolerance')}
       />

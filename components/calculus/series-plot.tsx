@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { Plot } from '@/components/plot/plot';
 import type { Layer } from '@/lib/plot/layers';
 import { roughRange } from '@/lib/tools/rough-figure';
 import { partialResults, termsLine, type SeriesRequest } from '@/lib/tools/series';
 
+import { ResultPlot } from './result-plot';
 import { useTable } from './use-table';
 
 /** More dots than this would run together. */
@@ -32,13 +32,6 @@ export function SeriesPlot({ request, termsUsed, limit }: SeriesPlotProps): Reac
   const course = roughRange({ min: ys[0], max: ys[ys.length - 1] });
   const title = `First ${ys.length} partial ${request.operation}s`;
   return (
-    <Plot
-      description={`${title}, going ${course}`}
-      layers={layers}
-      wholeX
-      xTitle="k"
-      yTitle={title}
-      height={170}
-    />
+    <ResultPlot description={`${title}, going ${course}`} layers={layers} wholeX xTitle="k" yTitle={title} />
   );
 }

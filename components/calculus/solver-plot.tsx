@@ -1,10 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { Plot } from '@/components/plot/plot';
 import { useCurve } from '@/components/plot/use-curve';
 import type { Layer } from '@/lib/plot/layers';
 import { roughFigure, roughRange } from '@/lib/tools/rough-figure';
 import { solverRange, type SolverRequest } from '@/lib/tools/solver';
+
+import { ResultPlot } from './result-plot';
 
 interface SolverPlotProps {
   readonly request: SolverRequest;
@@ -26,13 +27,12 @@ export function SolverPlot({ request, root }: SolverPlotProps): ReactNode {
   );
   const finding = root === undefined ? 'no root found' : `the root marked at ${roughFigure(root, 4)}`;
   return (
-    <Plot
+    <ResultPlot
       description={`Plot of the left side minus the right for ${variable} ${roughRange(range)}, with ${finding}`}
       layers={layers}
       xRange={range}
       xTitle={variable}
       yTitle="Left side − right side"
-      height={170}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { Range } from '@/lib/plot/layers';
-import { withMargin } from '@/lib/plot/ranges';
+import { drawable } from '@/lib/plot/ranges';
 import { tabulateLine, type Steps } from '@/lib/plot/sampling';
 import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
 
@@ -20,13 +20,13 @@ export const BLANK_INTEGRAL_FORM: IntegralForm = { integrand: '', lower: '', upp
 
 const DECADES = 36;
 const PROBES_A_DECADE = 8;
-const VISIBLE_SHARE = 0.005;
+const VISIBLE_SHARE = 0.01;
 
 export async function prepareIntegral(form: IntegralForm, read: FieldReader): Promise<IntegralRequest> {
   const expression = read.formula('integrand', form.integrand, { bound: ['x'] });
   const lower = await read.number('lower', form.lower, { infinite: true });
   const upper = await read.number('upper', form.upper, { infinite: true });
-  const tolerance = await read.number('tolerance', form.tolerance);
+  const tolerance = await read.number('tolerance', form.tolerance.trim() || BLANK_INTEGRAL_FORM.tolerance);
   if (tolerance.value <= 0 || tolerance.value >= 1)
     throw new FieldProblem('tolerance', 'Must be above 0 and below 1');
   const option = tolerance.value === Number(BLANK_INTEGRAL_FORM.tolerance) ? '' : `, ${tolerance.text}`;
@@ -78,5 +78,5 @@ export function integralRange(bounds: Range, probes: readonly number[]): Range {
   const places = [bounds.min, bounds.max, ...offsets.map((offset) => originOf(bounds) + offset)].filter(
     Number.isFinite,
   );
-  return withMargin({ min: Math.min(...places), max: Math.max(...places) });
+  return drawable({ min: Math.min(...places), max: Math.max(...places) });
 }

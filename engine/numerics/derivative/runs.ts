@@ -67,7 +67,8 @@ function isRoundingOf({ steps, best, flat }: Run, narrow: Run): boolean {
   const departure = Math.abs(top.levels[0] - best.slope) * top.h;
   if (flat || !straight || departure > last.rise / 10) return false;
   const ownScale = steps.find(({ rise, h }) => rise <= 10 * Math.abs(best.slope) * h) ?? last;
-  return top.h <= ROUNDING * ownScale.h || (departure > 0 && departure <= 25 * top.error * top.h);
+  const belowLastDigit = narrow.flat && departure > 0 && departure <= 25 * top.error * top.h;
+  return top.h <= ROUNDING * ownScale.h || belowLastDigit;
 }
 
 /** From afar `abs(x - 1e-20)` looks kinked at 0, but close by it follows one arm of the kink. */

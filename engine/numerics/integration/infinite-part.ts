@@ -45,7 +45,7 @@ function isCliff(sizes: readonly number[], at: number): boolean {
   const [a, b, last] = sizes.slice(at - 3);
   // `ln(1 + 1/x^2)` ends too, at 1e8, but it stumbles first: that cliff is only rounding.
   const stumbles = Math.abs((a / b) * (last / b) - 1) > 1e-6;
-  return last > (stumbles && sizes[at] === 0 ? 1e-6 : 1e-12) * Math.max(...sizes);
+  return b > (stumbles && sizes[at] === 0 ? 1e-6 : 1e-12) * Math.max(...sizes);
 }
 
 /**
