@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { currentContext } from '@/stores/context';
 import { deleteDataset, renameDataset, saveDataset, useDatasets } from '@/stores/datasets';
