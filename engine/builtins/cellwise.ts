@@ -5,9 +5,9 @@ import { cellsOf, checkSameShape, shapedLike } from './mapping';
 /** Works on each cell of its arguments by itself, so it can be given them a stretch at a time. */
 export type CellwiseRule = (args: readonly Value[]) => Value;
 
-/** How many cells make a stretch: an operator takes a fraction of a microsecond a cell, a word up to 100. */
+/** How many cells make a stretch: an operator takes a fraction of a microsecond a cell, a word up to 300. */
 export const OPERATOR_STRETCH = 512;
-export const WORD_STRETCH = 16;
+export const WORD_STRETCH = 32;
 
 export function cellCount(value: Value): number {
   return typeof value === 'number' || isScalar(value) ? 1 : cellsOf(value).length;

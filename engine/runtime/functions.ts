@@ -35,6 +35,8 @@ export interface UserFunction {
 /** Parsing a character costs about this much fuel. */
 export const FUEL_PER_CHARACTER = 4;
 const FUEL_PER_FUNCTION = 16;
+/** Inlining takes native stack, so even a chain of tiny functions must soon count as large. */
+const SIZE_OF_CALL = 8;
 
 function parseBody({ name, params, body }: FunctionDefinition, workspace: Workspace): Node | Refusal {
   try {
@@ -92,7 +94,7 @@ function noteUse(user: UserFunction, use: NameNode | CallNode, workspace: Worksp
 function* survey(user: UserFunction, workspace: Workspace, fresh: UserFunction[]): Work<void> {
   if (user.body instanceof Refusal) return;
   const { uses, nodeCount, hasList } = mentionsOf(user.body, user.definition.params);
-  user.size = nodeCount;
+  user.size = nodeCount + SIZE_OF_CALL;
   user.reachesLists = hasList;
   for (const use of uses) {
     const callee = reach(use.name, workspace, fresh);

@@ -4,12 +4,12 @@ import { closedText, parseStatement } from '../syntax/statement';
 import type { Statement } from '../syntax/tree';
 import { createCompiler } from './compile/compiler';
 import { compileExpression, compileResult } from './compile/expression';
-import { read } from './machine/operand';
 import { linkSteps } from './compile/steps';
 import type { EvaluateOptions, Success } from './contract';
 import { checkBody, checkHeading } from './definitions';
 import { FUEL_PER_CHARACTER, loadFunctions } from './functions';
 import { awaitWork, createMachine, type Machine, type Step } from './machine/machine';
+import { read } from './machine/operand';
 import { unitOf, writeResult } from './result-text';
 import { define, findDefinition, type Workspace } from './workspace';
 
@@ -38,13 +38,17 @@ export function createLine(reader: Reader, workspace: Workspace, options: Evalua
   };
 }
 
-function succeed(line: Line, text: string, value?: Value, unit?: string): undefined {
+function succeed(line: Line, write: () => string, value?: Value, unit?: string): undefined {
+  let text: string | undefined;
   const { machine, reader } = line;
   const { made } = line.workspace;
   line.outcome = {
     ok: true,
     value,
-    text,
+    // Plots and grids show the value itself, so the text is only written when it is read.
+    get text(): string {
+      return (text ??= write());
+    },
     unit,
     details: machine.details,
     warnings: reader.warnings.length > 0 ? reader.warnings.concat(machine.warnings) : machine.warnings,
@@ -58,8 +62,10 @@ function storeValue(line: Line, { heading, body, isLast }: Statement, value: Val
   else line.ans = line.workspace.ans = value;
   if (!isLast) return () => runStatement(line);
   const text = writeResult(value, body, line.options);
-  if (typeof text === 'string') return succeed(line, text, value, unitOf(body));
-  return awaitWork(line.machine, text, body, (longText) => succeed(line, longText, value, unitOf(body)));
+  if (typeof text === 'function') return succeed(line, text, value, unitOf(body));
+  return awaitWork(line.machine, text, body, (longText) =>
+    succeed(line, () => longText, value, unitOf(body)),
+  );
 }
 
 function compileStatement(line: Line, statement: Statement): Step {
@@ -94,7 +100,7 @@ function storeFunction(
   checkBody(body, params, line.workspace);
   const text = closedText(line.reader, body);
   define(line.workspace, { kind: 'function', name, params, body: text });
-  return isLast ? succeed(line, `${name}(${params.join(', ')}) = ${text}`) : () => runStatement(line);
+  return isLast ? succeed(line, () => `${name}(${params.join(', ')}) = ${text}`) : () => runStatement(line);
 }
 
 /** The first step of the line's next statement. */

@@ -1,4 +1,4 @@
-import { cellCount, WORD_STRETCH } from '../builtins/cellwise';
+import { cellCount } from '../builtins/cellwise';
 import { DISPLAY_FORMS, type DisplayForm } from '../builtins/forms';
 import { formatValue } from '../core/text/format';
 import { isList, type List, type Matrix, type Value } from '../core/value';
@@ -7,6 +7,8 @@ import { withoutBrackets, type Node } from '../syntax/tree';
 import type { EvaluateOptions } from './contract';
 import { placed } from './machine/machine';
 
+/** Writing this many numbers takes about one slice. */
+const MOST_CELLS_AT_ONCE = 10_000;
 const CELLS_PER_RUN = 64;
 const FUEL_PER_CELL = 16;
 
@@ -22,13 +24,23 @@ function* writeInRuns(value: List | Matrix, write: DisplayForm, options: Evaluat
   return `[${runs.join(', ')}]`;
 }
 
-/** The text of a statement's value, in the display form that it asks for, if any. */
-export function writeResult(value: Value, body: Node, options: EvaluateOptions): string | Work<string> {
+/** What gives the text of a statement's value, in the display form that it asks for, if any. */
+export function writeResult(
+  value: Value,
+  body: Node,
+  options: EvaluateOptions,
+): (() => string) | Work<string> {
   const outermost = withoutBrackets(body);
-  const write = (outermost.kind === 'form' && DISPLAY_FORMS.get(outermost.form)) || formatValue;
-  if (cellCount(value) > WORD_STRETCH) return writeInRuns(value as List | Matrix, write, options);
+  const form = outermost.kind === 'form' ? DISPLAY_FORMS.get(outermost.form) : undefined;
+  if (cellCount(value) > (form ? CELLS_PER_RUN : MOST_CELLS_AT_ONCE)) {
+    return writeInRuns(value as List | Matrix, form ?? formatValue, options);
+  }
+  const { digits, notation, angleUnit } = options;
+  if (!form) return () => formatValue(value, { digits, notation });
   try {
-    return write(value, options, options.angleUnit);
+    // A form may refuse the value, so it can't wait until the text is read.
+    const text = form(value, options, angleUnit);
+    return () => text;
   } catch (error) {
     throw placed(error, body);
   }

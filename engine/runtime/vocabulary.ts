@@ -12,7 +12,7 @@ const FORM_ARITIES: ReadonlyMap<string, Arity> = new Map([
 ]);
 
 const ONE_ARGUMENT: Arity = [1, 1];
-const SERIES_ARGUMENTS = 4;
+export const SERIES_ARGUMENTS = 4;
 
 export const BUILT_IN_KINDS = new Map<string, 'value' | 'function'>();
 for (const name of [...WORDS.keys(), ...FORM_ARITIES.keys()]) BUILT_IN_KINDS.set(name, 'function');

@@ -13,7 +13,7 @@ function missingUnit(reader: Reader, term: Node): Refusal {
   const factors = term.kind === 'arithmetic' ? term.operands.slice(1) : [];
   for (const { start } of factors) {
     const spelling = unitSpellingAt(reader.text, start);
-    if (!spelling || reader.vocabulary.kindOf(spelling)) continue;
+    if (!spelling || findUnit(spelling) || reader.vocabulary.kindOf(spelling)) continue;
     const refusal = unknownUnit(spelling);
     refusal.span = { start, end: start + spelling.length };
     return refusal;

@@ -1,5 +1,5 @@
 import { Refusal, type ErrorKind, type Span } from '../core/refusal';
-import { kindOfName, type Reader } from './reader';
+import type { Reader } from './reader';
 import { quote } from './readings';
 import { Token } from './tokens';
 import type { NameNode, Node } from './tree';
@@ -110,16 +110,14 @@ export function checkSideBySide(reader: Reader, last: Node): void {
     );
   }
   if (reader.token !== Token.Number) return;
-  if (last.kind === 'name' && kindOfName(reader, last.name) === 'function') {
-    throw functionWithoutBrackets(reader, last);
-  }
+  if (reader.suspicion?.span?.end === reader.previousEnd) throw reader.suspicion;
   const place = { start: last.start, end: reader.end };
   if (last.kind !== 'number') {
     throw refuseAt(
       place,
       'syntax',
       `An operator is missing before ${tokenText(reader)}`,
-      'Write * to multiply.',
+      'Write * to multiply, or + to add.',
     );
   }
   if (last.end === reader.start && reader.text[reader.start] === '.') {

@@ -33,7 +33,7 @@ import {
   unexpectedToken,
 } from './mistakes';
 import { kindOfName, noteInHindsight, type Reader } from './reader';
-import { markRelativePercentages, warnOfJoinedRow, warnOfSideBySide } from './readings';
+import { markRelativePercentages, warnOfJoinedRow, warnOfSideBySide, withoutSigns } from './readings';
 import { advance } from './scanner';
 import { KEYWORDS, Level, LEVEL_OF_TOKEN, SYMBOL_OF_TOKEN, Token } from './tokens';
 import type { BinarySymbol, NameNode, Node, UnarySymbol } from './tree';
@@ -81,7 +81,9 @@ function levelAfter(reader: Reader, left: Node): Level {
     if (isCall || SYMBOL_OF_TOKEN[token] === undefined) return Level.None;
   }
   if (token === Token.Define && !reader.equalsCompares) return Level.None;
-  return token === Token.OpenSquare && left.kind === 'number' ? Level.Product : LEVEL_OF_TOKEN[token];
+  return token === Token.OpenSquare && withoutSigns(left).kind === 'number'
+    ? Level.Product
+    : LEVEL_OF_TOKEN[token];
 }
 
 function nest(reader: Reader): void {
@@ -147,6 +149,14 @@ function parsePostfix(reader: Reader, operand: Node): Node {
   if (token === Token.OpenSquare) {
     const operands = [operand].concat(parseItems(reader, Token.CloseSquare));
     return { kind: 'index', start, end: reader.previousEnd, operands };
+  }
+  if (token === Token.DoubleFactorial && /^!(?!=)/.test(reader.text.slice(end, end + 2))) {
+    throw refuseAt(
+      { start: place.start, end: end + 1 },
+      'syntax',
+      "'!!!' has no one meaning",
+      'Use brackets: (5!!)!',
+    );
   }
   advance(reader);
   const symbol = POSTFIX_SYMBOLS[token];

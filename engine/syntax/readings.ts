@@ -19,7 +19,7 @@ export function quote(reader: Reader, start: number, end: number): string {
   return `${text.slice(start, start + half)}…${text.slice(end - half, end)}`;
 }
 
-function withoutSigns(node: Node): Node {
+export function withoutSigns(node: Node): Node {
   let inner = node;
   while (inner.kind === 'unary' && inner.symbol === '-') inner = inner.operand;
   return inner;

@@ -42,7 +42,8 @@ export function unitSpellingAt(text: string, at: number): string {
 
 function scanUnit(reader: Reader): boolean {
   const spelling = unitSpellingAt(reader.text, reader.start);
-  if (!spelling || !findUnit(spelling)) return false;
+  // The `min` of an unknown `yd/min` is no unit by itself.
+  if (!spelling || !findUnit(spelling) || reader.text[reader.previousEnd - 1] === '/') return false;
   reader.word = spelling;
   endTokenAt(reader, reader.start + spelling.length);
   return true;

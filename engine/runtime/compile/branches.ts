@@ -5,10 +5,11 @@ import type { Span } from '../../core/refusal';
 import { isScalar, type Scalar, type Value } from '../../core/value';
 import type { CallNode, LogicNode } from '../../syntax/tree';
 import { placed, type Machine, type Step } from '../machine/machine';
-import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
 import { closure, constant, QUICK_COST, type Operand } from '../machine/operand';
+import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
 import { applyUnary } from './operators';
-import { assignStep, compileBlock, hold, linkBlock, liveCell, perform } from './steps';
+import { assignStep, compileBlock, hold, linkBlock, liveCell } from './steps';
+import { perform } from './tasks';
 
 type Branch = () => Operand;
 

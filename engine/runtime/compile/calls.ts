@@ -5,8 +5,8 @@ import type { UserFunction } from '../functions';
 import { callStep, returnStep, type Procedure } from '../machine/frames';
 import type { Step } from '../machine/machine';
 import { createMemo } from '../machine/memo';
-import { createCompiler, placeOf, type Binding, type Compiler } from './compiler';
 import { allAre, closure, failing, QUICK_COST, type Operand } from '../machine/operand';
+import { createCompiler, placeOf, type Binding, type Compiler } from './compiler';
 import { assignStep, compileAll, compileBlock, linkBlock, liveCell } from './steps';
 
 // Calls to users' functions. A small one with no loop or recursion is inlined. Any other is a procedure, which

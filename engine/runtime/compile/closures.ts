@@ -1,11 +1,11 @@
+import type { UnaryRule } from '../../builtins/mapping';
 import type { Span } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar, Value } from '../../core/value';
-import type { UnaryRule } from '../../builtins/mapping';
 import { placed } from '../machine/machine';
+import { allAre, closure, constant, costOf, readInto, type Operand } from '../machine/operand';
 import { rehearsalIn } from '../rehearsal';
 import { placeOf, type Compiler } from './compiler';
-import { allAre, closure, constant, costOf, readInto, type Operand } from '../machine/operand';
 
 // The general shapes of closure. The commonest operations have faster ones, in `fast-paths.ts`.
 

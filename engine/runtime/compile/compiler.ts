@@ -2,8 +2,8 @@ import type { Span } from '../../core/refusal';
 import type { Node } from '../../syntax/tree';
 import type { UserFunction } from '../functions';
 import type { Machine, Step } from '../machine/machine';
-import type { Workspace } from '../workspace';
 import type { Cell, Operand } from '../machine/operand';
+import type { Workspace } from '../workspace';
 
 /** A step that doesn't know its successor yet. Steps are written first to last, and linked last to first. */
 export interface Link {

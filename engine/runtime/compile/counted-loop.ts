@@ -3,10 +3,10 @@ import type { Span } from '../../core/refusal';
 import type { Answer, Value } from '../../core/value';
 import type { CallNode } from '../../syntax/tree';
 import { TANK, type Machine, type Step } from '../machine/machine';
+import { costOf, read, readInto, type Cell, type Operand } from '../machine/operand';
 import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
 import { compileTerm, type Term } from './loops';
-import { costOf, read, readInto, type Cell, type Operand } from '../machine/operand';
 import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
 
 /** Takes a loop's terms one by one. */

@@ -4,6 +4,7 @@ import { convertTerms } from '../../builtins/conversion';
 import { WORDS } from '../../builtins/table';
 import type { Value } from '../../core/value';
 import type { CallNode, ConversionNode, MemberNode, Node } from '../../syntax/tree';
+import { allAre, constant, failing, QUICK_COST, type Operand } from '../machine/operand';
 import { countProblem, usageProblem } from '../usage';
 import { builtInArity } from '../vocabulary';
 import { compileIf, compileLogic } from './branches';
@@ -12,11 +13,11 @@ import { applyQuickly } from './closures';
 import { placeOf, type Compiler } from './compiler';
 import { pickingDetail, showingDetails, VALUE_ONLY, type Delivery } from './details';
 import { compileMemberOfName, compileName, unknownName } from './names';
-import { allAre, constant, failing, QUICK_COST, type Operand } from '../machine/operand';
 import { compileArithmetic, compileComparison, compilePower, compileUnary } from './operators';
 import { compileSampling } from './sampling';
-import { compileSequence, compileSeries } from './series';
-import { compileAll, hold, perform } from './steps';
+import { compileSequence, compileSeries, miscountedSeries } from './series';
+import { compileAll, hold } from './steps';
+import { perform } from './tasks';
 import { compilePlainWord, compileScalarWord, compileSlicedWord } from './words';
 
 /** For a call that has no details, so that picking one is refused like any other. */
@@ -25,27 +26,27 @@ function withNoDetails(compiler: Compiler, operand: Operand, node: CallNode, del
   return applyQuickly(compiler, [operand], node, operand.scalar, (args) => delivery.take({ value: args[0] }));
 }
 
-function compileCall(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
-  const { name } = node;
-  const user = compiler.workspace.functions?.get(name);
-  const word = WORDS.get(name);
-  const arity = builtInArity(name);
-  const paramCount = user ? user.definition.params.length : 0;
-  const problem = user ? countProblem(node, paramCount, paramCount) : arity && usageProblem(node, arity);
-  if (problem) return failing(() => problem, placeOf(compiler, node));
-
-  if (user) return withNoDetails(compiler, compileUserCall(compiler, user, node), node, delivery);
-  if (!word) {
-    if (!arity) return unknownName(compiler, node);
-    if (name === 'if') return withNoDetails(compiler, compileIf(compiler, node), node, delivery);
-    return compileSequence(compiler, node, delivery);
-  }
-  if (word.kind === 'scalar')
-    return withNoDetails(compiler, compileScalarWord(compiler, word, node), node, delivery);
+function compileBuiltInCall(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
+  if (node.name === 'if') return withNoDetails(compiler, compileIf(compiler, node), node, delivery);
+  const word = WORDS.get(node.name);
+  if (!word) return compileSequence(compiler, node, delivery);
   if (word.kind === 'sampling') return compileSampling(compiler, word, node, delivery);
   if (node.binds) return compileSeries(compiler, node, delivery);
   if (word.kind === 'plain') return compilePlainWord(compiler, word, node, delivery);
-  return compileSlicedWord(compiler, word, node, delivery);
+  if (word.kind === 'sliced') return compileSlicedWord(compiler, word, node, delivery);
+  return withNoDetails(compiler, compileScalarWord(compiler, word, node), node, delivery);
+}
+
+function compileCall(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
+  const user = compiler.workspace.functions?.get(node.name);
+  const arity = builtInArity(node.name);
+  const paramCount = user?.definition.params.length ?? 0;
+  const problem = user
+    ? countProblem(node, paramCount, paramCount)
+    : arity && (usageProblem(node, arity) ?? miscountedSeries(compiler, node));
+  if (problem) return failing(() => problem, placeOf(compiler, node));
+  if (user) return withNoDetails(compiler, compileUserCall(compiler, user, node), node, delivery);
+  return arity ? compileBuiltInCall(compiler, node, delivery) : unknownName(compiler, node);
 }
 
 function compileMember(compiler: Compiler, node: MemberNode): Operand {

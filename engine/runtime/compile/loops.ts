@@ -4,9 +4,9 @@ import type { CallNode, Node } from '../../syntax/tree';
 import { findUserOf } from '../functions';
 import { dropGuard, isExcused, raiseGuard } from '../machine/guards';
 import { insist, placed } from '../machine/machine';
+import { closure, constant, read, type Operand } from '../machine/operand';
 import { findDefinition } from '../workspace';
 import { placeOf, type Compiler } from './compiler';
-import { closure, constant, read, type Operand } from '../machine/operand';
 import { assignStep, compileBlock, linkSteps, liveCell, type Block } from './steps';
 
 // What series, sequences and the sampling methods share: a term that is evaluated for many values of an index.

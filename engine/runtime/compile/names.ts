@@ -3,9 +3,9 @@ import { Refusal } from '../../core/refusal';
 import { nearMatch } from '../../syntax/names';
 import type { CallNode, MemberNode, NameNode } from '../../syntax/tree';
 import { hintForUnknown } from '../hints';
+import { constant, failing, type Operand } from '../machine/operand';
 import { findDefinition } from '../workspace';
 import { findBinding, placeOf, type Compiler } from './compiler';
-import { constant, failing, type Operand } from '../machine/operand';
 
 // No statement can change a definition while it runs, so every stored value compiles to a constant.
 

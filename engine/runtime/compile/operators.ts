@@ -1,4 +1,4 @@
-import { applyCellwise, OPERATOR_STRETCH } from '../../builtins/cellwise';
+import { applyCellwise, OPERATOR_STRETCH, WORD_STRETCH } from '../../builtins/cellwise';
 import { mapUnary, type UnaryRule } from '../../builtins/mapping';
 import {
   applyOperator,
@@ -11,12 +11,13 @@ import type { Environment } from '../../core/settings';
 import type { Scalar, Value } from '../../core/value';
 import type { BinarySymbol, ChainNode, Node, PowerNode, UnaryNode } from '../../syntax/tree';
 import { insist, placed } from '../machine/machine';
+import { closure, QUICK_COST, type Operand } from '../machine/operand';
+import { binaryClosure } from './binary-closure';
 import { applyToScalar, fold, type FastPath } from './closures';
 import { placeOf, type Compiler } from './compiler';
-import { binaryClosure } from './binary-closure';
 import { byMeaning, scaled } from './fast-paths';
-import { closure, QUICK_COST, type Operand } from '../machine/operand';
-import { hold, perform } from './steps';
+import { hold } from './steps';
+import { perform } from './tasks';
 
 const DEGREES_IN_EXPONENT = 'An exponential takes radians, but in degree mode ° leaves the angle in degrees';
 
@@ -64,9 +65,15 @@ export function applyBinary(
   return onScalars(compiler, symbol, a, b, { start, end });
 }
 
-function mapOverCells(compiler: Compiler, operand: Operand, node: Span, rule: UnaryRule): Operand {
+function mapOverCells(
+  compiler: Compiler,
+  operand: Operand,
+  node: Span,
+  rule: UnaryRule,
+  stretch: number,
+): Operand {
   const map = (args: readonly Value[]): Value => mapUnary(args[0], rule, compiler.machine);
-  return perform(compiler, [operand], node, false, (args) => applyCellwise(map, args, OPERATOR_STRETCH));
+  return perform(compiler, [operand], node, false, (args) => applyCellwise(map, args, stretch));
 }
 
 /** Applies a function of one number to an operand, or to each of its cells. */
@@ -79,7 +86,7 @@ export function applyUnary(
 ): Operand {
   return operand.scalar
     ? applyToScalar(compiler, operand, node, rule, fastPath)
-    : mapOverCells(compiler, operand, node, rule);
+    : mapOverCells(compiler, operand, node, rule, fastPath ? OPERATOR_STRETCH : WORD_STRETCH);
 }
 
 const negated: FastPath = (operand, meaning) => scaled(operand, -1, meaning);

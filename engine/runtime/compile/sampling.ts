@@ -4,10 +4,10 @@ import type { Answer } from '../../core/value';
 import type { Sampler } from '../../core/work';
 import { withoutBrackets, type CallNode, type Node } from '../../syntax/tree';
 import { insist, type Step } from '../machine/machine';
+import { costOf, failing, read, readInto, type Operand } from '../machine/operand';
 import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
 import { compileSample, compileTerm } from './loops';
-import { costOf, failing, read, readInto, type Operand } from '../machine/operand';
 import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
 
 /** What a method does between two samples. */

@@ -8,13 +8,15 @@ import { createSeries } from '../../numerics/series/accumulators';
 import { mentionsOf } from '../../syntax/mentions';
 import type { CallNode } from '../../syntax/tree';
 import type { Machine } from '../machine/machine';
+import { closure, failing, read, type Cell, type Operand } from '../machine/operand';
+import { SERIES_ARGUMENTS } from '../vocabulary';
 import { applyToScalar } from './closures';
 import { findBinding, placeOf, type Compiler } from './compiler';
 import { compileCountedLoop, type Collector, type Pass } from './counted-loop';
 import type { Delivery } from './details';
 import { compileSample } from './loops';
-import { closure, failing, read, type Cell, type Operand } from '../machine/operand';
-import { hold, perform } from './steps';
+import { hold } from './steps';
+import { perform } from './tasks';
 
 interface SeriesPass extends Pass {
   readonly infinite: boolean;
@@ -24,18 +26,32 @@ interface SeriesPass extends Pass {
   readonly warningsBefore: number;
 }
 
+function termMentions(node: CallNode, name: string): boolean {
+  return mentionsOf(node.operands[0], []).uses.some((use) => use.name === name);
+}
+
 /** `sum(a, b, c, d)` could be four values, or a series whose term doesn't use its index. */
 function isAmbiguous(compiler: Compiler, node: CallNode): boolean {
   const index = node.binds as string;
   const hasValue =
     findBinding(compiler, index) || (index !== 'i' && compiler.workspace.kindOf(index) === 'value');
-  return Boolean(hasValue) && !mentionsOf(node.operands[0], []).uses.some((use) => use.name === index);
+  return Boolean(hasValue) && !termMentions(node, index);
 }
 
 function ambiguity({ name, binds }: CallNode): Refusal {
   return new Refusal('usage', `This ${name} could be of four values or over the index '${binds}'`, {
     hint: `For four values write ${name}([a, b, c, d]); for a series, use an index that isn't defined.`,
   });
+}
+
+/** For `sum(k^2, k, 1)`, where "Unknown name 'k'" wouldn't name the cause. */
+export function miscountedSeries(compiler: Compiler, node: CallNode): Refusal | undefined {
+  const [, index] = node.operands;
+  if (node.binds || (node.name !== 'sum' && node.name !== 'prod') || index?.kind !== 'name') return undefined;
+  if (findBinding(compiler, index.name) || compiler.workspace.kindOf(index.name)) return undefined;
+  if (!termMentions(node, index.name)) return undefined;
+  const kind = node.open && node.operands.length < SERIES_ARGUMENTS ? 'unfinished' : 'usage';
+  return new Refusal(kind, `A series takes 4 arguments: ${node.name}(term, ${index.name}, from, to)`);
 }
 
 /** Keeps a running total of terms that may be lists or matrices, and passes on only those that are numbers. */

@@ -1,23 +1,16 @@
-import { cellCount } from '../../builtins/cellwise';
 import type { Span } from '../../core/refusal';
-import type { Value } from '../../core/value';
-import type { Work } from '../../core/work';
 import type { Node } from '../../syntax/tree';
-import { awaitWork, isWork, placed, type Machine, type Step } from '../machine/machine';
-import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
-import { cell, closure, costOf, QUICK_COST, readInto, type Cell, type Operand } from '../machine/operand';
+import { placed, type Machine, type Step } from '../machine/machine';
+import { cell, costOf, QUICK_COST, type Cell, type Operand } from '../machine/operand';
+import type { Compiler, HandOver, Link } from './compiler';
 
-// The plain kinds of step. Branches, loops and calls have files of their own.
+// How steps are put together. Tasks, branches, loops and calls have files of their own.
 
 /** An expression compiled apart, so that it can be skipped or repeated. With no links, it is quick. */
 export interface Block {
   readonly links: readonly Link[];
   readonly result: Operand;
 }
-
-export type Task = (args: readonly Value[]) => Value | Work<Value>;
-
-const TASK_COST = 16;
 
 export function compileBlock(compiler: Compiler, build: () => Operand): Block {
   const { links: outerLinks, live } = compiler;
@@ -69,7 +62,7 @@ export function hold(compiler: Compiler, operand: Operand): Operand {
 }
 
 /** Holds the operands if together they cost more than one closure may. */
-export function affordable(compiler: Compiler, operands: readonly Operand[]): readonly Operand[] {
+function affordable(compiler: Compiler, operands: readonly Operand[]): readonly Operand[] {
   return costOf(operands) > QUICK_COST ? operands.map((operand) => hold(compiler, operand)) : operands;
 }
 
@@ -78,67 +71,6 @@ export function compileAll(compiler: Compiler, nodes: readonly Node[]): readonly
   const operands: Operand[] = [];
   for (let at = 0; at < nodes.length; at++) operands.push(compiler.compile(compiler, nodes[at]));
   return affordable(compiler, operands);
-}
-
-function areSame(a: readonly Value[], b: readonly Value[]): boolean {
-  for (let at = 0; at < a.length; at++) if (a[at] !== b[at]) return false;
-  return true;
-}
-
-/** Reads a cell and empties it, so that a long chain of list operations doesn't keep every list that it makes. */
-function taking(source: Operand): Operand {
-  const take = (): Value => {
-    const value = source.v;
-    source.v = 0;
-    return value;
-  };
-  return closure(take, source.scalar, 1);
-}
-
-/**
- * A step for a task that may take long: whatever touches a list. Where the step is repeated it keeps its last
- * result, so that the `mean(v)` of `sum((v[k] - mean(v))^2, k, 1, len(v))` is worked out once.
- */
-export function perform(
-  compiler: Compiler,
-  operands: readonly Operand[],
-  node: Span,
-  scalar: boolean,
-  task: Task,
-): Operand {
-  const { machine, repeats } = compiler;
-  const place = placeOf(compiler, node);
-  const cost = costOf(operands) + TASK_COST;
-  const target = liveCell(compiler, scalar);
-  let kept: { args: readonly Value[]; value: Value; size: number } | undefined;
-
-  const finish = (args: readonly Value[], value: Value, next: Step): Step => {
-    target.v = value;
-    if (!repeats) return next;
-    let size = cellCount(value);
-    for (let at = 0; at < args.length; at++) if (!operands[at].constant) size += cellCount(args[at]);
-    const room = machine.keepRoom + (kept?.size ?? 0);
-    kept = size <= room ? { args, value, size } : undefined;
-    machine.keepRoom = kept ? room - size : room;
-    return next;
-  };
-
-  compiler.links.push((next) => () => {
-    machine.fuel -= cost;
-    const args = readInto([], operands);
-    if (kept && areSame(args, kept.args)) {
-      target.v = kept.value;
-      return next;
-    }
-    try {
-      const result = task(args);
-      if (!isWork(result)) return finish(args, result, next);
-      return awaitWork(machine, result, place, (value) => finish(args, value, next));
-    } catch (error) {
-      throw placed(error, place);
-    }
-  });
-  return scalar ? target : taking(target);
 }
 
 /** A step whose refusals are marked at a place in the line. */

@@ -5,13 +5,14 @@ import type { PlainWord, ScalarWord, SlicedWord } from '../../builtins/word';
 import type { Answer, Value } from '../../core/value';
 import type { Work } from '../../core/work';
 import type { CallNode } from '../../syntax/tree';
+import { allAre, type Operand } from '../machine/operand';
 import { applyQuickly, runEachTime, type QuickRule } from './closures';
 import type { Compiler } from './compiler';
 import { VALUE_ONLY, type Delivery } from './details';
 import { natively } from './fast-paths';
-import { allAre, type Operand } from '../machine/operand';
 import { applyUnary, compileExponent } from './operators';
-import { compileAll, perform } from './steps';
+import { compileAll } from './steps';
+import { perform } from './tasks';
 
 function ruleOf(word: ScalarWord): UnaryRule {
   return (z, env) => {
