@@ -15,6 +15,8 @@ import { useCalculatorLayout } from './use-calculator-layout';
 /** A longer answer is read as running text, not as a figure, so it starts from a smaller size. */
 const LONGEST_FIGURE = 60;
 const RUNNING_TEXT_SHARE = 0.65;
+/** Too many digits to be read on one line, so they wrap. */
+const LONG_BINARY = /0b[01]{28}/;
 
 interface AnswerProps {
   readonly success: Success;
@@ -57,14 +59,20 @@ export function Answer({ success, isStale, width }: AnswerProps): ReactNode {
   const isFigure = value !== undefined && text.length <= LONGEST_FIGURE;
   return (
     <Touchable aria-label={`Copy ${text}`} onPress={copy} style={[styles.centered, isStale && styles.stale]}>
-      <FittedText
-        grouped
-        size={isFigure ? answerSize : answerSize * RUNNING_TEXT_SHARE}
-        width={width}
-        style={[styles.figure, { color: display.text }]}
-      >
-        {text}
-      </FittedText>
+      {LONG_BINARY.test(text) ? (
+        <DisplayText variant="figure" ink="text" style={styles.figure}>
+          {text}
+        </DisplayText>
+      ) : (
+        <FittedText
+          grouped
+          size={isFigure ? answerSize : answerSize * RUNNING_TEXT_SHARE}
+          width={width}
+          style={[styles.figure, { color: display.text }]}
+        >
+          {text}
+        </FittedText>
+      )}
     </Touchable>
   );
 }

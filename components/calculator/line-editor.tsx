@@ -7,10 +7,10 @@ import { TOUCH_SIZE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { useLine } from '@/stores/line';
 
-import { useBrowserEditor } from './use-browser-editor';
 import { useCalculatorLayout } from './use-calculator-layout';
 import { useEnter } from './use-enter';
 import { useLineInput } from './use-line-input';
+import { usePlatformEditor } from './use-platform-editor';
 
 const LEADING = 1.3;
 /** A line longer than this is set smaller, so that more of it stays in view. */
@@ -26,7 +26,7 @@ export function LineEditor({ withSystemKeyboard }: { readonly withSystemKeyboard
   const input = useLineInput();
   const enter = useEnter();
   const isInFront = useIsFocused();
-  useBrowserEditor(editor, enter);
+  usePlatformEditor(editor, enter);
 
   // Focus shows the caret and lets a hardware keyboard type, which it must not do from another screen.
   useEffect(() => {

@@ -22,7 +22,7 @@ function detailText(value: Value, format: NumberFormat): string {
   return formatValue(value.slice(0, LONGEST_SHORT_LIST), format).replace(/]$/, ', …]');
 }
 
-/** What goes under a result: warnings and details, or an error's place and what to try. */
+/** What goes with a result: warnings and details, or an error's place and what to try. */
 export function ResultNotes({ stage, line = '', outcome }: Reading): ReactNode {
   if (!outcome) return null;
   if (outcome.ok) {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
@@ -15,6 +15,9 @@ import { Flagged, ResultNotes } from './result-notes';
 import { useCalculatorLayout } from './use-calculator-layout';
 import type { Reading } from './use-reading';
 
+/** Under an answer longer than this, a warning would be out of sight. */
+const LONG_ANSWER = 100;
+
 function spoken(outcome: Outcome): string {
   return outcome.ok ? [answerText(outcome), ...outcome.warnings].join('. ') : outcome.error.message;
 }
@@ -25,18 +28,25 @@ export const ResultView = memo(function ResultView(reading: Reading): ReactNode 
   const { answerSize } = useCalculatorLayout();
   const [width, measure] = useWidth();
   const { stage, outcome } = reading;
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [outcome]);
+  const notesComeFirst = outcome?.ok && outcome.text.length > LONG_ANSWER;
   const isWorthSaying = stage === 'entered' || (stage === 'preview' && outcome?.ok);
   useAnnouncement(outcome && isWorthSaying ? spoken(outcome) : undefined);
   const fontSize = answerSize * textScale;
   const minHeight = Math.ceil(fontSize * TYPE_SCALE.answer.leading);
   return (
     <ScrollView
+      ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="always"
       alwaysBounceVertical={false}
       persistentScrollbar
       contentContainerStyle={[styles.content, { minHeight }]}
     >
+      {notesComeFirst && <ResultNotes {...reading} />}
       <View
         role="status"
         aria-label="Result"
@@ -51,7 +61,7 @@ export const ResultView = memo(function ResultView(reading: Reading): ReactNode 
           0
         </DisplayText>
       )}
-      <ResultNotes {...reading} />
+      {!notesComeFirst && <ResultNotes {...reading} />}
     </ScrollView>
   );
 });

@@ -78,9 +78,9 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  input: { flexShrink: 1 },
+  input: { maxWidth: '100%' },
   fill: { flex: 1 },
-  result: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  result: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right' },
   failed: {
     marginTop: SPACE.xs,
     borderRadius: CORNER.lg,

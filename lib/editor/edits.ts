@@ -9,6 +9,7 @@ export interface Line {
 }
 
 const BUILT_INS = new Set(WORD_REFERENCE.map((entry) => entry.word));
+const STATEMENTS = /[;\n#]|^\w+(\([\w ,]*\))? *=(?!=)/;
 const SURROGATE_PAIR = /^[\uD800-\uDBFF][\uDC00-\uDFFF]$/;
 
 export function lineOf(text: string, caret: number = text.length): Line {
@@ -27,12 +28,18 @@ function insertText({ text, selection }: Line, head: string, tail: string = ''):
 }
 
 /** Inserts text that must not fuse with its neighbours: 2, e, +, 3 would otherwise read as 2000. */
-export function insertApart(line: Line, head: string, tail: string = ''): Line {
+function insertApart(line: Line, head: string, tail: string = ''): Line {
   const before = beforeCaret(line);
   const afterName = /[A-Za-z_]\w*$/.test(before) && /^\w/.test(head);
   const afterNumber = /[\d.]$/.test(before) && /^([\d.]|e(?![a-z]))/i.test(head);
   const beforeName = /\w$/.test(head + tail) && /\w/.test(line.text.charAt(line.selection.end));
   return insertText(line, (afterName || afterNumber ? ' ' : '') + head, tail + (beforeName ? ' ' : ''));
+}
+
+/** Inserts a piece of a line at the caret, but a definition or a program after the rest, as lines of its own. */
+export function insertSnippet(line: Line, snippet: string): Line {
+  const standsAlone = line.text.trim() !== '' && STATEMENTS.test(snippet);
+  return standsAlone ? lineOf(`${line.text.trimEnd()}\n${snippet}`) : insertApart(line, snippet);
 }
 
 /** Whatever is selected becomes the argument. */

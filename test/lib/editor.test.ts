@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { CARET_KEYS, KEYPADS, type EditAction } from '@/constants/keypads';
 import type { Definition } from '@/engine';
 import { applyCompletion, completionsAt } from '@/lib/editor/completion';
-import { applyEdit, insertApart, insertWord, lineOf, type Line } from '@/lib/editor/edits';
+import { applyEdit, insertSnippet, insertWord, lineOf, type Line } from '@/lib/editor/edits';
 import { errorPlace } from '@/lib/editor/error-place';
 import { signatureAt } from '@/lib/editor/signature';
 import { buildVocabulary } from '@/lib/editor/vocabulary';
@@ -100,8 +100,11 @@ describe('inserting', () => {
     ['5|', '2+3', '5 2+3|'],
     ['a|b', 'c', 'a c| b'],
     ['1+|', '2', '1+2|'],
+    ['not |', 'a == 3', 'not a == 3|'],
+    ['sin(1|)', 'f(x) = 2x', 'sin(1)\nf(x) = 2x|'],
+    ['|', 'a = 1; a', 'a = 1; a|'],
   ])('into %s, %s fuses with no neighbour', (before, text, after) => {
-    expect(write(insertApart(read(before), text))).toBe(after);
+    expect(write(insertSnippet(read(before), text))).toBe(after);
   });
 
   it.each([

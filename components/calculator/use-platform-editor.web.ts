@@ -39,13 +39,14 @@ function reportCaret({ target }: Event): void {
 
 function fitToText(area: HTMLTextAreaElement): void {
   const { scrollTop } = area;
-  area.style.height = '0';
+  // Only text that fits can have become shorter than the area.
+  if (area.scrollHeight <= area.clientHeight) area.style.height = '0';
   area.style.height = `${area.scrollHeight}px`;
   area.scrollTop = area.selectionEnd === area.value.length ? area.scrollHeight : scrollTop;
 }
 
 /** What a browser's text area lacks: growing with its text, and the calculator's keyboard commands. */
-export function useBrowserEditor(editorRef: RefObject<TextInput | null>, enter: () => void): void {
+export function usePlatformEditor(editorRef: RefObject<TextInput | null>, enter: () => void): void {
   useLayoutEffect(() => {
     // A screen that another one covers has no size to measure.
     if (editorRef.current instanceof HTMLTextAreaElement && editorRef.current.offsetParent)
