@@ -13,7 +13,7 @@ import { CellInput } from './cell-input';
 const GAP = 6;
 const CHARACTER_WIDTH = 10;
 /** A column is as wide as its longest text, within these many characters. */
-const [NARROWEST, WIDEST] = [3, 16];
+const [NARROWEST, WIDEST] = [3, 24];
 /** A larger grid has its rows and columns numbered. */
 const SEEN_AT_A_GLANCE = 4;
 

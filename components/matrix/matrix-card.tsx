@@ -70,7 +70,7 @@ export function MatrixCard({ side, errors }: MatrixCardProps): ReactNode {
       <View>
         <GridEditor side={side} grid={grid} faultyPlace={fault.place} />
         <View ref={message} collapsable={false}>
-          <FieldMessage error={error} hint="Cells take formulas such as 1/3 or 2+i. An empty one is 0." />
+          <FieldMessage error={error} hint="Formulas work: 1/3, 2+i. Empty cells are 0." />
         </View>
       </View>
       <BoxActions

@@ -13,20 +13,12 @@ interface MatrixGridProps {
   /** For a ground other than a card. */
   readonly color?: string;
   readonly variant?: TextVariant;
-  /** In place of the setting. */
-  readonly digits?: number;
   /** The cells already written, row by row, as for a display form. */
   readonly cellTexts?: readonly string[];
 }
 
 /** A matrix between brackets. A wide one scrolls sideways. */
-export function MatrixGrid({
-  matrix,
-  color,
-  variant = 'title',
-  digits,
-  cellTexts,
-}: MatrixGridProps): ReactNode {
+export function MatrixGrid({ matrix, color, variant = 'title', cellTexts }: MatrixGridProps): ReactNode {
   const format = useNumberFormat();
   const { colors, accent } = useTheme();
   const { rows, cols, cells } = matrix;
@@ -39,8 +31,7 @@ export function MatrixGrid({
           <View key={col} style={styles.column}>
             {Array.from({ length: rows }, (_cell, row) => (
               <AppText key={row} variant={variant} numberOfLines={1} style={{ color: color ?? colors.text }}>
-                {cellTexts?.[row * cols + col] ??
-                  formatValue(cells[row * cols + col], { ...format, digits: digits ?? format.digits })}
+                {cellTexts?.[row * cols + col] ?? formatValue(cells[row * cols + col], format)}
               </AppText>
             ))}
           </View>
