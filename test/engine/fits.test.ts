@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { errorOf, successOf, textOf, valueOf } from '../support/engine';
 import { expectNumbers, literal } from '../support/matrices';
