@@ -54,7 +54,10 @@ export function termsLine({ term, start }: SeriesRequest, termsUsed: number): st
   });
 }
 
-/** The running results for as long as they are real, without the long level stretch after they have settled. */
+/**
+ * The running results for as long as they are real, without the long level stretch after they have
+ * settled.
+ */
 export function partialResults(
   { operation, start, infinite }: SeriesRequest,
   terms: readonly number[],

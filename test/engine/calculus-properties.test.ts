@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { missOf } from '../support/calculus';
 import { DERIVATIVES, EQUATIONS, INTEGRALS, SERIES } from '../support/calculus-families';

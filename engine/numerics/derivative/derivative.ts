@@ -27,7 +27,10 @@ function jumps(x: number, f: number, steps: readonly Step[]): boolean {
   return last.rise > ROUNDING * (Math.abs(f) + nearby) && !shrinks(steps, last, ({ rise }) => rise);
 }
 
-/** The run's best slope. How far narrower steps stray from it shows the rounding inside f, if that is all it is. */
+/**
+ * The run's best slope. How far narrower steps stray from it shows the rounding inside f, if that is
+ * all it is.
+ */
 function estimateFrom({ best }: Run, x: number, steps: readonly Step[]): Estimate | undefined {
   const narrower = steps.slice(steps.indexOf(best));
   const rounding = Math.max(...narrower.map(({ slope, h }) => Math.abs(slope - best.slope) * h || 0));

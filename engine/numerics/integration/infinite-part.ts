@@ -7,7 +7,10 @@ import { climb, sizesOf, standsOut } from './peaks';
 const FADED = 1e-16;
 const MOST_PEAKS = 6;
 
-/** Distances 10^−decades…10^decades to probe an infinite part at; each sweep is for when the last saw only 0. */
+/**
+ * Distances 10^−decades…10^decades to probe an infinite part at; each sweep is for when the last saw
+ * only 0.
+ */
 export const SWEEPS = [
   { decades: 36, perDecade: 2 },
   { decades: 9, perDecade: 8 },

@@ -16,7 +16,10 @@ function fallsAway(sizes: readonly number[], top: number, side: number): boolean
   return false;
 }
 
-/** Whether a sample towers over the valleys on both sides, as on the skirt of a peak that the samples straddle. */
+/**
+ * Whether a sample towers over the valleys on both sides, as on the skirt of a peak that the samples
+ * straddle.
+ */
 export function standsOut(sizes: readonly number[], at: number): boolean {
   return sizes[at] > sizes[at + 1] && fallsAway(sizes, at, -1) && fallsAway(sizes, at, 1);
 }

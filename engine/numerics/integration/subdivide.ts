@@ -17,7 +17,10 @@ export function canSubdivide({ start, end, approach }: Panel): boolean {
   return wide && (approach?.stale ?? 0) < MOST_STALE_HALVINGS;
 }
 
-/** The middle by exponent, where the ends differ by more than a ratio: `1/x^2` over 1…1e30 takes 100 halvings. */
+/**
+ * The middle by exponent, where the ends differ by more than a ratio: `1/x^2` over 1…1e30 takes 100
+ * halvings.
+ */
 function* geometricMiddle({ axis, start, end }: Panel, leastRatio: number): Sampler<Sample | undefined> {
   const ratio = end.t / start.t;
   const isWide = ratio > 0 && ratio < Infinity && Math.max(ratio, 1 / ratio) > leastRatio;

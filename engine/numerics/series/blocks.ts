@@ -46,7 +46,10 @@ function smoothedLimit(blocks: readonly Block[], tolerance: number): Scalar | un
   return modulus(subtractScalars(last, before)) <= tolerance ? last : undefined;
 }
 
-/** The totals of 1 − 1 + 1 − … are all 0, and those of `(-1)^k*(1/k + 1e-6)` settle too. Their terms don't vanish. */
+/**
+ * The totals of 1 − 1 + 1 − … are all 0, and those of `(-1)^k*(1/k + 1e-6)` settle too. Their terms
+ * don't vanish.
+ */
 function tendToZero(peaks: readonly number[]): boolean {
   const limit = isSettling(peaks) && extrapolate(peaks);
   return limit ? Math.abs(limit.value) <= peaks[peaks.length - 1] / 1000 : false;

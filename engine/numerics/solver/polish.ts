@@ -57,7 +57,7 @@ export function* polish(
   const blur = Math.max(flanks[0].blur, flanks[1].blur, sharp);
   const root = blur > sharp ? yield* centred(found, flanks, problem) : found;
 
-  const x = shortDecimalNear(root.x, blur / 4);
+  const x = shortDecimalNear(root.x, Math.min(blur / 4, errorOf(flanks) + sharp));
   if (x !== undefined && x === confine(x, problem)) {
     const short = { x, f: yield x };
     if (Number.isNaN(short.f)) return undefined;
