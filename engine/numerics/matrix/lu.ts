@@ -26,21 +26,9 @@ export function pivotRow(rows: readonly Vector[], col: number, from: number): nu
   return best;
 }
 
-/** The hottest loop of all, so for real rows it makes no calls. */
-function eliminateRealBelow(rows: readonly Vector[], step: number): void {
-  const pivot = rows[step].re;
-  const size = rows.length;
-  for (let row = step + 1; row < size; row++) {
-    const target = rows[row].re;
-    const factor = (target[step] /= pivot[step]);
-    for (let col = step + 1; col < size; col++) target[col] -= factor * pivot[col];
-  }
-}
-
 /** Clears the column under a diagonal entry, leaving the multipliers in its place. */
 export function eliminateBelow(rows: readonly Vector[], step: number): void {
   const pivot = rows[step];
-  if (!pivot.im) return eliminateRealBelow(rows, step);
   for (let row = step + 1, end = rows.length; row < end; row++) {
     const target = rows[row];
     subtractMultiple(target, pivot, divideEntry(target, pivot, step), step + 1);

@@ -1,8 +1,8 @@
 import { complex, imaginaryPart, realPart, type List, type Matrix, type Scalar } from '../../core/value';
 
 /**
- * A row or column that a method may change in place. Real ones have no `im`, and only the innermost
- * loops tell the two apart, so each method is written once and real matrices pay nothing for it.
+ * A row or column that a method may change in place. Real ones have no `im`, and only the loops in this
+ * file tell the two apart, so each method is written once and real matrices pay nothing for it.
  * Vectors that meet in one loop are all real or all complex.
  */
 export interface Vector {
