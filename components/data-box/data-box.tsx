@@ -1,25 +1,20 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { TextField } from '@/components/ui/text-field';
 import { SPACE, TYPEFACE } from '@/constants/theme';
 import { useSliced } from '@/hooks/use-sliced';
 import { themedStyles } from '@/hooks/use-theme';
 import { readOnce } from '@/lib/paste/recent';
 import type { ListBox } from '@/lib/paste/shapes';
+import { rowNamedIn } from '@/lib/paste/unreadable';
 import { writeData } from '@/lib/paste/write-data';
 import { runInSlices } from '@/lib/slices';
 import { showToast } from '@/stores/toast';
 
 import { BoxActions } from './box-actions';
+import { DataField } from './data-field';
 import { ReadingStatus } from './reading-status';
 import { SaveDataDialog } from './save-data-dialog';
-import { useLongPaste } from './use-long-paste';
-
-/** A text field lays out all that it holds on every key, so longer text shows only its start. */
-const LONGEST_SHOWN = 20_000;
-const PREVIEW_LENGTH = 400;
 
 const ADVICE = {
   values: { placeholder: '4.2, 4.4, 4.1', hint: 'Type numbers, or paste a row or column' },
@@ -38,7 +33,7 @@ interface DataBoxProps {
   readonly compact?: boolean;
 }
 
-/** The one field for typed or pasted data, with its saved datasets or matrices. */
+/** The one field for typed or pasted data, with its saved datasets. */
 export function DataBox({
   label,
   box,
@@ -50,14 +45,9 @@ export function DataBox({
 }: DataBoxProps): ReactNode {
   const styles = useStyles();
   const [saving, setSaving] = useState(false);
-  const [unfolded, setUnfolded] = useState(false);
   const { latest, pending } = useSliced(useCallback(() => readOnce(value, box), [value, box]));
   const reading = pending ? undefined : latest;
   const isEmpty = !/\S/.test(value);
-  const isLong = value.length > LONGEST_SHOWN;
-  if (unfolded && !isLong) setUnfolded(false);
-  const folded = isLong && !unfolded;
-  const input = useLongPaste(LONGEST_SHOWN, onChangeText);
 
   const replace = (text: string): void => {
     onChangeText(text);
@@ -68,21 +58,18 @@ export function DataBox({
 
   return (
     <View style={styles.box}>
-      <TextField
-        ref={input}
-        multiline
+      <DataField
         label={label}
-        value={folded ? `${value.slice(0, PREVIEW_LENGTH)}…` : value}
-        readOnly={folded}
-        keyboardType="numbers-and-punctuation"
+        value={value}
         placeholder={placeholder ?? ADVICE[box].placeholder}
         hint={isEmpty ? ADVICE[box].hint : undefined}
         error={error}
+        badRow={reading?.ok === false ? rowNamedIn(reading.error) : undefined}
         onChangeText={onChangeText}
         style={[styles.input, compact && styles.compact]}
-      />
-      {!isEmpty && !error && <ReadingStatus label={label} reading={reading} />}
-      {folded && <Button label="Show all to edit" look="outline" onPress={() => setUnfolded(true)} />}
+      >
+        {!isEmpty && !error && <ReadingStatus label={label} reading={reading} />}
+      </DataField>
       <BoxActions
         label={label}
         box={box}

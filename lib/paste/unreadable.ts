@@ -6,6 +6,12 @@ const LONGEST_QUOTE = 32;
 /** Text that can't be read without guessing. The message is shown to the user as it is. */
 export class Unreadable extends Error {}
 
+/** A message about one row starts with its number. */
+export function rowNamedIn(message: string): number | undefined {
+  const named = /^Row (\d+)/.exec(message);
+  return named ? Number(named[1]) : undefined;
+}
+
 /** Some of the user's text, on one short line, for a message. */
 export function quote(text: string): string {
   const start = text.slice(0, LONGEST_QUOTE).trim().replace(/\t+/g, ', ');

@@ -41,10 +41,15 @@ test('100,000 pairs are too large to save, stay in the box, and are fitted', asy
   await expect(result(page)).toContainText(/3.?x.\+.1/);
 });
 
-test('a long paste from the keyboard goes in at the caret', async ({ page }) => {
+test('a long paste from the keyboard goes in at the caret, and its bad row can be mended', async ({
+  page,
+}) => {
   await openApp(page, '/tools/fit');
   await field(page, 'Data').fill('0\t0\n');
-  await page.evaluate(() => navigator.clipboard.writeText('1\t2\n'.repeat(99_999)));
+  await page.evaluate(() => navigator.clipboard.writeText(`${'1\t2\r\n'.repeat(99_997)}?\t2\r\n1\t2`));
   await field(page, 'Data').press('ControlOrMeta+V');
+  await button(page, 'Edit row 99999').click();
+  for (const key of ['ControlOrMeta+Home', 'Delete', '7', '8']) await field(page, 'Data').press(key);
+  await expect(field(page, 'Data')).toHaveValue('78\t2\n1\t2');
   await expect(status(page)).toContainText('100,000 pairs');
 });
