@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -26,6 +27,13 @@ export function NameDialog({
 }: NameDialogProps): ReactNode {
   const [name, setName] = useState(initialName);
   const [problem, setProblem] = useState<Problem>();
+  const input = useRef<TextInput>(null);
+
+  // A frame late, because a sheet that has just closed hands the focus back to its own button.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, []);
 
   const save = async (): Promise<void> => {
     const refusal = name.trim() === '' ? 'Enter a name' : await onSave(name.trim());
@@ -45,7 +53,7 @@ export function NameDialog({
       }
     >
       <TextField
-        autoFocus
+        ref={input}
         selectTextOnFocus
         label="Name"
         value={name}

@@ -20,6 +20,7 @@ test('pasted columns are saved, renamed, and used by name in the Calculator', as
   await expect(status(page)).toContainText('2 pairs, with decimal commas');
   await button(page, 'Open Data').click();
   await button(page, 'Rename run').click();
+  await expect(field(page, 'Name')).toBeFocused();
   await field(page, 'Name').fill('lab');
   await expectAccessible(page);
   await button(page, 'Save').click();
