@@ -3,7 +3,7 @@ import type { Work } from '../core/work';
 import { cellsOf, checkSameShape, shapedLike } from './mapping';
 
 /** Works on each cell of its arguments by itself, so it can be given them a stretch at a time. */
-export type CellwiseRule = (args: readonly Value[]) => Value;
+type CellwiseRule = (args: readonly Value[]) => Value;
 
 /** How many cells make a stretch: an operator takes a fraction of a microsecond a cell, a word up to 300. */
 export const OPERATOR_STRETCH = 512;

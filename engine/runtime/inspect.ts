@@ -6,7 +6,7 @@ import { failureOf } from './failure';
 import { BUILT_IN_KINDS } from './vocabulary';
 import { createWorkspace } from './workspace';
 
-export interface Inspected {
+interface Inspected {
   readonly ok: true;
   /** Its free names that aren't built-ins, in the order written. */
   readonly names: string[];

@@ -1,7 +1,7 @@
 import type { CallNode, NameNode, Node } from './tree';
 
 /** What an expression refers to, found without evaluating it. */
-export interface Mentions {
+interface Mentions {
   /** Each use of a name that is no parameter or index, in the order written. */
   readonly uses: (NameNode | CallNode)[];
   nodeCount: number;

@@ -17,7 +17,7 @@
  *   primary     = number | name | name "(" [ items ] ")" | "(" expression ")" | "[" [ items ] "]"
  *   items       = expression { "," expression }
  *
- * `statement.ts` reads the first two rules and `conversion.ts` the ones with "to". The end of the text closes
+ * `statement.ts` reads the first two rules and `conversion.ts` those with "to". The end of the text closes
  * any open brackets.
  */
 import { MAX_NESTING } from '../core/limits';

@@ -16,7 +16,7 @@ export interface Vocabulary {
  * What changes the reading of text that stands before it: the `k` of `sum(k(k + 1), k, 1, 9)` and the `to cm`
  * of `5 ft + 3 in to cm`. A first pass notes these, by where that text starts, and a second pass uses them.
  */
-export type Hindsight = { readonly index: string } | 'units';
+type Hindsight = { readonly index: string } | 'units';
 
 /** The state of scanning and parsing one text. */
 export interface Reader {

@@ -6,7 +6,7 @@ type ArithmeticSymbol = '+' | '-' | '+%' | '-%' | '*' | '/' | 'mod' | '^';
 export type BinarySymbol = ArithmeticSymbol | '==' | '!=' | '<' | '<=' | '>' | '>=' | 'and';
 export type UnarySymbol = '-' | '√' | 'not' | '!' | '!!' | '%' | '°';
 
-export interface NumberNode extends Span {
+interface NumberNode extends Span {
   readonly kind: 'number';
   readonly value: number;
 }
@@ -17,12 +17,12 @@ export interface NameNode extends Span {
 }
 
 /** Brackets stay in the tree, because `200 + (10%)` isn't `200 + 10%`. */
-export interface GroupNode extends Span {
+interface GroupNode extends Span {
   readonly kind: 'group';
   readonly operand: Node;
 }
 
-export interface ListNode extends Span {
+interface ListNode extends Span {
   readonly kind: 'list';
   readonly operands: readonly Node[];
 }
@@ -62,7 +62,7 @@ export interface CallNode extends Span {
   readonly open: boolean;
 }
 
-export interface IndexNode extends Span {
+interface IndexNode extends Span {
   readonly kind: 'index';
   /** The list or matrix, then its indices. */
   readonly operands: readonly Node[];
@@ -83,7 +83,7 @@ export interface ConversionNode extends Span {
   readonly target: Unit;
 }
 
-export interface FormNode extends Span {
+interface FormNode extends Span {
   readonly kind: 'form';
   readonly operand: Node;
   readonly form: string;

@@ -23,7 +23,7 @@ export interface Binding {
 }
 
 /** Where the text being compiled comes from, if not from the line. */
-export interface Origin {
+interface Origin {
   readonly user: UserFunction;
   /** The call in the line that the function was inlined at, if it was. */
   readonly place: Span | undefined;

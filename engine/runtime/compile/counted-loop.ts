@@ -24,7 +24,7 @@ export interface Pass {
   done: number;
 }
 
-export interface LoopPlan<State extends Pass> {
+interface LoopPlan<State extends Pass> {
   /** Starts a run, given the arguments after the index. */
   begin(args: readonly Value[]): State;
   term(state: Cell<State>): Operand;

@@ -1,5 +1,4 @@
 import type { Value } from '../../core/value';
-import type { BinarySymbol } from '../../syntax/tree';
 import type { Operand } from '../machine/operand';
 
 // On Hermes a call costs more than the arithmetic in it. So the closures of the commonest operations settle the
@@ -11,7 +10,7 @@ import type { Operand } from '../machine/operand';
 // holds the number itself.
 
 export type Meaning = (x: Value, y: Value) => Value;
-export type UnaryMeaning = (x: Value) => Value;
+type UnaryMeaning = (x: Value) => Value;
 
 /** One operation on `operand`, which the closure around it can do itself and so save a call. */
 interface Inner {
@@ -36,16 +35,16 @@ function asMultiple(operand: Operand): Multiple {
 /** a ± b. The margin is positive and finite where no leading digit cancels and nothing overflows. */
 export function sum(a: Operand, sign: number, b: Operand, meaning: Meaning): Closure {
   const { operand, factor, meaning: multiply } = asMultiple(b);
-  const signedFactor = sign * factor;
+  // This subtracts the opposite, because `+` would join a complex number's object as text.
+  const opposite = -sign * factor;
   const runA = a.run;
   const runB = operand.run;
   return () => {
     const x = (runA ? runA() : a.v) as number;
     const y = (runB ? runB() : operand.v) as number;
-    const left = +x;
-    const right = signedFactor * y;
-    const r = left + right;
-    const margin = r * r + left * right;
+    const taken = opposite * y;
+    const r = x - taken;
+    const margin = r * r - x * taken;
     return margin > 0 && margin < 1e308 ? r : meaning(x, multiply(y));
   };
 }

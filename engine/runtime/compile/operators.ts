@@ -48,7 +48,7 @@ function onAnyValues(compiler: Compiler, symbol: BinarySymbol, a: Operand, b: Op
 }
 
 /** A constant where both sides are, a closure where both are one number, and otherwise a step. */
-export function applyBinary(
+function applyBinary(
   compiler: Compiler,
   symbol: BinarySymbol,
   a: Operand,

@@ -19,7 +19,7 @@ export interface Procedure {
   readonly memo: Memo | undefined;
 }
 
-export interface CallSite {
+interface CallSite {
   /** The caller's cells that the call could overwrite. */
   readonly live: Cell | undefined;
   readonly target: Cell<Value>;

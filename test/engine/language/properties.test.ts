@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { inspectExpression, RESERVED_WORDS, valueToText, type Outcome } from '@/engine';
 import { outcomeOf, successOf } from '@/test/support/engine';
@@ -93,6 +93,25 @@ test('any text gives a value or a refusal that is marked inside it', async () =>
       expect(0 <= span!.start && span!.start <= span!.end && span!.end <= line.length).toBe(true);
     }),
     { seed: SEED, numRuns: 4000 },
+  );
+});
+
+test('no expression overruns its time, however often it is repeated', async () => {
+  const definitions = [
+    { kind: 'dataset', name: 'v', values: Array.from({ length: 1e5 }, (_, n) => n % 997) },
+  ] as const;
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(anyCall, formulas(fc.constantFrom('v', 'x', 'k', '2'))), async (term) => {
+      const start = Date.now();
+      const outcome = await outcomeOf(`sum(sum(${term}, x, 1, 1e6), k, 1, 1e6)`, {
+        definitions,
+        timeoutMs: 5,
+      });
+      expect(outcome.ok).toBe(false);
+      // Left to run, any of these would take hours; the margin is for a busy machine.
+      expect(Date.now() - start).toBeLessThan(2000);
+    }),
+    { seed: SEED, numRuns: 200 },
   );
 });
 
