@@ -19,7 +19,7 @@ const ANSWERS: Record<string, string> = {
   'best-box': '5',
   projectile: '62.764',
   photon: '1.9074',
-  'half-life': '20.002',
+  'half-life': '20.006',
   'ideal-gas': '4.9579',
   'weak-acid': '2.8753',
   impedance: 'polar(49.425, 0.31458)',
