@@ -39,5 +39,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
-  code: { flexGrow: 1, flexShrink: 1, padding: SPACE.xs },
+  code: { flexGrow: 1, flexShrink: 1, minWidth: 0, padding: SPACE.xs },
 }));
