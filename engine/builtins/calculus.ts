@@ -3,15 +3,13 @@ import type { Environment } from '../core/settings';
 import { isList, type Answer, type Value } from '../core/value';
 import type { Sampler } from '../core/work';
 import { derivative } from '../numerics/derivative/derivative';
+import { warnOfDoubt } from '../numerics/doubt';
 import { integrate } from '../numerics/integration/integrate';
-import type { Estimate } from '../numerics/series/extrapolation';
 import { findRoot } from '../numerics/solver/solve';
 import { finiteArgument, realArgument } from './arguments';
 import type { Word } from './word';
 
 const DEFAULT_TOLERANCE = 1e-10;
-/** A relative error above this reaches the digits that are shown by default. */
-const VISIBLE_ERROR = 1e-9;
 
 function boundArgument(value: Value, what: string): number {
   const bound = realArgument(value, what);
@@ -28,20 +26,15 @@ function bracketArgument(args: readonly Value[]): [number, number] {
   return a < b ? [a, b] : [b, a];
 }
 
-/** Says so where an error reaches digits that would be shown as if they were right. */
-function warnOfDoubt(what: string, { value, error }: Estimate, allowed: number, env: Environment): void {
-  if (value === 0 || error <= allowed * Math.abs(value)) return;
-  const digits = Math.max(Math.floor(Math.log10(Math.abs(value) / error)), 1);
-  env.warn(`${what} is certain to only about ${digits} ${digits === 1 ? 'digit' : 'digits'}`);
-}
-
 function* solveWord([start, ...bracket]: readonly Value[], env: Environment): Sampler<Answer> {
   const guess = finiteArgument(start, 'The guess');
   const [lower, upper] = bracketArgument(bracket);
   if (guess < lower || guess > upper) throw new Refusal('domain', 'The guess must lie inside the bracket');
   const { x, f, error, iterations } = yield* findRoot(guess, lower, upper);
-  warnOfDoubt('The root', { value: x, error }, VISIBLE_ERROR, env);
-  return { value: x, details: { iterations, residual: Math.abs(f) } };
+  warnOfDoubt('The root', { value: x, error }, env);
+  const details = { iterations, residual: Math.abs(f) };
+  // The Graph screen rounds a root by its `error`, which isn't enumerable, so nothing lists it.
+  return { value: x, details: Object.defineProperty(details, 'error', { value: error }) };
 }
 
 function* integrateWord(args: readonly Value[], env: Environment): Sampler<Answer> {
@@ -52,13 +45,13 @@ function* integrateWord(args: readonly Value[], env: Environment): Sampler<Answe
     throw new Refusal('domain', 'The tolerance must be above 0 and below 1');
   if (from === to) return { value: 0, details: { error: 0, evaluations: 0 } };
   const { value, error, evaluations } = yield* integrate(Math.min(from, to), Math.max(from, to), tolerance);
-  warnOfDoubt('The integral', { value, error }, Math.max(tolerance, VISIBLE_ERROR), env);
+  warnOfDoubt('The integral', { value, error }, env, tolerance);
   return { value: from < to ? value : 0 - value, details: { error, evaluations } };
 }
 
 function* diffWord([at]: readonly Value[], env: Environment): Sampler<Answer> {
   const slope = yield* derivative(finiteArgument(at, 'The point'));
-  warnOfDoubt('The derivative', slope, VISIBLE_ERROR, env);
+  warnOfDoubt('The derivative', slope, env);
   return { value: slope.value };
 }
 

@@ -3,12 +3,12 @@ import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { isList, isMatrix, type Answer, type List, type Value } from '../core/value';
 import type { Work } from '../core/work';
-import { inBlocks } from '../numerics/fit/blocks';
 import { polynomialOf } from '../numerics/fit/horner';
 import { fitLogModel, type LogModel } from '../numerics/fit/log-fit';
 import { fitPolynomial, type Fit } from '../numerics/fit/polynomial-fit';
 import { polynomialRoots } from '../numerics/fit/roots';
 import { requireFinite } from '../numerics/matrix/checks';
+import { inStrides } from '../numerics/statistics/strides';
 import { dataArgument, listArgument, wholeArgument } from './arguments';
 import { checked } from './arithmetic/warnings';
 import type { SlicedWord, Word } from './word';
@@ -74,9 +74,13 @@ function* polyval(args: readonly Value[], env: Environment): Work<Answer> {
   const valueAt = polynomialOf(coefficients);
   const x = args[1];
   const cells = isList(x) ? x.slice() : isMatrix(x) ? x.cells.slice() : [x];
-  yield* inBlocks(cells.length, 12 * coefficients.length, (from, to) => {
-    for (let at = from; at < to; at++) cells[at] = checked(valueAt(cells[at]), env, cells[at]);
-  });
+  yield* inStrides(
+    cells.length,
+    (from, to) => {
+      for (let at = from; at < to; at++) cells[at] = checked(valueAt(cells[at]), env, cells[at]);
+    },
+    12 * coefficients.length,
+  );
   return { value: isList(x) ? cells : isMatrix(x) ? { ...x, cells } : cells[0] };
 }
 

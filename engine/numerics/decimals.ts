@@ -1,8 +1,8 @@
 import { formatValue } from '../core/text/format';
 
-/** A place as a hint names it. */
-export function roughly(x: number): string {
-  return formatValue(Number(x.toPrecision(4)), { digits: 6, notation: 'auto' });
+/** A number as a message names it. */
+export function roughly(x: number, digits: number = 4): string {
+  return formatValue(Number(x.toPrecision(digits)), { digits: 6, notation: 'auto' });
 }
 
 /**

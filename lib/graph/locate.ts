@@ -9,6 +9,8 @@ import type { Suspect } from './suspects';
 
 const CORNER_ROUNDS = 11;
 const CORNER_SAMPLES = 21;
+/** A root this certain is kept whole, so that the height there is too. */
+const SURE_DIGITS = 9;
 
 /** The distance within which two finds are one. */
 export function reachOf({ bracket }: Suspect): number {
@@ -23,8 +25,8 @@ async function solve(
 ): Promise<number | undefined> {
   const outcome = await evaluate(`solve(${equation}, x, ${guess}, ${bracket.min}, ${bracket.max})`);
   if (!outcome.ok || typeof outcome.value !== 'number') return undefined;
-  const digits = /about (\d+) digit/.exec(outcome.warnings.join());
-  return digits ? Number(outcome.value.toPrecision(Math.max(1, Number(digits[1])))) : outcome.value;
+  const digits = Math.floor(Math.log10(Math.abs(outcome.value) / Number(outcome.details.error)));
+  return digits < SURE_DIGITS ? Number(outcome.value.toPrecision(Math.max(1, digits))) : outcome.value;
 }
 
 /** The lowest point at a corner such as that of |x|, where no slope is 0: tabulates ever more finely around it. */

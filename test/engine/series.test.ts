@@ -25,6 +25,8 @@ test.each([
   ['prod((k^3 - 1)/(k^3 + 1), k, 2, inf)', '2/3'],
   ['prod(1 - 2.25/k^2, k, 1, inf)', '-2/(3pi)'],
   ['prod(1 + i/k^2, k, 1, inf)', 'sinh(pi sqrt(i))/(pi sqrt(i))'],
+  ['prod(1 - 1/k, k, 2, inf)', '0'],
+  ['prod(-0.9, k, 1, inf)', '0'],
   ['prod(1 + i k, k, 1, 3)', '-10'],
   ['prod(if(k <= 200, k, 1/(k - 200)), k, 1, 400)', '1'],
 ])('%s is %s', (line, answer) => expectAnswer(line, answer, 1e-12));
@@ -35,6 +37,7 @@ test.each([
   ['sum((-1)^k*(1e-6 + 1/k), k, 1, inf)', 'diverges'],
   ['sum(1/k^2 + 1e-9/k, k, 1, inf)', 'diverges'],
   ['prod(1/2^k - 1, k, 1, inf)', 'diverges'],
+  ['prod(1 - 1/(k^2 + 1e14), k, 1, inf)', 'too slowly'],
   ['sum(1/(k - 50)^2, k, 1, inf)', 'Term number 50 has no finite value'],
   ['sum(1/ln(k!), k, 2, inf)', 'overflows'],
   ['sum((-25)^k/k!, k, 0, inf)', 'only rounding is left'],
@@ -44,6 +47,9 @@ test.each([
     hint: expect.stringContaining(hint),
   });
 });
+
+test('settles for fewer digits at the cap', () =>
+  expectAnswer('sum(1/(k + 18.5)^1.15, k, 0, inf)', '4.321238499272731'));
 
 test('a refusal carries the partial result after a million terms', async () => {
   expect((await errorOf('sum(2k - 1, k, 1, inf)', PATIENT)).details).toEqual({ partial: 1e12, terms: 1e6 });

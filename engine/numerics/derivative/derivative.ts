@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
 import { roughly, shortDecimalNear } from '../decimals';
-import type { Estimate } from '../series/extrapolation';
+import type { Estimate } from '../doubt';
 import { differenceSteps, type Step } from './richardson';
 import { chooseRun, isKinked, ROUNDING, shrinks, type Run } from './runs';
 

@@ -1,7 +1,8 @@
 import { Refusal } from '../../core/refusal';
 import type { Work } from '../../core/work';
 import { unitScale } from '../matrix/rounding';
-import { extentOf, inBlocks, roundMiddle } from './blocks';
+import { inStrides } from '../statistics/strides';
+import { extentOf, roundMiddle } from './extent';
 import { addPoints, emptyTriangle, meanOfY, spreadOf, zeros, type Frame, type Triangle } from './givens';
 import { expand, refine } from './refine';
 import { measureScatter } from './scatter';
@@ -27,9 +28,13 @@ export interface PolynomialFit extends Fit {
 
 function* requireDistinct(xs: readonly number[], needed: number): Work<void> {
   const seen = new Set<number>();
-  yield* inBlocks(xs.length, 2, (from, to) => {
-    for (let at = from; at < to && seen.size < needed; at++) seen.add(xs[at]);
-  });
+  yield* inStrides(
+    xs.length,
+    (from, to) => {
+      for (let at = from; at < to && seen.size < needed; at++) seen.add(xs[at]);
+    },
+    2,
+  );
   if (seen.size === needed) return;
   const points = needed === 1 ? 'point' : 'points';
   throw new Refusal(
@@ -87,7 +92,7 @@ export function* fitPolynomial(
   const frame = { xs, ys, centre, xScale, yScale: unitScale(Math.max(up.max, -up.min)) };
 
   const triangle = emptyTriangle(terms);
-  yield* inBlocks(xs.length, terms * (terms + 3), (from, to) => addPoints(triangle, frame, from, to));
+  yield* inStrides(xs.length, (from, to) => addPoints(triangle, frame, from, to), terms * (terms + 3));
   const refined = yield* refine(frame, triangle);
 
   const { high, low } = refined.coefficients;

@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/refusal';
 import type { Work } from '../../core/work';
 import { productError, SPLITTER, sumError } from '../matrix/rounding';
-import { inBlocks } from './blocks';
+import { inStrides } from '../statistics/strides';
 import { firstSolution, solveNormal, zeros, type Frame, type Triangle } from './givens';
 
 /** Numbers in double-double: each is high + low, about 32 digits. */
@@ -104,7 +104,7 @@ export function* refine(frame: Frame, triangle: Triangle): Work<Refined> {
   let change = Infinity;
   for (let pass = 0; pass < MAX_PASSES && change > settled; pass++) {
     const moments = { high: zeros(terms), low: zeros(terms) };
-    yield* inBlocks(count, 8 * terms, (from, to) => addMoments(frame, fit, moments, from, to));
+    yield* inStrides(count, (from, to) => addMoments(frame, fit, moments, from, to), 8 * terms);
     fit.lastCorrection = solveNormal(
       triangle,
       moments.high.map((high, at) => high + moments.low[at]),

@@ -1,5 +1,5 @@
 import type { Work } from '../../core/work';
-import { inBlocks } from './blocks';
+import { inStrides } from '../statistics/strides';
 import type { Frame } from './givens';
 import type { Refined } from './refine';
 
@@ -53,8 +53,10 @@ export function* measureScatter(
 ): Work<{ r2: number; sumOfSquares: number }> {
   const count = frame.xs.length;
   const sums = { unexplained: 0, drift: 0, explained: 0 };
-  yield* inBlocks(count, 4 + fit.lastCorrection.length, (from, to) =>
-    settleResiduals(frame, fit, mean, sums, from, to),
+  yield* inStrides(
+    count,
+    (from, to) => settleResiduals(frame, fit, mean, sums, from, to),
+    4 + fit.lastCorrection.length,
   );
   const isFlat = fit.coefficients.high.every((coefficient, power) => power === 0 || coefficient === 0);
   const explained = isFlat ? 0 : Math.max(0, sums.explained - sums.drift ** 2 / count);

@@ -2,6 +2,7 @@ import { MAX_SERIES_TERMS } from '../../core/limits';
 import { complex, type Scalar } from '../../core/value';
 import { addScalars, modulus } from '../complex/arithmetic';
 import { blockEndAfter, limitOfBlocks, type Block } from './blocks';
+import { breaksAfter, revivalAfter, type Peek } from './outlook';
 import { createSmoother, type Smoother } from './waves';
 
 // All relative to the sum.
@@ -9,9 +10,10 @@ const NEGLIGIBLE_TERM = 1e-15;
 /** Terms too small to count still add up: `1/k^4` has 2e-12 to go when they reach 1e-15. */
 const NEGLIGIBLE_TAIL = 1e-13;
 const LIMIT_TOLERANCE = 1e-11;
+/** For the last block before the cap, after which there is nothing to wait for. */
+const LAST_TOLERANCE = 3e-10;
 
 const NEGLIGIBLE_RUN = 10;
-/** Late enough that a cut-off such as `if(k < 5000, 1/k^2, 0)` has shown itself. */
 const EXTRAPOLATE_FROM = 15_000;
 const SMOOTH_FROM = 3_000;
 
@@ -24,6 +26,7 @@ export interface Verdict {
   readonly terms: number;
   readonly firstSize: number;
   readonly largestSize: number;
+  readonly blocks: readonly Block[];
 }
 
 export interface WatchedSum {
@@ -33,7 +36,7 @@ export interface WatchedSum {
 }
 
 /** A compensated sum that watches for its own limit. Tolerances are relative to at least `leastScale`. */
-export function watchSum(firstIndex: number, leastScale: number): WatchedSum {
+export function watchSum(firstIndex: number, leastScale: number, peek: Peek): WatchedSum {
   let sum = 0;
   let carry = 0;
   let imaginary = 0;
@@ -41,6 +44,7 @@ export function watchSum(firstIndex: number, leastScale: number): WatchedSum {
   let terms = 0;
   let lastNoticed = 0;
   let runStart = 0;
+  let termsAtRevival = 0;
   let firstSize = 0;
   let peak = 0;
   let termsAtBlockEnd = blockEndAfter(firstIndex) - firstIndex + 1;
@@ -59,19 +63,29 @@ export function watchSum(firstIndex: number, leastScale: number): WatchedSum {
     smoother = swinging && terms >= SMOOTH_FROM ? createSmoother(length) : undefined;
     termsAtBlockEnd += length;
     peak = 0;
-    if (terms >= EXTRAPOLATE_FROM)
-      limit = limitOfBlocks(blocks, LIMIT_TOLERANCE * (Math.abs(sum) + otherScale));
+    if (terms >= EXTRAPOLATE_FROM && terms >= termsAtRevival) limit = foreseenLimit(length);
     return limit !== undefined;
+  }
+
+  function foreseenLimit(index: number): Scalar | undefined {
+    const scale = Math.abs(sum) + otherScale;
+    const found = limitOfBlocks(
+      blocks,
+      scale * (termsAtBlockEnd > MAX_SERIES_TERMS ? LAST_TOLERANCE : LIMIT_TOLERANCE),
+    );
+    return found === undefined || breaksAfter(index, NEGLIGIBLE_TERM * scale, peek) ? undefined : found;
   }
 
   /** Zeros count as negligible only after a term that was: `poisspdf(k, 1000)` starts with them. */
   function isDoneAfter(size: number, scale: number): boolean {
     if (size > 0 && runStart <= lastNoticed) runStart = terms;
-    return hasNegligibleRun() && size * terms <= NEGLIGIBLE_TAIL * scale;
+    if (!hasNegligibleRun() || size * terms > NEGLIGIBLE_TAIL * scale) return false;
+    termsAtRevival = terms + revivalAfter(firstIndex + terms - 1, LIMIT_TOLERANCE * scale, peek);
+    return termsAtRevival === terms;
   }
 
   function hasNegligibleRun(): boolean {
-    return runStart > lastNoticed && terms - runStart + 1 >= NEGLIGIBLE_RUN;
+    return runStart > lastNoticed && terms - runStart + 1 >= NEGLIGIBLE_RUN && terms >= termsAtRevival;
   }
 
   function add(term: Scalar): boolean {
@@ -117,6 +131,7 @@ export function watchSum(firstIndex: number, leastScale: number): WatchedSum {
       total: limit ?? complex(sum + carry, imaginary),
       partial: complex(sum + carry, imaginary),
       terms: ending() === 'ran out' ? lastNoticed : terms,
+      blocks,
       firstSize,
       largestSize: Math.max(peak, ...blocks.map((each) => each.peak)),
     }),

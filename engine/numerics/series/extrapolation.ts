@@ -1,7 +1,4 @@
-export interface Estimate {
-  readonly value: number;
-  readonly error: number;
-}
+import type { Estimate } from '../doubt';
 
 const TOTALS_USED = 12;
 const RATIOS_CHECKED = 4;

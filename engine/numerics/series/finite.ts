@@ -1,7 +1,10 @@
 import { nearlyEqual } from '../../core/noise';
+import type { Environment } from '../../core/settings';
 import { complex, type Answer, type Complex, type Scalar } from '../../core/value';
 import type { SeriesAccumulator } from '../../core/work';
-import { multiplyScalars } from '../complex/arithmetic';
+import { modulus, multiplyScalars } from '../complex/arithmetic';
+import { roughly } from '../decimals';
+import { warnOfDoubt } from '../doubt';
 
 const UNUSED_INDEX = { v: 0 };
 
@@ -13,11 +16,21 @@ function withoutNoise(sum: number, carry: number, size: number): number {
   return size < Infinity && nearlyEqual(size / 2, size / 2 + total) ? 0 : total;
 }
 
+/**
+ * No summation undoes the rounding of the terms themselves. A total of 0 is doubted only where they swell
+ * before they cancel: those of `(-20)^k/k!` reach 4e7, and bury a true sum of 2e-9.
+ */
+function warnOfCancellation(total: Scalar, size: number, swelled: boolean, env: Environment): void {
+  if (total !== 0) warnOfDoubt('The sum', { value: modulus(total), error: (size * Number.EPSILON) / 2 }, env);
+  else if (swelled) env.warn(`The terms cancel, so the sum is 0 only to within ${roughly(1e-15 * size, 1)}`);
+}
+
 /** Compensated summation: Knuth's two-sum keeps what each addition rounds away. */
-export function createFiniteSum(): SeriesAccumulator {
+export function createFiniteSum(env?: Environment): SeriesAccumulator {
   let sum = 0;
   let carry = 0;
   let size = 0;
+  let firstSize = 0;
   let terms = 0;
   let imaginary: SeriesAccumulator | undefined;
 
@@ -26,7 +39,7 @@ export function createFiniteSum(): SeriesAccumulator {
     return re;
   }
 
-  function addRange(term: () => Scalar, index: { v: unknown }, first: number, last: number): void {
+  function addTerms(term: () => Scalar, index: { v: unknown }, first: number, last: number): void {
     // Hermes is much quicker with locals that it knows to be numbers.
     let total = +sum;
     let lost = 0;
@@ -49,6 +62,11 @@ export function createFiniteSum(): SeriesAccumulator {
     terms += last - first + 1;
   }
 
+  function addRange(term: () => Scalar, index: { v: unknown }, first: number, last: number): void {
+    for (; size === 0 && first <= last; firstSize = size) addTerms(term, index, first, first++);
+    addTerms(term, index, first, last);
+  }
+
   function add(term: Scalar): boolean {
     addRange(() => term, UNUSED_INDEX, 0, 0);
     return false;
@@ -56,7 +74,11 @@ export function createFiniteSum(): SeriesAccumulator {
 
   function finish(): Answer {
     const im = imaginary ? (imaginary.finish().value as number) : 0;
-    return { value: complex(withoutNoise(sum, carry, size), im), details: { terms } };
+    const value = complex(withoutNoise(sum, carry, size), im);
+    const isExact = carry === 0 && Number.isInteger(sum) && Number.isSafeInteger(size);
+    if (env && !isExact && size < Infinity)
+      warnOfCancellation(value, size, size > 10 * terms * terms * firstSize, env);
+    return { value, details: { terms } };
   }
 
   return { add, addRange, finish };

@@ -4,10 +4,13 @@ import type { SeriesAccumulator } from '../../core/work';
 import { modulus } from '../complex/arithmetic';
 import { exponential, logarithm } from '../complex/exponential';
 import { watchSum, type Verdict } from './convergence';
+import { differences } from './extrapolation';
+import type { Peek } from './outlook';
 
 const MOST_CANCELLATION = 1e7;
 /** No series needs this many terms only to drop to 0 by overflowing, unless the overflow cut it short. */
 const MOST_TERMS_BEFORE_OVERFLOW = 20;
+const SMALLEST_LOGARITHM = Math.log(Number.MIN_VALUE);
 
 function notConverged(hint: string, partial: Scalar, terms: number): Refusal {
   return new Refusal('method', 'Not converged', { hint, details: { partial, terms } });
@@ -44,8 +47,8 @@ function afterCancellation({ total, terms, firstSize, largestSize }: Verdict): S
   );
 }
 
-export function createInfiniteSum(from: number): SeriesAccumulator {
-  const sum = watchSum(from, 0);
+export function createInfiniteSum(from: number, peek: Peek): SeriesAccumulator {
+  const sum = watchSum(from, 0, peek);
   return {
     add: sum.add,
     finish(overflowed = false): Answer {
@@ -56,9 +59,19 @@ export function createInfiniteSum(from: number): SeriesAccumulator {
   };
 }
 
+/** Whether logarithms fall without end: those of `1 - 1/k` lose ln 2 over every block. */
+function sinksToZero({ ending, blocks }: Verdict): boolean {
+  const totals = blocks.slice(-3).map(({ re }) => re);
+  const [before, last] = differences(totals);
+  if (ending !== 'unsettled' || !(last < 0)) return false;
+  // A fall that doubles with the blocks may yet end, as that of `1 - 1/(k^2 + 1e14)` does.
+  const ratio = last / before;
+  return totals[2] < SMALLEST_LOGARITHM ? ratio > 1 : last / Math.abs(1 - ratio) < SMALLEST_LOGARITHM;
+}
+
 /** A product converges when the sum of its factors' logarithms does. */
-export function createInfiniteProduct(from: number): SeriesAccumulator {
-  const { add, verdict } = watchSum(from, 1);
+export function createInfiniteProduct(from: number, peek: Peek): SeriesAccumulator {
+  const { add, verdict } = watchSum(from, 1, (index) => logarithm(peek(index)));
   let allReal = true;
   let metZero = false;
   const productOf = (logs: Scalar): Scalar => (allReal ? realPart(exponential(logs)) : exponential(logs));
@@ -76,6 +89,11 @@ export function createInfiniteProduct(from: number): SeriesAccumulator {
     finish(overflowed = false): Answer {
       const logs = verdict();
       if (metZero) return { value: 0, details: { terms: logs.terms + 1 } };
+      if (sinksToZero(logs))
+        return {
+          value: 0,
+          details: { terms: logs.terms, partial: productOf(logs.partial), extrapolated: 1 },
+        };
       const details = detailsOf(logs, productOf(logs.partial), overflowed);
       return { value: productOf(logs.total), details };
     },

@@ -1,19 +1,6 @@
-import { STRIDE, type Work } from '../../core/work';
+import type { Work } from '../../core/work';
 import { fromDecimal } from '../real/decimal';
-
-/** Runs `visit` over 0…count a stretch at a time, where each item takes `cost` fuel. */
-export function* inBlocks(
-  count: number,
-  cost: number,
-  visit: (from: number, to: number) => void,
-): Work<void> {
-  const length = Math.ceil(STRIDE / cost);
-  for (let from = 0; from < count; from += length) {
-    const to = Math.min(from + length, count);
-    visit(from, to);
-    yield (to - from) * cost;
-  }
-}
+import { inStrides } from '../statistics/strides';
 
 export interface Extent {
   min: number;
@@ -22,7 +9,7 @@ export interface Extent {
 
 export function* extentOf(values: readonly number[]): Work<Extent> {
   const extent = { min: Infinity, max: -Infinity };
-  yield* inBlocks(values.length, 1, (from, to) => {
+  yield* inStrides(values.length, (from, to) => {
     let { min, max } = extent;
     for (let at = from; at < to; at++) {
       const value = values[at];
