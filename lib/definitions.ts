@@ -1,21 +1,14 @@
-import {
-  isList,
-  isMatrix,
-  valueFromText,
-  valueToText,
-  type Definition,
-  type Value,
-  type VariableDefinition,
-} from '@/engine';
+import { isList, isMatrix, type Definition, type Value, type VariableDefinition } from '@/engine';
 
 import { newId, type NamedRecord, type Variable } from './records';
+import { readValueText, writeValueText } from './storage/value-text';
 
 /** A record before it is given its id and date. */
 export type Fields<Item extends NamedRecord> = Omit<Item, 'id' | 'updatedAt'>;
 
 export function variableFields(name: string, value: Value): Fields<Variable> {
   const valueKind = isList(value) ? 'list' : isMatrix(value) ? 'matrix' : 'number';
-  return { name, valueText: valueToText(value), valueKind };
+  return { name, valueText: writeValueText(value), valueKind };
 }
 
 /** Puts a freshly dated record first, in place of the one called `ownName` if there is one. */
@@ -37,7 +30,7 @@ function buildDefinition(record: NamedRecord): Definition {
     return { kind: 'matrix', name, value: { rows: record.rows, cols: record.cols, cells: record.cells } };
   }
   // The schema lets in no variable whose text doesn't read back.
-  return { kind: 'variable', name, value: valueFromText(record.valueText) as Value };
+  return { kind: 'variable', name, value: readValueText(record.valueText) as Value };
 }
 
 const definitions = new WeakMap<NamedRecord, Definition>();

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import { MAX_LIST_LENGTH, MAX_MATRIX_SIDE, MAX_NAME_LENGTH, valueFromText } from '@/engine';
+import { MAX_LIST_LENGTH, MAX_MATRIX_SIDE, MAX_NAME_LENGTH } from '@/engine';
+
+import { readValueText } from './storage/value-text';
 
 export const HISTORY_KINDS = [
   'expr',
@@ -26,7 +28,7 @@ export const timestampSchema = v.custom<string>(
   (input) => typeof input === 'string' && input[10] === 'T' && !Number.isNaN(Date.parse(input)),
 );
 const valueText = v.custom<string>(
-  (input) => typeof input === 'string' && valueFromText(input) !== undefined,
+  (input) => typeof input === 'string' && readValueText(input) !== undefined,
 );
 
 // One check over the whole list, since a schema for each of 100,000 items would hold up the launch.

@@ -1,6 +1,7 @@
 import { entryNotes } from './history-labels';
 import { countOf, formatMoment } from './phrases';
 import type { HistoryEntry } from './records';
+import type { Sliced } from './slices';
 
 function entryBlock(entry: HistoryEntry): string {
   const heading = [formatMoment(entry.createdAt), ...entryNotes(entry)].join(' · ');
@@ -11,9 +12,16 @@ function entryBlock(entry: HistoryEntry): string {
  * Plain text with a block for each entry, in the order that they were worked. `entries` are newest first.
  * A preview gives `maxBlocks`, and the rest are only counted.
  */
-export function writeReport(entries: readonly HistoryEntry[], maxBlocks: number = entries.length): string {
-  const blocks = entries.slice(-maxBlocks).reverse().map(entryBlock);
-  const left = entries.length - blocks.length;
+export function* writeReport(
+  entries: readonly HistoryEntry[],
+  maxBlocks: number = entries.length,
+): Sliced<string> {
+  const blocks = [`Mantissa report: ${countOf(entries.length, 'entry', 'entries')}`];
+  const left = Math.max(0, entries.length - maxBlocks);
+  for (let i = entries.length - 1; i >= left; i--) {
+    blocks.push(entryBlock(entries[i]));
+    yield;
+  }
   if (left > 0) blocks.push(`… and ${countOf(left, 'more entry', 'more entries')}`);
-  return [`Mantissa report: ${countOf(entries.length, 'entry', 'entries')}`].concat(blocks).join('\n\n');
+  return blocks.join('\n\n');
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { Share } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -8,8 +8,10 @@ import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/row';
 import { copyText } from '@/hooks/feedback';
+import { useSliced } from '@/hooks/use-sliced';
 import type { HistoryEntry } from '@/lib/records';
 import { writeReport } from '@/lib/report';
+import { runAtOnce } from '@/lib/slices';
 import { showToast } from '@/stores/toast';
 
 import type { Selection } from './use-selection';
@@ -41,6 +43,8 @@ async function shareReport(message: string): Promise<void> {
 }
 
 function ReportActions({ entries }: ReportProps): ReactNode {
+  // Written ahead of the press, because a browser lets only the press itself copy or share.
+  const { latest: text = '', pending } = useSliced(useCallback(() => writeReport(entries), [entries]));
   return (
     <>
       <Button
@@ -48,15 +52,16 @@ function ReportActions({ entries }: ReportProps): ReactNode {
         icon="copy-outline"
         look="tinted"
         grow
-        onPress={() => copyText(writeReport(entries))}
+        disabled={pending}
+        onPress={() => copyText(text)}
       />
-      <Button label="Share" icon="share-outline" grow onPress={() => shareReport(writeReport(entries))} />
+      <Button label="Share" icon="share-outline" grow disabled={pending} onPress={() => shareReport(text)} />
     </>
   );
 }
 
 function ReportPreview({ entries }: ReportProps): ReactNode {
-  const text = useMemo(() => writeReport(entries, PREVIEW_BLOCKS), [entries]);
+  const text = useMemo(() => runAtOnce(writeReport(entries, PREVIEW_BLOCKS)), [entries]);
   return (
     <Card role="region" aria-label="Report preview" tabIndex={0}>
       <AppText variant="caption" selectable>

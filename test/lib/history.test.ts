@@ -1,5 +1,6 @@
 import { dayTitle, filterHistory, NO_FILTER, withDayHeadings } from '@/lib/history-search';
 import { writeReport } from '@/lib/report';
+import { runAtOnce } from '@/lib/slices';
 
 import { entry, manyEntries } from '../support/records';
 
@@ -52,7 +53,7 @@ describe('a report', () => {
       }),
       entry('a = 3\na*2', '6', { angleUnit: 'deg', ...at(13, 17, 30) }),
     ];
-    expect(writeReport(entries).split('\n\n')).toEqual([
+    expect(runAtOnce(writeReport(entries)).split('\n\n')).toEqual([
       'Mantissa report: 2 entries',
       '13 Mar 2025, 17:30\nInput: a = 3\n  a*2\nResult: 6',
       '14 Mar 2025, 09:05 · Solver · degrees\nInput: solve(sin(x) = 0.5, x, 20)\nResult: 30',
@@ -60,6 +61,8 @@ describe('a report', () => {
   });
 
   it('counts what its preview leaves out', () => {
-    expect(writeReport(manyEntries(1002), 2)).toMatch(/Input: 2\+1\nResult: 3\n\n… and 1,000 more entries$/);
+    expect(runAtOnce(writeReport(manyEntries(1002), 2))).toMatch(
+      /Input: 2\+1\nResult: 3\n\n… and 1,000 more entries$/,
+    );
   });
 });
