@@ -126,7 +126,12 @@ function describeRecords(data: StoredData): string {
   return joinWithAnd(counts.filter(([count]) => count > 0).map((count) => countOf(...count)));
 }
 
-export function describeBackup({ createdAt, data }: Backup): string {
-  const records = describeRecords(data);
-  return `It was made on ${formatMoment(createdAt)} and holds ${records ? `${records}, with settings` : 'only settings'}.`;
+/** What a backup holds, and what restoring it would replace. */
+export function describeRestore({ createdAt, data }: Backup, present: StoredData): string {
+  const held = describeRecords(data);
+  const lost = describeRecords(present);
+  return [
+    `It was made on ${formatMoment(createdAt)} and holds ${held ? `${held}, with settings` : 'only settings'}.`,
+    lost ? `It replaces everything that is here now: ${lost}.` : 'It replaces your settings.',
+  ].join('\n\n');
 }

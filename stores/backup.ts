@@ -1,6 +1,6 @@
 import {
   backupFileName,
-  describeBackup,
+  describeRestore,
   readBackup,
   restoreProblem,
   writeBackup,
@@ -34,20 +34,35 @@ export async function prepareBackup(): Promise<{ name: string; json: string } | 
   return { name: backupFileName(createdAt), json: writeBackup({ createdAt, data }, damaged) };
 }
 
-/** Checks the file, says what it holds and asks, then puts it in place of everything. */
+function replaceData(data: StoredData): Promise<boolean> {
+  COLLECTION_NAMES.forEach((name) => storeOf(name).setState(data[name], true));
+  return saveChanges();
+}
+
+function refuseRestore(cause: string): void {
+  showToast({ message: `${cause} Nothing was changed.`, tone: 'error' });
+}
+
+/** Checks the file, says what it holds and asks, then puts all of it, or none, in place of everything. */
 export async function restoreFromFile(file: PickedFile): Promise<void> {
   const backup = await readBackup(file);
-  if (typeof backup === 'string') {
-    showToast({ message: `${backup} Nothing was changed.`, tone: 'error' });
-    return;
+  if (typeof backup === 'string') return refuseRestore(backup);
+  const { unread } = await findUnloaded();
+  if (unread.length > 0) {
+    return refuseRestore(
+      `Couldn't read your saved ${listCollections(unread)}. Try again, or clear all data first.`,
+    );
   }
   const agreed = await confirm({
     title: 'Restore this backup?',
-    message: `${describeBackup(backup)} Restoring replaces everything that is in Mantissa now.`,
+    message: describeRestore(backup, currentData()),
     confirmLabel: 'Restore',
     destructive: true,
   });
   if (!agreed) return;
-  COLLECTION_NAMES.forEach((name) => storeOf(name).setState(backup.data[name], true));
-  if (await saveChanges()) showToast({ message: 'Backup restored' });
+  const before = currentData();
+  if (await replaceData(backup.data)) return showToast({ message: 'Backup restored' });
+  // Its functions with today's variables would give wrong answers, so what did land is taken back.
+  await replaceData(before);
+  refuseRestore("Couldn't store the backup. Free some space on this device, then try again.");
 }

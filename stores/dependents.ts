@@ -3,6 +3,7 @@ import { joinWithAnd } from '@/lib/phrases';
 
 import { useFunctions } from './collections';
 import { confirm } from './confirm';
+import { offerUndo } from './toast';
 
 const VERBS = { delete: 'Delete', rename: 'Rename' } as const;
 
@@ -16,4 +17,12 @@ export async function confirmIfUsed(name: string, change: keyof typeof VERBS): P
     confirmLabel: VERBS[change],
     destructive: true,
   });
+}
+
+/** Deletes after the check for dependents, and offers to undo it. */
+export async function deleteWithCare(
+  name: string,
+  remove: (name: string) => () => string | undefined,
+): Promise<void> {
+  if (await confirmIfUsed(name, 'delete')) offerUndo(`Deleted '${name}'`, remove(name));
 }

@@ -3,7 +3,7 @@ import { newId, type HistoryEntry } from '@/lib/records';
 import { newestFirst } from '@/lib/storage/formats';
 
 import { useHistory, useSettings } from './collections';
-import { showToast } from './toast';
+import { dismissToast, offerUndo, showToast } from './toast';
 
 export { useHistory };
 
@@ -23,7 +23,8 @@ function giveRoomNotice(
   if (!pruning && !isShortOfRoom(after)) return;
   const given = noticeGiven.get(before);
   const message = pruning ? PRUNING_FOR_SIZE : (given ?? NEARLY_FULL);
-  if (message !== given) showToast({ message });
+  if (pruning) dismissToast(NEARLY_FULL);
+  if (message !== given) showToast({ message, lasting: true });
   noticeGiven.set(after, message);
 }
 
@@ -51,15 +52,15 @@ export function setEntryPinned(id: string, pinned: boolean): void {
   }));
 }
 
-function putBack(entry: HistoryEntry): void {
-  if (useHistory.getState().records.some(({ id }) => id === entry.id)) return;
+function putBack(entry: HistoryEntry): string | undefined {
+  if (useHistory.getState().records.some(({ id }) => id === entry.id)) return undefined;
   const problem = putFirst(entry);
-  if (problem) showToast({ message: problem, tone: 'error' });
-  else useHistory.setState(newestFirst);
+  useHistory.setState(newestFirst);
+  return problem;
 }
 
 /** Deletes at once, and offers to undo it. */
 export function deleteEntry(entry: HistoryEntry): void {
   useHistory.setState(({ records }) => ({ records: records.filter(({ id }) => id !== entry.id) }));
-  showToast({ message: 'Entry deleted', action: { label: 'Undo', run: () => putBack(entry) } });
+  offerUndo('Entry deleted', () => putBack(entry));
 }

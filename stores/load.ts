@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 import { watchOutsideChanges } from '@/lib/storage/outside-changes';
 import {
   COLLECTION_LABELS,
@@ -8,9 +10,12 @@ import {
 } from '@/lib/storage/storage';
 
 import { StorageLink } from './storage-link';
-import { dismissToast, showToast } from './toast';
+import { dismissAllToasts, dismissToast, showToast } from './toast';
 
 const WRITE_FAILED = "Couldn't save; try again";
+
+/** True while memory holds changes that storage has refused. */
+export const useSaveFailed = create(() => false);
 
 let links: readonly StorageLink[] = [];
 let subscriptions: readonly (() => void)[] = [];
@@ -27,25 +32,31 @@ function runInTurn(job: (link: StorageLink) => Promise<void> | undefined): Promi
   return turn;
 }
 
+function tellOfFault(message: string, retry?: () => void): void {
+  showToast({ message, tone: 'error', lasting: true, action: retry && { label: 'Retry', run: retry } });
+}
+
 /** Writes every collection that has unsaved changes, and tells whether all of them landed. */
 export async function saveChanges(): Promise<boolean> {
   const unsaved = await runInTurn((link) => (link.needsWrite ? link.write() : undefined));
-  if (unsaved.length === 0) dismissToast(WRITE_FAILED);
-  else showToast({ message: WRITE_FAILED, tone: 'error', action: { label: 'Retry', run: saveChanges } });
-  return unsaved.length === 0;
+  const failed = unsaved.length > 0;
+  if (failed) tellOfFault(WRITE_FAILED, saveChanges);
+  else if (useSaveFailed.getState()) dismissToast(WRITE_FAILED);
+  useSaveFailed.setState(failed);
+  return !failed;
 }
 
 async function readCollections(): Promise<void> {
   const unread = await runInTurn((link) => link.read());
   void saveChanges();
   if (unread.length === 0) return;
-  const message = `Couldn't read your saved ${listCollections(unread)}. Nothing was erased.`;
-  showToast({ message, tone: 'error', action: { label: 'Retry', run: readCollections } });
+  tellOfFault(`Couldn't read your saved ${listCollections(unread)}. Nothing was erased.`, readCollections);
 }
 
 function tellOfDamage(name: CollectionName): void {
-  const message = `Found damaged data in your saved ${COLLECTION_LABELS[name]}. What could be read is here, and the original is kept aside.`;
-  showToast({ message, tone: 'error' });
+  tellOfFault(
+    `Found damaged data in your saved ${COLLECTION_LABELS[name]}. What could be read is here, and the original is kept aside.`,
+  );
 }
 
 /** Fills the stores from `storage`, in place of any earlier one, and writes each change through. Never rejects. */
@@ -61,7 +72,8 @@ export function loadStores(storage: KeyValueStorage): Promise<void> {
 /** Removes every key and empties the stores, and tells whether storage allowed all of it. */
 export async function clearAllData(): Promise<boolean> {
   const failed = await runInTurn((link) => link.remove());
-  return failed.length === 0;
+  dismissAllToasts();
+  return (await saveChanges()) && failed.length === 0;
 }
 
 export interface Unloaded {

@@ -13,7 +13,8 @@ interface NamedRecordActions<Item extends NamedRecord> {
   /** Replaces the record called `ownName`, which is the record's own name unless given, or adds one. */
   save(fields: Fields<Item>, ownName?: string): string | undefined;
   rename(name: string, newName: string): string | undefined;
-  remove(name: string): void;
+  /** Gives a function that puts the record back as it was, or says why it can't. */
+  remove(name: string): () => string | undefined;
 }
 
 export function namedRecordActions<Item extends NamedRecord>(
@@ -40,8 +41,17 @@ export function namedRecordActions<Item extends NamedRecord>(
     return record ? save({ ...record, name: newName }, name) : `'${name}' no longer exists`;
   }
 
-  function remove(name: string): void {
-    store.setState(({ records }) => ({ records: derive(records.filter((record) => record.name !== name)) }));
+  function remove(name: string): () => string | undefined {
+    const before = store.getState().records;
+    const position = before.findIndex((record) => record.name === name);
+    store.setState({ records: derive(before.filter((record) => record.name !== name)) });
+    return () => {
+      const records = [...store.getState().records];
+      if (position >= 0) records.splice(position, 0, before[position]);
+      const problem = nameProblem(name) ?? roomProblem({ [collection]: records });
+      if (!problem) store.setState({ records: derive(records) });
+      return problem;
+    };
   }
 
   return { save, rename, remove };

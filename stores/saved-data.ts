@@ -4,7 +4,7 @@ import type { Dataset, SavedMatrix } from '@/lib/records';
 import { confirm } from './confirm';
 import { currentContext } from './context';
 import { deleteDataset, renameDataset, saveDataset } from './datasets';
-import { confirmIfUsed } from './dependents';
+import { confirmIfUsed, deleteWithCare } from './dependents';
 import { deleteMatrix, renameMatrix, saveMatrix } from './matrices';
 import { nameProblem } from './names';
 import { showToast } from './toast';
@@ -40,13 +40,6 @@ export async function renameData(data: NamedData, newName: string): Promise<stri
   return ('cells' in data ? renameMatrix : renameDataset)(data.name, newName);
 }
 
-/** Deletes after the check for dependents, and offers to undo it. */
-export async function deleteData(data: NamedData): Promise<void> {
-  if (!(await confirmIfUsed(data.name, 'delete'))) return;
-  ('cells' in data ? deleteMatrix : deleteDataset)(data.name);
-  const putBack = (): void => {
-    const problem = nameProblem(data.name) ?? save(data);
-    if (problem) showToast({ message: problem, tone: 'error' });
-  };
-  showToast({ message: `Deleted ${data.name}`, action: { label: 'Undo', run: putBack } });
+export function deleteData(data: NamedData): Promise<void> {
+  return deleteWithCare(data.name, 'cells' in data ? deleteMatrix : deleteDataset);
 }

@@ -8,11 +8,10 @@ import {
 } from '@/lib/definition-form';
 import { valueOfVariable } from '@/lib/definitions';
 import { confirm } from '@/stores/confirm';
-import { confirmIfUsed } from '@/stores/dependents';
+import { currentContext } from '@/stores/context';
+import { deleteWithCare } from '@/stores/dependents';
 import { createDraft } from '@/stores/drafts';
 import { deleteFunction, saveFunction } from '@/stores/functions';
-import { nameProblem } from '@/stores/names';
-import { showToast } from '@/stores/toast';
 import { deleteVariable, saveVariable } from '@/stores/variables';
 
 /** The open form lives outside the screen, so that rotating or leaving loses nothing typed. */
@@ -71,17 +70,9 @@ export function storeDefinition(
   return saveFunction({ ...definition, body, source }, original?.name);
 }
 
-function putBack(record: DefinitionRecord): void {
-  const { name } = record;
-  const problem =
-    nameProblem(name) ??
-    ('body' in record ? saveFunction(record) : saveVariable({ name, value: valueOfVariable(record) }));
-  if (problem) showToast({ message: problem, tone: 'error' });
-}
-
 export async function deleteDefinition(record: DefinitionRecord): Promise<void> {
-  if (!(await confirmIfUsed(record.name, 'delete'))) return;
-  ('body' in record ? deleteFunction : deleteVariable)(record.name);
-  if (useEditing.getState().form?.original?.id === record.id) closeUneditedForm();
-  showToast({ message: `Deleted '${record.name}'`, action: { label: 'Undo', run: () => putBack(record) } });
+  const { id, name } = record;
+  await deleteWithCare(name, 'body' in record ? deleteFunction : deleteVariable);
+  const isGone = !currentContext().definitions.has(name);
+  if (isGone && useEditing.getState().form?.original?.id === id) closeUneditedForm();
 }

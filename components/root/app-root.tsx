@@ -11,8 +11,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { MessageLayer } from '@/components/ui/message-layer';
 import type { Engine } from '@/engine';
 import { ActiveEngine } from '@/hooks/use-evaluate';
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
 import type { KeyValueStorage } from '@/lib/storage/storage';
-import { loadStores } from '@/stores/load';
+import { loadStores, useSaveFailed } from '@/stores/load';
 
 import { ChosenTheme } from './chosen-theme';
 
@@ -34,6 +35,7 @@ export function AppRoot({ storage, engine }: AppRootProps): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [storesLoaded, setStoresLoaded] = useState(false);
   const ready = storesLoaded && (fontsLoaded || fontError !== null);
+  useUnloadGuard(useSaveFailed());
 
   useEffect(() => {
     void loadStores(storage).then(() => setStoresLoaded(true));

@@ -25,10 +25,11 @@ export function ToastBar({ toast }: { readonly toast: Toast }): ReactNode {
   const { top } = useSafeAreaInsets();
   const { message, action } = toast;
   const isError = toast.tone === 'error';
-  const isPassing = !isError && !action;
+  const isPassing = !isError && !action && !toast.lasting;
   useAnnouncement(message);
 
   useEffect(() => {
+    if (toast.lasting) return undefined;
     const timer = setTimeout(() => dismissToast(toast.message), readingTimeMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { isList, valueFromText, valueToText, type Value } from '@/engine';
 import { DEFAULT_SETTINGS, lastAnswerSchema, settingsSchema, type Settings } from '@/lib/records';
 
+import { recordJson } from './size';
+
 export interface Reading<State> {
   /** Everything that was valid. */
   readonly state: State;
@@ -14,8 +16,8 @@ export interface Reading<State> {
 export interface Format<State> {
   read(data: unknown): Reading<State>;
   toJson(state: State): object;
-  /** Applies the changes that led from `base` to `mine` on top of `theirs`. */
-  merge(base: State, mine: State, theirs: State): State;
+  /** Applies the changes that led from `before` to `after` on top of `onto`. */
+  merge(before: State, after: State, onto: State): State;
 }
 
 export interface Records<Item> {
@@ -44,7 +46,8 @@ function readRecords<Item extends StoredRecord>(
     } else if (ids.has(result.output.id) || names.has(result.output.name)) {
       fault ??= `record ${i + 1} repeats an earlier id or name`;
     } else {
-      records.push(result.output);
+      // The record as stored, so that a field added by a later release is written back too.
+      records.push(data[i]);
       ids.add(result.output.id);
       if (result.output.name) names.add(result.output.name);
     }
@@ -52,18 +55,20 @@ function readRecords<Item extends StoredRecord>(
   return { state: { records }, fault };
 }
 
+function recordsNotIn<Item extends StoredRecord>({ records }: Records<Item>, other: Records<Item>): Item[] {
+  const known = new Set(other.records.map(recordJson));
+  return records.filter((record) => !known.has(recordJson(record)));
+}
+
 function mergeRecords<Item extends StoredRecord>(
-  base: Records<Item>,
-  mine: Records<Item>,
-  theirs: Records<Item>,
+  before: Records<Item>,
+  after: Records<Item>,
+  onto: Records<Item>,
 ): Records<Item> {
-  const before = new Set(base.records);
-  const after = new Set(mine.records);
-  const written = mine.records.filter((record) => !before.has(record));
-  const removed = base.records.filter((record) => !after.has(record));
-  const ids = new Set([...written, ...removed].map((record) => record.id));
+  const written = recordsNotIn(after, before);
+  const ids = new Set([...written, ...recordsNotIn(before, after)].map((record) => record.id));
   const names = new Set(written.map((record) => record.name).filter(Boolean));
-  const untouched = theirs.records.filter((record) => !ids.has(record.id) && !names.has(record.name));
+  const untouched = onto.records.filter((record) => !ids.has(record.id) && !names.has(record.name));
   return { records: [...written, ...untouched] };
 }
 
@@ -95,7 +100,7 @@ export function logFormat<Item extends StoredRecord & { readonly createdAt: stri
       const { state, fault } = readRecords(schema, data);
       return { state: newestFirst(state), fault };
     },
-    merge: (base, mine, theirs) => newestFirst(mergeRecords(base, mine, theirs)),
+    merge: (before, after, onto) => newestFirst(mergeRecords(before, after, onto)),
   };
 }
 
@@ -120,9 +125,9 @@ export const settingsFormat: Format<Settings> = {
     };
   },
   toJson: (state) => state,
-  merge: (base, mine, theirs) => {
-    const changed = SETTING_NAMES.filter((name) => mine[name] !== base[name]);
-    return withSettings(theirs, mine, changed);
+  merge: (before, after, onto) => {
+    const changed = SETTING_NAMES.filter((name) => after[name] !== before[name]);
+    return withSettings(onto, after, changed);
   },
 };
 
@@ -142,5 +147,5 @@ export const lastAnswerFormat: Format<LastAnswer> = {
     const kept = value !== undefined && !(isList(value) && value.length > MAX_STORED_ANSWER_LENGTH);
     return kept ? { valueText: valueToText(value) } : {};
   },
-  merge: (_base, mine) => mine,
+  merge: (_before, after) => after,
 };

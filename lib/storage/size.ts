@@ -33,6 +33,10 @@ function encode(record: object): Encoded {
   return encoded;
 }
 
+export function recordJson(record: object): string {
+  return encode(record).json;
+}
+
 /** A record's UTF-8 size, with the comma or bracket that follows it. */
 export function recordBytes(record: object): number {
   return encode(record).bytes + 1;
@@ -48,7 +52,7 @@ export function collectionJson(records: readonly object[]): string {
   // A save is checked for room beforehand, but unsaved work merged with stored work may still add up to too much.
   if (collectionBytes(records) > MAX_COLLECTION_BYTES)
     throw new RangeError('The collection is too large to store');
-  return `[${records.map((record) => encode(record).json).join(',')}]`;
+  return `[${records.map(recordJson).join(',')}]`;
 }
 
 export function formatMegabytes(bytes: number): string {

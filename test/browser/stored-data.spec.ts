@@ -50,6 +50,43 @@ test("two tabs see and keep each other's work", async ({ page, context }) => {
     .toEqual(['a * b', 'b = a + 1', 'a = 3']);
 });
 
+test('two tabs that write at the same moment lose nothing', async ({ page, context }) => {
+  const tabs = [page, await context.newPage()];
+  for (const tab of tabs) await openApp(tab);
+  for (let round = 1; round <= 4; round++) {
+    for (const [i, tab] of tabs.entries()) await field(tab, 'Expression').fill(`v${round}_${i} = 1`);
+    await Promise.all(tabs.map((tab) => tab.keyboard.press('Enter')));
+    for (const tab of tabs) {
+      await expect.poll(() => storedCollection(tab, 'variables')).toHaveLength(2 * round);
+      await expect.poll(() => storedCollection(tab, 'history')).toHaveLength(2 * round);
+    }
+  }
+});
+
+test('with the browser full, work stays usable, closing asks first, and Retry saves it', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
+      } catch {}
+    }
+  });
+  await enter(page, 'a = 3');
+  await enter(page, '7a');
+  await expect(result(page)).toContainText('21');
+  await expect(page.getByRole('alert')).toContainText("Couldn't save; try again");
+
+  const asking = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asking).dismiss();
+
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await button(page, 'Retry').click();
+  await expect.poll(() => storedCollection(page, 'history')).toHaveLength(2);
+  expect(await storedCollection(page, 'variables')).toMatchObject([{ name: 'a', valueText: '3' }]);
+});
+
 test('a backup brings everything back after all data is cleared', async ({ page }) => {
   const work = {
     variables: [variable('g', '9.81')],

@@ -5,7 +5,7 @@ import { saveMatrix } from '@/stores/matrices';
 import { addQuizSession } from '@/stores/quiz-sessions';
 import { updateSettings } from '@/stores/settings';
 
-import { createMemoryStorage, launchStores } from '../support/memory-storage';
+import { createMemoryStorage, launchStores, restartStores } from '../support/memory-storage';
 import { manyEntries, userFunction, variable } from '../support/records';
 import { enter, idle, namesOf, openQuestion, preview, toastMessages } from '../support/stores';
 
@@ -43,6 +43,7 @@ it('restores every key exactly, in place of what was there, after saying what th
   expect(question.message).toContain(
     '1 variable, 1 function, 1 dataset, 1 matrix, 2 history entries and 1 quiz session',
   );
+  expect(question.message).toContain('here now: 1 variable.');
   expect(other.items).toEqual(storage.items);
   expect(toastMessages()).toEqual(['Backup restored']);
 });
@@ -60,6 +61,30 @@ it('changes nothing when the user declines', async () => {
   await restore(json, false);
   expect([...other.items.keys()]).toEqual(['calc.v1.variables']);
   expect(await preview('other')).toBe('1');
+});
+
+it('takes back a restore that storage refuses half way', async () => {
+  const { json } = await backUpSomeWork();
+  const other = await launchOtherDevice();
+  const { setItem } = other;
+  other.setItem = (key, text) =>
+    key.endsWith('history') ? Promise.reject(new Error('Full')) : setItem(key, text);
+  await restore(json);
+  expect(toastMessages()).toEqual([expect.stringContaining("Couldn't store the backup")]);
+  await restartStores(other);
+  expect([await preview('other'), await preview('fact(3)')]).toEqual([
+    '1',
+    expect.stringContaining('Unknown'),
+  ]);
+});
+
+it("doesn't restore over a collection that can't be read", async () => {
+  const { json } = await backUpSomeWork();
+  const other = await launchOtherDevice();
+  other.unreadableKeys.add('calc.v1.variables');
+  await restore(json);
+  expect(toastMessages()).toEqual([expect.stringContaining("Couldn't read your saved variables")]);
+  expect([...other.items.keys()]).toEqual(['calc.v1.variables']);
 });
 
 const edited = (edit) => (json) => {
@@ -99,6 +124,13 @@ it('includes changes that storage refused, and damaged text that was kept aside'
   const file = JSON.parse((await prepareBackup()).json);
   expect(namesOf(file.collections.variables)).toEqual(['unsaved']);
   expect(file.damaged).toEqual({ datasets: ['[{"name":"lab'] });
+});
+
+it('includes damaged text that there was no room to keep aside', async () => {
+  const storage = createMemoryStorage({ 'calc.v1.datasets': '[{"name":"lab' });
+  storage.rejectWrites = true;
+  await loadStores(storage);
+  expect(JSON.parse((await prepareBackup()).json).damaged).toEqual({ datasets: ['[{"name":"lab'] });
 });
 
 it("asks before making a backup without a collection that can't be read", async () => {

@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 
 import { currentContext } from '@/stores/context';
 import { deleteDataset, renameDataset, saveDataset, useDatasets } from '@/stores/datasets';
-import { confirmIfUsed } from '@/stores/dependents';
+import { confirmIfUsed, deleteWithCare } from '@/stores/dependents';
 import { deleteFunction, saveFunction, useFunctions } from '@/stores/functions';
 import { useHistory } from '@/stores/history';
 import { saveMatrix } from '@/stores/matrices';
 import { addQuizSession, useQuizSessions } from '@/stores/quiz-sessions';
 import { updateSettings } from '@/stores/settings';
-import { saveVariable, useVariables } from '@/stores/variables';
+import { deleteVariable, saveVariable, useVariables } from '@/stores/variables';
 
 import { launchStores, restartStores } from '../support/memory-storage';
 import { userFunction, variable } from '../support/records';
@@ -182,6 +182,29 @@ describe('functions', () => {
     expect(openQuestion().message).toContain('used by f and g,');
     openQuestion().answer(false);
     expect(await answer).toBe(false);
+  });
+});
+
+describe('undoing a delete', () => {
+  const VARIABLES = ['a', 'b', 'c'].map((name) => variable(name));
+
+  it('brings back each record of a double tap, with its place and date', async () => {
+    const storage = await launchStores({ 'calc.v1.variables': VARIABLES });
+    await deleteWithCare('b', deleteVariable);
+    await deleteWithCare('c', deleteVariable);
+    toasts()[0].action.run();
+    toasts()[0].action.run();
+    await idle();
+    expect(stored(storage, 'variables')).toEqual(VARIABLES);
+  });
+
+  it('leaves alone a newer holder of the name', async () => {
+    await launchStores({ 'calc.v1.variables': VARIABLES });
+    await deleteWithCare('b', deleteVariable);
+    await enter('b = 7');
+    toasts()[0].action.run();
+    expect(toasts()[0].message).toBe("'b' is already the name of a variable");
+    expect(await preview('b')).toBe('7');
   });
 });
 

@@ -1,12 +1,15 @@
+import { watchOutsideChanges } from '@/lib/storage/outside-changes';
 import { useHistory } from '@/stores/history';
 import { clearAllData, loadStores } from '@/stores/load';
 import { updateSettings, useSettings } from '@/stores/settings';
-import { useToasts } from '@/stores/toast';
+import { showToast, useToasts } from '@/stores/toast';
 import { deleteVariable, saveVariable, useVariables } from '@/stores/variables';
 
 import { createMemoryStorage, launchStores, restartStores } from '../support/memory-storage';
 import { entry, variable } from '../support/records';
 import { enter, idle, namesOf, preview, stored, toastMessages, toasts } from '../support/stores';
+
+jest.mock('@/lib/storage/outside-changes', () => ({ watchOutsideChanges: jest.fn(() => jest.fn()) }));
 
 const KEY = 'calc.v1.variables';
 const WRITE_FAILED = "Couldn't save; try again";
@@ -29,6 +32,12 @@ describe('a rejected write', () => {
     expect(toastMessages()).toEqual([WRITE_FAILED]);
     expect(await preview('a')).toBe('3');
     expect(storage.items.size).toBe(0);
+  });
+
+  it('stays reported, beneath passing messages, until it lands', async () => {
+    await failToSave();
+    showToast({ message: 'Copied' });
+    expect(toasts()[0]).toMatchObject({ message: WRITE_FAILED, lasting: true });
   });
 
   it('is retried by the toast', async () => {
@@ -154,6 +163,27 @@ describe('damaged data', () => {
     expect(variableNames()).toEqual(['fine', 'good']);
   });
 
+  const WHOLE = [entry('1 # {"id": }'), entry('2 # {'), entry('3')];
+  it.each([
+    ['cut short', (text) => text.slice(0, -20), [0, 1]],
+    ['garbled in the middle', (text) => text.replace('"entry-2', '\0\0\0'), [0, 2]],
+    ['followed by stray bytes', (text) => `${text}\0\0`, [0, 1, 2]],
+  ])('keeps the whole records of text that is %s', async (_, spoil, kept) => {
+    const text = spoil(JSON.stringify(WHOLE));
+    const storage = await launchStores({ 'calc.v1.history': text });
+    await idle();
+    expect(stored(storage, 'history')).toEqual(kept.map((i) => WHOLE[i]));
+    expect(storage.items.get('calc.v1.history.damaged.1')).toBe(text);
+  });
+
+  it('is mended from memory when the damage comes while the app runs', async () => {
+    const storage = await launchStores({ [KEY]: [variable('old')] });
+    storage.items.set(KEY, 'garbled');
+    saveVariable({ name: 'fresh', value: 2 });
+    await idle();
+    expect(namesOf(stored(storage, 'variables'))).toEqual(['fresh', 'old']);
+  });
+
   it('keeps the valid settings beside invalid ones', async () => {
     await launchStores({ 'calc.v1.settings': { theme: 'dark', digits: 99, macrosEnabled: true } });
     expect(useSettings.getState()).toMatchObject({ theme: 'dark', digits: 10, macrosEnabled: false });
@@ -212,6 +242,34 @@ describe('what another tab wrote unannounced', () => {
   });
 });
 
+describe('a write from another tab, just after one from here', () => {
+  async function answerWrite(reply) {
+    const storage = await launchStores({ [KEY]: [variable('a', '1'), variable('b')] });
+    const before = stored(storage, 'variables');
+    saveVariable({ name: 'a', value: 2 });
+    await idle();
+    storage.items.set(KEY, JSON.stringify(reply(before, stored(storage, 'variables'))));
+    const setItem = jest.spyOn(storage, 'setItem');
+    jest.mocked(watchOutsideChanges).mock.lastCall[0]();
+    await idle();
+    const values = stored(storage, 'variables').map(({ name, valueText }) => `${name}=${valueText}`);
+    return { values: values.sort(), writes: setItem.mock.calls.length };
+  }
+
+  it("is joined with it if that tab hadn't seen it", async () => {
+    expect(await answerWrite(([a]) => [variable('c'), a])).toEqual({ values: ['a=2', 'c=1'], writes: 1 });
+  });
+
+  it('is not answered with another write if that tab had', async () => {
+    const { values, writes } = await answerWrite((_, after) => [variable('c'), ...after]);
+    expect({ values, writes }).toEqual({ values: ['a=2', 'b=1', 'c=1'], writes: 0 });
+  });
+
+  it('may undo it', async () => {
+    expect(await answerWrite((before) => before)).toEqual({ values: ['a=1', 'b=1'], writes: 0 });
+  });
+});
+
 describe('clearing all data', () => {
   it('removes every key, damaged copies and unreadable keys too, and empties the stores', async () => {
     const storage = await launchStores({ 'calc.v1.datasets': 'damaged', 'calc.v1.matrices': [] });
@@ -222,6 +280,7 @@ describe('clearing all data', () => {
     expect(await clearAllData()).toBe(true);
     await idle();
     expect([...storage.items.keys()]).toEqual([]);
+    expect(toasts()).toEqual([]);
     expect(useHistory.getState().records).toEqual([]);
     expect(useSettings.getState().theme).toBe('system');
     expect(await preview('a')).toBe("Unknown name 'a'");

@@ -36,6 +36,16 @@ it('puts a deleted entry back in its place, once', async () => {
   expect(inputs()).toEqual(['3+1', '2+1', '1+1']);
 });
 
+it('undoes several deletes in turn', async () => {
+  await launchStores({ [KEY]: manyEntries(3) });
+  deleteEntry(entries()[0]);
+  deleteEntry(entries()[0]);
+  toasts()[0].action.run();
+  expect(inputs()).toEqual(['2+1', '1+1']);
+  toasts()[0].action.run();
+  expect(inputs()).toEqual(['3+1', '2+1', '1+1']);
+});
+
 it('offers the angle unit that a reused line was worked in', async () => {
   await launchStores({ 'calc.v1.settings': { angleUnit: 'deg' } });
   await enter('rise(x) = 2sin(x); loop(n) = if(n > 0, loop(n-1), 0)');
@@ -96,6 +106,7 @@ describe('huge lines', () => {
     const add = () => addHistoryEntry({ input: '√'.repeat(2000), resultText: '1', kind: 'expr' });
     while (toasts().length === 0) add();
     expect(toastMessages()).toEqual([expect.stringContaining('will soon be removed')]);
+    expect(toasts()[0].lasting).toBe(true);
     expect(inputs()).toContain('2+1');
 
     while (inputs().includes('2+1')) add();
