@@ -59,7 +59,7 @@ export const TIP_PAGES: readonly TipPage[] = [
         example: 'sin(30°)',
       },
       {
-        text: 'Complex numbers work everywhere, with i as the imaginary unit.',
+        text: 'Arithmetic, roots, logs and trig take complex numbers, with i as the imaginary unit.',
         example: '(3 + 4i)*(1 - 2i)',
       },
       { text: 'Read one as a size and an angle with "to polar".', example: '3 + 4i to polar' },
@@ -99,7 +99,7 @@ export const TIP_PAGES: readonly TipPage[] = [
     icon: 'apps-outline',
     tips: [
       {
-        text: 'Each tool is also a word, so it can go inside your own functions.',
+        text: 'The tools are built on words, which can go inside your own functions.',
         example: 'solve(x^3 = x + 1, x, 1)',
       },
       {
@@ -116,11 +116,11 @@ export const TIP_PAGES: readonly TipPage[] = [
     ],
   },
   {
-    title: 'When an answer is refused',
+    title: 'Trusting an answer',
     icon: 'shield-checkmark-outline',
     tips: [
       {
-        text: 'Where people read a line in two ways, a warning says which was taken. Brackets settle it.',
+        text: 'Where people read a line in two ways, as they do 1/2π, a warning says which was taken. Brackets settle it.',
         example: '1/(2π)',
       },
       {
@@ -128,7 +128,7 @@ export const TIP_PAGES: readonly TipPage[] = [
         example: 'solve(exp(x) = 3x, x, 2, [1, 3])',
       },
       { text: 'An integral can miss a very narrow peak on a long range. Split the range at the peak.' },
-      { text: 'Rounding noise is never shown as an answer.', example: '0.1 + 0.2 - 0.3' },
+      { text: 'Terms that cancel give 0, not the speck that rounding leaves.', example: '0.1 + 0.2 - 0.3' },
     ],
   },
   {
@@ -148,7 +148,9 @@ export const TIP_PAGES: readonly TipPage[] = [
       { text: 'Everything stays on this device. Mantissa collects nothing and uses no network.' },
       { text: 'History keeps 5,000 entries and drops the oldest first. Pinned entries are never dropped.' },
       { text: 'To hand in or share your working, select entries in History and make a report.' },
-      { text: 'To move to another device, save a backup in Settings and restore it there.' },
+      {
+        text: "Removing the app, or clearing a browser's data, erases your work. Back it up to a file in Settings, and restore that on any device.",
+      },
     ],
   },
 ];

@@ -1,30 +1,37 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenFrame } from '@/components/ui/screen-frame';
 import { Segmented } from '@/components/ui/segmented';
+import { SAMPLES } from '@/constants/samples';
 import { SPACE } from '@/constants/theme';
+import { createDraft } from '@/stores/drafts';
 
-import { SampleList } from './sample-list';
 import { TipList } from './tip-list';
+import { TopicList } from './topic-list';
 import { WordList } from './word-list';
 
-const PARTS = { Words: WordList, Samples: SampleList, Tips: TipList };
+const PARTS = { Words: <WordList />, Samples: <TopicList items={SAMPLES} />, Tips: <TipList /> };
 const CHOICES = (['Words', 'Samples', 'Tips'] as const).map((value) => ({ value, label: value }));
 
+/** Insert leaves the screen, and whoever comes back is likely to want the next example. */
+const usePlace = createDraft<{ part: keyof typeof PARTS }>({ part: 'Words' });
+
 export function HelpScreen(): ReactNode {
-  const [part, setPart] = useState<keyof typeof PARTS>('Words');
-  const Part = PARTS[part];
+  const { part } = usePlace();
   return (
     <ScreenFrame title="Help" accent="sky">
       <View style={styles.tabs}>
-        <Segmented label="Help" choices={CHOICES} value={part} onChange={setPart} />
+        <Segmented
+          label="Help"
+          choices={CHOICES}
+          value={part}
+          onChange={(next) => usePlace.setState({ part: next })}
+        />
       </View>
-      <Part />
+      {PARTS[part]}
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
-});
+const styles = StyleSheet.create({ tabs: { padding: SPACE.lg, paddingBottom: SPACE.sm } });

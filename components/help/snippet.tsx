@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { answerText } from '@/components/calculator/answer';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
+import { FittedText } from '@/components/ui/fitted-text';
+import { Fill, Row } from '@/components/ui/row';
 import { CORNER, SPACE } from '@/constants/theme';
 import { sendToCalculator } from '@/hooks/send-to-calculator';
-import { themedStyles } from '@/hooks/use-theme';
+import { useLiveOutcome } from '@/hooks/use-live-outcome';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { joinWithAnd } from '@/lib/phrases';
+import { useEngineContext } from '@/stores/context';
 
 interface SnippetProps {
   readonly code: string;
@@ -13,31 +19,70 @@ interface SnippetProps {
   readonly name?: string;
 }
 
+/** Code up to this long fits beside the button. */
+const SHORT_LENGTH = 26;
+
 export function Snippet({ code, name = code }: SnippetProps): ReactNode {
   const styles = useStyles();
+  const isShort = code.length * useTheme().textScale <= SHORT_LENGTH;
+  const text = (
+    <AppText variant="label" selectable>
+      {code}
+    </AppText>
+  );
   return (
-    <Row wrap style={styles.well}>
-      <AppText variant="label" selectable style={styles.code}>
-        {code}
+    <View style={styles.well}>
+      {!isShort && text}
+      <Row>
+        <Fill>
+          {isShort && text}
+          <Effect code={code} />
+        </Fill>
+        <Button
+          label="Insert"
+          aria-label={`Insert ${name}`}
+          look="tinted"
+          onPress={() => sendToCalculator(code)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+/** What entering the code would give, and which of the user's definitions it would overwrite. */
+function Effect({ code }: SnippetProps): ReactNode {
+  const { definitions } = useEngineContext();
+  const outcome = useLiveOutcome(code, 0)?.outcome;
+  if (!outcome?.ok) {
+    return (
+      <AppText variant="caption" tone="muted">
+        {outcome?.error.message ?? '= …'}
       </AppText>
-      <Button
-        label="Insert"
-        aria-label={`Insert ${name}`}
-        look="tinted"
-        onPress={() => sendToCalculator(code)}
-      />
-    </Row>
+    );
+  }
+  const replaced = outcome.definitions
+    .filter(({ name }) => definitions.has(name))
+    .map(({ name }) => `'${name}'`);
+  return (
+    <>
+      <FittedText variant="caption" tone="muted">{`= ${answerText(outcome)}`}</FittedText>
+      {replaced.length > 0 && (
+        <AppText variant="caption" tone="warning">
+          Replaces your {joinWithAnd(replaced)}
+        </AppText>
+      )}
+    </>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   well: {
-    justifyContent: 'flex-end',
+    gap: SPACE.xs,
     padding: SPACE.sm,
+    paddingLeft: SPACE.md,
     borderRadius: CORNER.md,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
-  code: { flexGrow: 1, flexShrink: 1, minWidth: 0, padding: SPACE.xs },
 }));

@@ -1,30 +1,28 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Collapsible from 'react-native-collapsible';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconSquare } from '@/components/ui/icon-square';
+import { Panes } from '@/components/ui/panes';
 import { Fill } from '@/components/ui/row';
-import { ScrollPane } from '@/components/ui/scroll-pane';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
 import { TIP_PAGES, type TipPage } from '@/constants/tips';
+import { themedStyles } from '@/hooks/use-theme';
 
 import { Snippet } from './snippet';
 
 export function TipList(): ReactNode {
-  return (
-    <ScrollPane>
-      {TIP_PAGES.map((page) => (
-        <FoldingPage key={page.title} page={page} />
-      ))}
-    </ScrollPane>
-  );
+  const pages = TIP_PAGES.map((page) => <FoldingPage key={page.title} page={page} />);
+  const half = Math.ceil(pages.length / 2);
+  return <Panes first={pages.slice(0, half)} second={pages.slice(half)} />;
 }
 
 function FoldingPage({ page }: { readonly page: TipPage }): ReactNode {
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
   return (
     <Card style={styles.card}>
@@ -42,22 +40,19 @@ function FoldingPage({ page }: { readonly page: TipPage }): ReactNode {
       </Touchable>
       {/* Folded content would otherwise stay in the tab order. */}
       <Collapsible collapsed={!open} duration={200} renderChildrenCollapsed={false}>
-        <View style={styles.tips}>
-          {page.tips.map(({ text, example }) => (
-            <View key={text} style={styles.tip}>
-              <AppText>{text}</AppText>
-              {example !== undefined && <Snippet code={example} />}
-            </View>
-          ))}
-        </View>
+        {page.tips.map(({ text, example }) => (
+          <View key={text} style={styles.tip}>
+            <AppText>{text}</AppText>
+            {example !== undefined && <Snippet code={example} />}
+          </View>
+        ))}
       </Collapsible>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   card: { gap: 0, padding: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
-  tips: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
-  tip: { gap: SPACE.sm },
-});
+  tip: { gap: SPACE.sm, padding: SPACE.lg, borderTopWidth: 1, borderColor: colors.line },
+}));
