@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { TextField } from '@/components/ui/text-field';
 import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
 import { useUnloadGuard } from '@/hooks/use-unload-guard';
 import { formFor, isEdited, isTooLongToEdit, type DefinitionForm } from '@/lib/definition-form';
 import { joinWithAnd } from '@/lib/phrases';
@@ -59,7 +60,7 @@ export function DefinitionEditor({ form }: { readonly form: DefinitionForm }): R
   const advice = isTooLongToEdit(original)
     ? 'Too long to show. Leave this empty to keep it.'
     : wording.advice;
-  const opensLong = formFor(kind, original).text.length > ONE_LINE_LENGTH;
+  const opensLong = formFor(kind, original).text.length > ONE_LINE_LENGTH / useTheme().textScale;
   useUnloadGuard(isEdited(form));
 
   const actions = (

@@ -53,13 +53,13 @@ export function SelectionBar({ selection: { ids, entries, setIds }, shown }: Sel
 
 const useStyles = themedStyles(({ colors, accent }) => ({
   bar: {
-    marginHorizontal: SPACE.md,
-    marginBottom: SPACE.sm,
+    marginHorizontal: SPACE.lg,
+    marginVertical: SPACE.sm,
     padding: SPACE.sm,
-    borderRadius: CORNER.xl,
+    borderRadius: CORNER.lg,
     borderWidth: 1,
     borderColor: accent.solid,
     backgroundColor: colors.surface,
   },
-  all: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingLeft: SPACE.md },
+  all: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingLeft: SPACE.xs },
 }));

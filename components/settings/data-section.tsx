@@ -65,8 +65,8 @@ export function DataSection(): ReactNode {
         />
       </Accented>
       <AppText variant="caption" tone="muted">
-        Mantissa keeps your work on this device alone and sends nothing anywhere. A backup is the way to take
-        it to another device.
+        Mantissa keeps your work on this device alone and sends nothing anywhere. Back up to keep it safe, or
+        to take it to another device.
       </AppText>
     </Section>
   );

@@ -22,9 +22,7 @@ const SAMPLE_ROWS = [KEYPADS.basic[2]];
 function typeNothing(): void {}
 
 export function KeysSection(): ReactNode {
-  const styles = useStyles();
   const size = useSettings((settings) => settings.buttonSize);
-  const haptics = useSettings((settings) => settings.haptics);
   return (
     <Section title="Button size">
       <Segmented
@@ -35,6 +33,15 @@ export function KeysSection(): ReactNode {
         onChange={(buttonSize) => updateSettings({ buttonSize })}
       />
       <KeyGrid label="Sample keys" rows={SAMPLE_ROWS} onKey={typeNothing} />
+    </Section>
+  );
+}
+
+export function TouchSection(): ReactNode {
+  const styles = useStyles();
+  const haptics = useSettings((settings) => settings.haptics);
+  return (
+    <Section title="Touch">
       <OptionCard
         role="switch"
         aria-checked={haptics}

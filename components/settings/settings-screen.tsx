@@ -5,7 +5,7 @@ import { ScreenFrame } from '@/components/ui/screen-frame';
 
 import { TextSizeSection, ThemeSection } from './appearance';
 import { DataSection } from './data-section';
-import { KeysSection } from './keys-section';
+import { KeysSection, TouchSection } from './keys-section';
 import { NumbersSection } from './numbers-section';
 
 export function SettingsScreen(): ReactNode {
@@ -18,6 +18,7 @@ export function SettingsScreen(): ReactNode {
             <TextSizeSection />
             <ThemeSection />
             <KeysSection />
+            <TouchSection />
           </>
         }
         second={
