@@ -24,12 +24,16 @@ test.each([
   ['ln(1 + x) - x, x, 0', 0],
   ['sin(x)^2 + cos(x)^2, x, 1', 0],
   ['max(x, 0), x, -1e-20', 0],
+  ['floor(x), x, 1e6 + 0.5', 0],
+  ['0.45ceil(x), x, 7e7 + 0.5', 0],
+  ['round(x, 2), x, 12345.678', 0],
 ])('diff(%s) is exactly %d', async (args, slope) => expect(await valueOf(`diff(${args})`)).toBe(slope));
 
 test.each([
   ['abs(x)/1000 + x, x, 0', 'two sides differ'],
   ['abs(sin(x)), x, pi', 'two sides differ'],
   ['x + sign(x)/1000, x, 0', 'jumps'],
+  ['floor(x), x, 1e8', 'jumps'],
   ['1 + x^(3/5), x, 0', 'vertical'],
   ['sin(x)/x, x, 0', 'no finite real value'],
   ['tanh(x), x, 15', 'rounding hides'],

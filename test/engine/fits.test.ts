@@ -29,6 +29,14 @@ describe('polyfit', () => {
     expect(await textOf(line)).toBe(text);
   });
 
+  test('fits decimals as they were typed, so a high degree finds an exact curve', async () => {
+    const xs = range(14).map((at) => (10 + at) / 10);
+    const ys = range(14).map((at) => horner([-37, 0, 0, -49e3, -38e4], 10 + at) / 1e5);
+    expect(await valueOf(`polyfit(${literal(xs)}, ${literal(ys)}, 8)`)).toEqual([
+      0, 0, 0, 0, -3.7, 0, 0, -4.9, -3.8,
+    ]);
+  });
+
   test('has no standard errors where the curve must pass through every point', async () => {
     expect((await successOf('polyfit([1, 2], [3, 7], 1)')).details).toEqual({ r2: 1, residuals: [0, 0] });
   });

@@ -15,6 +15,11 @@ test.each([
   ['x^2, x, 3, 0', '-9'],
   ['sin(3x)*cos(5x), x, -pi, pi', '0'],
   ['sin(x), x, 0, 100', '1 - cos(100)'],
+  ['2 + sin(x), x, 0, 450', '901 - cos(450)'],
+  ['sin(2.7x)/x, x, -inf, inf', 'pi'],
+  ['cos(x)/sqrt(x), x, 0, inf', 'sqrt(pi/2)'],
+  ['cos(x)/(1 + x^2), x, -inf, 0', 'pi/(2e)'],
+  ['x/(x^2 + 1e-16), x, 0, 1', 'ln(1e8)'],
   ['(1 - x)^-0.9, x, 0, 1', '10'],
   ['ln(x)*ln(1 - x), x, 0, 1', '2 - pi^2/6'],
   ['sqrt(tan(x)), x, 0, pi/2', 'pi/sqrt(2)'],
@@ -48,6 +53,8 @@ test.each([
   ['x/(1 + x^2), x, -inf, inf', 'Try a finite bound'],
   ['1/x^2 + 1e-9/x, x, 1, inf', 'Try a finite bound'],
   ['1/(x*ln(x)), x, 2, inf', 'Try a finite bound'],
+  ['cos(x)*(0.01 + 1/x), x, 1, inf', 'Try a finite bound'],
+  ['(sin(x) + 1e-5)/x, x, 1, inf', 'Try a finite bound'],
   ['cos(x)^2, x, 0, 1e6', '2,000 evaluations'],
 ])('integrate(%s) is refused, and the hint says "%s"', async (args, hint) => {
   expect(await errorOf(`integrate(${args})`)).toMatchObject({
@@ -63,6 +70,10 @@ test.each([
   ['x, x, 0, i', 'The upper bound must be a real number'],
 ])('integrate(%s) is refused with "%s"', async (args, message) => {
   expect((await errorOf(`integrate(${args})`)).message).toContain(message);
+});
+
+test('spends few samples on a square root at each bound', async () => {
+  expect(await valueOf('integrate(sqrt(9 - x^2), x, -3, 3).evaluations')).toBeLessThan(300);
 });
 
 test('warns where cancellation leaves few digits', async () => {

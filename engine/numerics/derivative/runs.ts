@@ -1,9 +1,10 @@
 import type { Step } from './richardson';
 
-// Both relative to how much f changes over a step.
+// All relative to how much f changes over a step.
 const AGREEMENT = 1e-4;
 /** The most that rounding inside f may come to. */
 export const ROUNDING = 1e-7;
+export const FINEST_STAIR = 1e-13;
 
 const SHORTEST_RUN = 3;
 /** Trends are judged over this many steps, in which h shrinks 24-fold. */
@@ -60,13 +61,14 @@ export function isKinked({ steps, best }: Run, all: readonly Step[]): boolean {
  * Within 1e-16 of 0, `exp(x) - 1 + x` rounds to the line x, with half the true slope. Such a run is straight
  * up to its end, departs too little to have disturbed the wider run, and is far narrower than f's own scale.
  */
-function isRoundingOf({ steps, best, flat }: Run, narrow: Run): boolean {
+function isRoundingOf({ steps, best, flat }: Run, narrow: Run, hasStairs: boolean): boolean {
   const [top] = narrow.steps;
   const last = steps[steps.length - 1];
   const straight = narrow.flat || Math.abs(top.levels[0] - top.slope) * top.h <= 1e-9 * top.rise;
   const departure = Math.abs(top.levels[0] - best.slope) * top.h;
   if (flat || !straight || departure > last.rise / 10) return false;
   const ownScale = steps.find(({ rise, h }) => rise <= 10 * Math.abs(best.slope) * h) ?? last;
+  if (hasStairs) return top.h <= FINEST_STAIR * ownScale.h;
   const belowLastDigit = narrow.flat && departure > 0 && departure <= 25 * top.error * top.h;
   return top.h <= ROUNDING * ownScale.h || belowLastDigit;
 }
@@ -85,11 +87,11 @@ function isEchoOf(wide: Run, { steps, best, flat }: Run): boolean {
 }
 
 /** The narrowest run that is real: wider ones may have stepped over whole cycles of `sin(1e6*x)`. */
-export function chooseRun(x: number, all: readonly Step[]): Run | undefined {
+export function chooseRun(x: number, all: readonly Step[], hasStairs: boolean): Run | undefined {
   let chosen: Run | undefined;
   for (const run of runsOf(all)) {
     if (chosen && isEchoOf(chosen, run)) continue;
-    if (!chosen || !isRoundingOf(chosen, run)) chosen = run;
+    if (!chosen || !isRoundingOf(chosen, run, hasStairs)) chosen = run;
     else if ((x !== 0 || !run.flat) && isKinked(chosen, all) && isArmOf(chosen, run)) chosen = run;
   }
   return chosen;

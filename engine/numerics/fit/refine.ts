@@ -3,6 +3,7 @@ import type { Work } from '../../core/work';
 import { productError, SPLITTER, sumError } from '../matrix/rounding';
 import { inStrides } from '../statistics/strides';
 import { firstSolution, solveNormal, zeros, type Frame, type Triangle } from './givens';
+import { decimalRemainders } from './typed';
 
 /** Numbers in double-double: each is high + low, about 32 digits. */
 export interface WideList {
@@ -16,6 +17,12 @@ export interface Refined {
   /** In the frame's scale, and from before `lastCorrection` was added to the coefficients. */
   readonly residuals: number[];
   readonly lastCorrection: readonly number[];
+}
+
+/** A high degree magnifies even the rounding of 0.1, so a few points are fitted as the decimals they were. */
+interface TypedFrame extends Frame {
+  readonly xRemainders?: readonly number[];
+  readonly yRemainders?: readonly number[];
 }
 
 const MAX_PASSES = 8;
@@ -47,8 +54,8 @@ export function expand(coefficients: WideList, shift: number): number[] {
  * Stores each point's residual r, and adds r·tᵏ to the k-th moment, all in double-double. `sumError` and
  * `productError` are written out, because on a phone the calls would double the time of a fit.
  */
-function addMoments(frame: Frame, fit: Refined, moments: WideList, from: number, to: number): void {
-  const { xs, ys, centre, xScale, yScale } = frame;
+function addMoments(frame: TypedFrame, fit: Refined, moments: WideList, from: number, to: number): void {
+  const { xs, ys, centre, xScale, yScale, xRemainders, yRemainders } = frame;
   const { high: highs, low: lows } = fit.coefficients;
   const { high: totals, low: dropped } = moments;
   const { residuals } = fit;
@@ -56,7 +63,7 @@ function addMoments(frame: Frame, fit: Refined, moments: WideList, from: number,
   const splitter = SPLITTER;
   for (let at = from; at < to; at++) {
     const t = (xs[at] - centre) * xScale;
-    const tLow = sumError(xs[at], -centre) * xScale;
+    const tLow = (sumError(xs[at], -centre) + (xRemainders ? xRemainders[at] : 0)) * xScale;
     const tHead = splitter * t - (splitter * t - t);
     const tTail = t - tHead;
     let high = highs[degree];
@@ -74,7 +81,7 @@ function addMoments(frame: Frame, fit: Refined, moments: WideList, from: number,
     }
     const y = ys[at] * yScale;
     const gap = y - high;
-    const rest = sumError(y, -high) - low;
+    const rest = sumError(y, -high) - low + (yRemainders ? yRemainders[at] * yScale : 0);
     residuals[at] = high = gap + rest;
     low = rest - (high - gap);
     for (let power = 0; power <= degree; power++) {
@@ -101,10 +108,14 @@ export function* refine(frame: Frame, triangle: Triangle): Work<Refined> {
   const coefficients = { high: firstSolution(triangle), low: zeros(terms) };
   const fit = { coefficients, residuals: frame.ys.slice(), lastCorrection: zeros(terms) };
   const settled = count > FEW_POINTS ? 1e-11 : 1e-22;
+  const typed =
+    count > FEW_POINTS
+      ? frame
+      : { ...frame, xRemainders: decimalRemainders(frame.xs), yRemainders: decimalRemainders(frame.ys) };
   let change = Infinity;
   for (let pass = 0; pass < MAX_PASSES && change > settled; pass++) {
     const moments = { high: zeros(terms), low: zeros(terms) };
-    yield* inStrides(count, (from, to) => addMoments(frame, fit, moments, from, to), 8 * terms);
+    yield* inStrides(count, (from, to) => addMoments(typed, fit, moments, from, to), 8 * terms);
     fit.lastCorrection = solveNormal(
       triangle,
       moments.high.map((high, at) => high + moments.low[at]),

@@ -35,6 +35,12 @@ export function tailAxis(start: number, scale: number, faded: number): Axis {
   };
 }
 
+/** x = edge + width·t², in which a square root of the distance from the edge is smooth. */
+export function squaredAxis(edge: number, width: number): Axis {
+  const stretch = 2 * Math.abs(width);
+  return { place: (t) => edge + width * t * t, height: (t, f) => f * stretch * t };
+}
+
 export function* sampleAt(axis: Axis, t: number): Sampler<Sample> {
   return { t, y: axis.height(t, yield axis.place(t)) };
 }

@@ -3,6 +3,7 @@ import { isSingular, RESOLUTION, sampleAll, tailAxis, type Axis, type Sample } f
 import { finitePart } from './finite-part';
 import { panelsBetween, type Panel } from './panel';
 import { climb, sizesOf, standsOut } from './peaks';
+import { wavingPart } from './waves';
 
 const FADED = 1e-16;
 const MOST_PEAKS = 6;
@@ -68,6 +69,8 @@ export function* infinitePart(start: number, direction: number, sweep: readonly 
   );
   const sizes = sizesOf(probes);
   if (sizes.every((size) => size === 0)) return [];
+  const waves = yield* wavingPart(start, direction, probes);
+  if (waves) return waves;
 
   const peaks = yield* peakDistances(outwards, probes, sizes);
   const fading = fadingProbe(probes, sizes);

@@ -99,7 +99,9 @@ function* capped(method: Sampler<void>): Sampler<number> {
 }
 
 function advice(worst: Panel | undefined, infinite: boolean): string {
-  const edge = worst && ([worst.start, worst.end].find(isSingular) ?? (!canSubdivide(worst) && worst.start));
+  const edge =
+    worst &&
+    ([worst.start, worst.end].find(isSingular) ?? (!canSubdivide(worst) && !worst.isFinal && worst.start));
   const place = edge ? worst.axis.place(edge.t) : NaN;
   if (Number.isFinite(place))
     return `It may diverge near ${roughly(place)}. Try bounds that stay clear of it.`;

@@ -20,6 +20,8 @@ export interface Panel {
   readonly blindSpot?: Sample;
   /** Kept while the panel is halved towards a singular edge. */
   readonly approach?: Approach;
+  /** Its value includes all that lies beyond it, so it can't be subdivided. */
+  readonly isFinal?: boolean;
 }
 
 export interface Approach {

@@ -1,6 +1,6 @@
 import type { Sampler } from '../../core/work';
 import { differences, extrapolate } from '../series/extrapolation';
-import { isSingular, sampleAt, type Sample } from './axis';
+import { isSingular, PLAIN_AXIS, sampleAt, squaredAxis, type Sample } from './axis';
 import { abruptGaps, findCorner, mayHoldBreak, pinJump } from './breaks';
 import { CENTRE } from './gauss-kronrod';
 import { measure, type Panel } from './panel';
@@ -10,11 +10,13 @@ const MOST_STALE_HALVINGS = 4;
 const EXTRAPOLATION_MARGIN = 10;
 const WIDE_RATIO = 100;
 const TRUSTED = 1e-6;
+/** Halving cuts the error at a jump twofold, and at a kink fourfold. */
+const SMOOTH_GAIN = 100;
 
 /** Past these, rounding in x or in f only makes a panel worse. */
-export function canSubdivide({ start, end, approach }: Panel): boolean {
+export function canSubdivide({ start, end, approach, isFinal }: Panel): boolean {
   const wide = end.t - start.t > NARROWEST * Math.max(Math.abs(start.t), Math.abs(end.t));
-  return wide && (approach?.stale ?? 0) < MOST_STALE_HALVINGS;
+  return wide && !isFinal && (approach?.stale ?? 0) < MOST_STALE_HALVINGS;
 }
 
 /**
@@ -82,14 +84,41 @@ function extrapolated(parent: Panel, inner: Panel, outer: Panel): Panel {
   };
 }
 
+/** A power of the distance from an edge looks the same however often it is halved. */
+function startsAsPower(whole: Panel, edge: Sample, inner: Panel, outer: Panel): boolean {
+  const isAlike = Math.abs(inner.rule.roughness / whole.rule.roughness - 1) < 0.2;
+  return isAlike && edge.y === 0 && whole.axis === PLAIN_AXIS && inner.error > SMOOTH_GAIN * outer.error;
+}
+
+/** Halving would take 500 samples to finish each end of `sqrt(1 - x^2)`. */
+function* straightened(edge: Sample, other: Sample): Sampler<Panel[]> {
+  const axis = squaredAxis(edge.t, other.t - edge.t);
+  return yield* measure(axis, { t: 0, y: 0 }, { t: 1, y: axis.height(1, other.y) });
+}
+
+/**
+ * Where f is smooth, two halves are at least as good as the whole, whose true error they show. The rule's own
+ * estimate is far more cautious, and would spend every sample on 50 cycles of `sin(x)`.
+ */
+function vouchedFor(whole: Panel, halves: Panel[]): Panel[] {
+  const [first, second] = halves;
+  const isSmooth = first.rule.disagreement + second.rule.disagreement < whole.rule.disagreement / SMOOTH_GAIN;
+  if (!isSmooth) return halves;
+  const bound = Math.abs(first.value + second.value - whole.rule.value) / 2;
+  return halves.map((half) => ({ ...half, error: half.error - Math.max(half.rule.error - bound, 0) }));
+}
+
 export function* subdivide(panel: Panel): Sampler<Panel[]> {
   const { axis, start, end, nodes } = panel;
   const [firstEnd, secondStart] = yield* chooseCut(panel);
   const parts = (yield* measure(axis, start, firstEnd)).concat(yield* measure(axis, secondStart, end));
   const halved = parts.length === 2 && firstEnd === nodes[CENTRE];
-  if (!halved || isSingular(start) === isSingular(end)) return parts;
+  if (!halved || (isSingular(start) && isSingular(end))) return parts;
   const [first, second] = parts;
-  return isSingular(start)
-    ? [extrapolated(panel, first, second), second]
-    : [first, extrapolated(panel, second, first)];
+  if (isSingular(start)) return [extrapolated(panel, first, second), second];
+  if (isSingular(end)) return [first, extrapolated(panel, second, first)];
+  if (startsAsPower(panel, start, first, second))
+    return (yield* straightened(start, firstEnd)).concat(second);
+  if (startsAsPower(panel, end, second, first)) return (yield* straightened(end, firstEnd)).concat(first);
+  return vouchedFor(panel, parts);
 }

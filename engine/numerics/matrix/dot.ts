@@ -5,6 +5,9 @@ import { setEntry, vectorOf, type Vector } from './vector';
 
 type RealDot = (a: readonly number[], b: readonly number[]) => number;
 
+/** A sum above this share of its terms' sizes is surely more than rounding. */
+export const NOISY_SHARE = 1e-14;
+
 /** Terms that cancel but for rounding give 0, as they do in a line, so A·inv(A) shows clean zeros. */
 export function noiseFreeDot(a: readonly number[], b: readonly number[]): number {
   let sum = 0;
@@ -15,7 +18,7 @@ export function noiseFreeDot(a: readonly number[], b: readonly number[]): number
     size = sum === 0 ? 0 : term < 0 ? size - term : size + term;
   }
   const left = sum < 0 ? -sum : sum;
-  return left < 1e-14 * size && nearlyEqual(size, size + left) ? 0 : sum;
+  return left < NOISY_SHARE * size && nearlyEqual(size, size + left) ? 0 : sum;
 }
 
 /** As if summed in twice the precision (Ogita, Rump and Oishi), for residuals. */

@@ -28,7 +28,7 @@ function lastThree(column: readonly number[]): Estimate {
 }
 
 /** Wynn's epsilon algorithm. Each even column removes one more geometric part of the remainder. */
-function wynnEpsilon(totals: readonly number[]): Estimate {
+export function wynnEpsilon(totals: readonly number[]): Estimate {
   let before = totals.map(() => 0);
   let column = totals.slice();
   let best = lastThree(column);
