@@ -1,3 +1,7 @@
+/** On iOS no timer fires while one task follows another, so now and then a turn must wait for a timer itself. */
+const TURNS_PER_TIMER = 12;
+let turns = 0;
+
 /**
  * Calls back once the event loop has handled input and drawn what is due, and no later.
  *
@@ -7,7 +11,8 @@
  */
 export function afterTurn(resume: () => void): void {
   if (typeof MessageChannel === 'undefined') {
-    requestIdleCallback(resume);
+    if (++turns % TURNS_PER_TIMER === 0) setTimeout(resume, 0);
+    else requestIdleCallback(resume);
     return;
   }
   const { port1, port2 } = new MessageChannel();
