@@ -68,6 +68,7 @@ function SidewaysCalculator({ keyboard }: { readonly keyboard: SystemKeyboard })
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  keysColumn: { flex: 1, minWidth: 340 },
+  // Not `flex`: a phone would add its share to the least width.
+  keysColumn: { flexGrow: 0, width: '50%', minWidth: 340 },
   keysAtBottom: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -61,7 +61,7 @@ export function Keypad(): ReactNode {
   );
 
   const rows = tab === 'letters' && shifted ? CAPITAL_LETTERS : KEYPADS[tab];
-  const tabbed = [styles.share, isTablet && styles.fitsLetters];
+  const tabbed = isTablet ? styles.fitsLetters : styles.share;
   return (
     <>
       <View style={[styles.keypad, isTablet && styles.roomy]} {...KEEP_FOCUS}>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   apart: { gap: SPACE.md },
   share: { flex: 1 },
-  fitsLetters: { flex: 1.2, minWidth: 320 },
+  fitsLetters: { width: '54%', minWidth: 320 },
   tabs: { paddingHorizontal: 3 },
   carets: { width: 2 * TOUCH_SIZE },
 });
