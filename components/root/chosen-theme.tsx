@@ -1,6 +1,7 @@
+import { DefaultTheme, ThemeProvider as StackTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { MAX_TEXT_SCALE, themeOf } from '@/constants/theme';
@@ -16,14 +17,20 @@ export function ChosenTheme({ children }: { readonly children: ReactNode }): Rea
   const textScale = Math.min((percent / 100) * fontScale, MAX_TEXT_SCALE);
   const theme = themeOf(choice === 'system' ? systemTheme : choice, 'indigo', textScale);
 
+  // The window and the stack show their own grounds while a screen slides or turns.
+  const background = theme.colors.page;
+  const stackTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
   useEffect(() => {
-    void setBackgroundColorAsync(theme.colors.page);
-  }, [theme]);
+    void setBackgroundColorAsync(background);
+  }, [background]);
 
   return (
     <ActiveTheme value={theme}>
       <StatusBar style={theme.name === 'light' ? 'dark' : 'light'} />
-      {children}
+      <StackTheme value={stackTheme}>{children}</StackTheme>
     </ActiveTheme>
   );
 }
