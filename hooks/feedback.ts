@@ -1,11 +1,23 @@
 import { setStringAsync } from 'expo-clipboard';
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { useSettings } from '@/stores/settings';
 import { showToast } from '@/stores/toast';
 
 const VIBRATIONS = {
-  press: (): Promise<void> => impactAsync(ImpactFeedbackStyle.Light),
+  // Android imitates an impact with a buzz of 50 ms, too long for a key.
+  press: (): Promise<void> =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+      : impactAsync(ImpactFeedbackStyle.Light),
   right: (): Promise<void> => notificationAsync(NotificationFeedbackType.Success),
   wrong: (): Promise<void> => notificationAsync(NotificationFeedbackType.Error),
 };

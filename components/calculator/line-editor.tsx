@@ -42,10 +42,9 @@ export function LineEditor({ withSystemKeyboard }: { readonly withSystemKeyboard
       placeholder="Type a formula"
       autoFocus={isInFront}
       multiline
-      inputMode={withSystemKeyboard ? 'text' : 'none'}
+      inputMode={withSystemKeyboard ? undefined : 'none'}
       enterKeyHint="go"
       submitBehavior="submit"
-      smartInsertDelete={false}
       onSubmitEditing={enter}
       placeholderTextColor={display.muted}
       cursorColor={display.caret}

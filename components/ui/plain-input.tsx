@@ -21,6 +21,11 @@ export function PlainInput({ invalid, style, onFocus, onBlur, ...props }: PlainI
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
+      smartInsertDelete={false}
+      // Names and formulas are in Latin letters, whatever the phone's language.
+      keyboardType="ascii-capable"
+      // An iPad would show its shortcut bar even with no keyboard.
+      disableKeyboardShortcuts={props.inputMode === 'none'}
       disableFullscreenUI
       keyboardAppearance={name === 'light' ? 'light' : 'dark'}
       placeholderTextColor={colors.muted}

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { impactAsync } from 'expo-haptics';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
@@ -13,6 +13,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
 }));
 
 const editor = () => screen.getByLabelText('Expression');
@@ -69,7 +70,7 @@ describe('the Calculator', () => {
     expect(editor()).toHaveDisplayValue('√(4)×123');
     expect(editor().props).toMatchObject({ inputMode: 'none', selection: { start: 5, end: 5 } });
     expect(result()).toHaveTextContent('246');
-    expect(impactAsync).toHaveBeenCalledTimes(8);
+    expect(Platform.OS === 'android' ? performAndroidHapticsAsync : impactAsync).toHaveBeenCalledTimes(8);
   });
 
   if (Platform.OS === 'android') {
@@ -162,7 +163,8 @@ describe('the Calculator', () => {
   it('swaps the keypad for the system keyboard until that is put away', async () => {
     await launchApp();
     await keys('4', 'Use the keyboard');
-    expect(editor().props).toMatchObject({ inputMode: 'text', value: '4' });
+    expect(editor().props).toMatchObject({ keyboardType: 'ascii-capable', value: '4' });
+    expect(editor().props.inputMode).toBeUndefined();
     expect(screen.queryByLabelText('Keys')).toBeNull();
 
     const event = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 344 } };
