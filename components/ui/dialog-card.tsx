@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, SPACE } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { themedStyles } from '@/hooks/use-theme';
 
 import type { OverlayProps } from './overlay';
@@ -12,24 +13,29 @@ import { ScrollPane } from './scroll-pane';
 import { SymbolDock } from './symbol-dock';
 
 export interface DialogProps extends OverlayProps {
-  /** Buttons that stay in view under the scrolling content. */
+  /** Buttons that stay in view under the scrolling content, unless the keyboard leaves no room. */
   readonly actions?: ReactNode;
 }
 
 export function DialogCard({ title, onClose, actions, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const cramped = useCramped();
+  const buttons = actions !== undefined && (
+    <Row wrap style={[styles.actions, !cramped && styles.pinned]}>
+      {actions}
+    </Row>
+  );
   return (
-    <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
-      <View style={styles.card}>
+    <View style={[styles.stage, cramped && styles.flush, { marginTop: top, marginBottom: bottom }]}>
+      <View style={[styles.card, cramped && styles.flush]}>
         <SymbolDock>
-          <OverlayTitle title={title} onClose={onClose} />
-          <ScrollPane>{children}</ScrollPane>
-          {actions !== undefined && (
-            <Row wrap style={styles.actions}>
-              {actions}
-            </Row>
-          )}
+          {!cramped && <OverlayTitle title={title} onClose={onClose} />}
+          <ScrollPane>
+            {children}
+            {cramped && buttons}
+          </ScrollPane>
+          {!cramped && buttons}
         </SymbolDock>
       </View>
     </View>
@@ -55,5 +61,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  actions: { alignItems: 'stretch', padding: SPACE.lg, paddingTop: SPACE.xs },
+  flush: { paddingTop: 0, paddingBottom: 0 },
+  actions: { alignItems: 'stretch' },
+  pinned: { padding: SPACE.lg, paddingTop: SPACE.xs },
 }));

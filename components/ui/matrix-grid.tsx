@@ -24,7 +24,7 @@ export function MatrixGrid({ matrix, color, variant = 'title', cellTexts }: Matr
   const { rows, cols, cells } = matrix;
   const bracket = [styles.bracket, { borderColor: color ?? accent.solid }];
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.strip}>
+    <ScrollView horizontal keyboardShouldPersistTaps="always" tabIndex={0} style={styles.strip}>
       <View accessible role="img" aria-label={formatValue(matrix, format)} style={styles.grid}>
         <View style={bracket} />
         {Array.from({ length: cols }, (_, col) => (

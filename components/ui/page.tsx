@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { usePageTitle } from '@/hooks/use-page-title';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -20,6 +21,7 @@ export function Page({ title, header, children }: PageProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
+  const showsHeader = !useCramped() && header !== undefined;
   usePageTitle(title);
   return (
     // Edge to edge, Android no longer resizes the window, so both platforms pad. The keyboard covers the bottom inset.
@@ -28,12 +30,15 @@ export function Page({ title, header, children }: PageProps): ReactNode {
         <View style={[styles.circle, styles.upperCircle]} />
         <View style={[styles.circle, styles.lowerCircle]} />
       </View>
-      {header && (
+      {showsHeader && (
         <View role="banner" style={[styles.header, sides, { paddingTop: top }]}>
           {header}
         </View>
       )}
-      <View role="main" style={[styles.main, sides, { paddingTop: header ? 0 : top, paddingBottom: bottom }]}>
+      <View
+        role="main"
+        style={[styles.main, sides, { paddingTop: showsHeader ? 0 : top, paddingBottom: bottom }]}
+      >
         <SymbolDock>{children}</SymbolDock>
       </View>
     </KeyboardAvoidingView>

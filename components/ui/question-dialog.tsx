@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import type { OpenQuestion } from '@/stores/confirm';
 
@@ -6,6 +7,9 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { DialogCard } from './dialog-card';
 import { Overlay } from './overlay';
+
+/** An answer often closes the dialog beneath it too, and iOS can't dismiss two stacked modals at once. */
+const IN_PLACE = Platform.OS === 'ios';
 
 export function QuestionDialog({ question }: { readonly question: OpenQuestion }): ReactNode {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
@@ -22,7 +26,7 @@ export function QuestionDialog({ question }: { readonly question: OpenQuestion }
     </>
   );
   return (
-    <Overlay title={title} onClose={decline}>
+    <Overlay title={title} inPlace={IN_PLACE} onClose={decline}>
       <DialogCard title={title} onClose={decline} actions={actions}>
         <AppText>{message}</AppText>
       </DialogCard>

@@ -5,10 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, SPACE } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { MessageLayer } from './message-layer';
-import { Overlay, type OverlayProps } from './overlay';
+import { Outside, Overlay, type OverlayProps } from './overlay';
 import { OverlayTitle } from './overlay-title';
 import { Fill } from './row';
 
@@ -23,11 +24,13 @@ interface SheetProps extends OverlayProps {
 export function Sheet({ title, onClose, tall = false, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const heading = <OverlayTitle title={title} onClose={onClose} />;
+  const heading = !useCramped() && <OverlayTitle title={title} onClose={onClose} />;
   return (
     <Overlay title={title} onClose={onClose}>
       {/* It takes the first focus: a browser would scroll to a control that is still sliding in. */}
       <GestureHandlerRootView tabIndex={-1} style={styles.stage}>
+        {/* On Android the gesture root ignores `pointerEvents`, so no tap gets through it to the scrim. */}
+        <Outside onPress={onClose} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -73,7 +76,6 @@ const useStyles = themedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 640,
     alignSelf: 'center',
-    pointerEvents: 'box-none',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
