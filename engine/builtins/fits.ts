@@ -74,13 +74,10 @@ function* polyval(args: readonly Value[], env: Environment): Work<Answer> {
   const valueAt = polynomialOf(coefficients);
   const x = args[1];
   const cells = isList(x) ? x.slice() : isMatrix(x) ? x.cells.slice() : [x];
-  yield* inStrides(
-    cells.length,
-    (from, to) => {
-      for (let at = from; at < to; at++) cells[at] = checked(valueAt(cells[at]), env, cells[at]);
-    },
-    12 * coefficients.length,
-  );
+  const evaluate = (from: number, to: number): void => {
+    for (let at = from; at < to; at++) cells[at] = checked(valueAt(cells[at]), env, cells[at]);
+  };
+  yield* inStrides(cells.length, evaluate, 12 * coefficients.length);
   return { value: isList(x) ? cells : isMatrix(x) ? { ...x, cells } : cells[0] };
 }
 

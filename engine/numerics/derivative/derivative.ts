@@ -45,10 +45,7 @@ function jumps(x: number, f: number, steps: readonly Step[], hasStairs: boolean)
   );
 }
 
-/**
- * The run's best slope. How far narrower steps stray from it shows the rounding inside f, if that is
- * all it is.
- */
+/** The run's best slope, unless narrower steps stray from it by more than rounding inside f could. */
 function estimateFrom({ best }: Run, x: number, steps: readonly Step[]): Estimate | undefined {
   const narrower = steps.slice(steps.indexOf(best));
   const rounding = Math.max(...narrower.map(({ slope, h }) => Math.abs(slope - best.slope) * h || 0));

@@ -33,29 +33,23 @@ function* logAxis(values: readonly number[], name: string, title: string): Work<
   const isNarrow = extent.max < 2 * extent.min;
   const unit = isNarrow ? roundMiddle(extent) : 1;
   const positions = values.slice();
-  yield* inStrides(
-    values.length,
-    (from, to) => {
-      for (let at = from; at < to; at++)
-        positions[at] = isNarrow ? log1p((values[at] - unit) / unit) : log(values[at]);
-    },
-    3,
-  );
+  const takeLogs = (from: number, to: number): void => {
+    for (let at = from; at < to; at++)
+      positions[at] = isNarrow ? log1p((values[at] - unit) / unit) : log(values[at]);
+  };
+  yield* inStrides(values.length, takeLogs, 3);
   return { positions, unit };
 }
 
 /** Turns residuals in ln y into residuals in y, in place. */
 function* unlogResiduals(residuals: number[], ys: readonly number[]): Work<void> {
-  yield* inStrides(
-    ys.length,
-    (from, to) => {
-      for (let at = from; at < to; at++) {
-        const residual = residuals[at];
-        residuals[at] = residual < 1e-15 && residual > -1e-15 ? 0 : -ys[at] * expm1(-residual);
-      }
-    },
-    3,
-  );
+  const unlog = (from: number, to: number): void => {
+    for (let at = from; at < to; at++) {
+      const residual = residuals[at];
+      residuals[at] = residual < 1e-15 && residual > -1e-15 ? 0 : -ys[at] * expm1(-residual);
+    }
+  };
+  yield* inStrides(ys.length, unlog, 3);
 }
 
 export function* fitLogModel(model: LogModel, xs: readonly number[], ys: readonly number[]): Work<Fit> {

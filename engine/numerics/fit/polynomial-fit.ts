@@ -4,7 +4,7 @@ import { unitScale } from '../matrix/rounding';
 import { inStrides } from '../statistics/strides';
 import { extentOf, roundMiddle } from './extent';
 import { addPoints, emptyTriangle, meanOfY, spreadOf, zeros, type Frame, type Triangle } from './givens';
-import { expand, refine } from './refine';
+import { expand, refine, type WideList } from './refine';
 import { measureScatter } from './scatter';
 
 export interface Fit {
@@ -28,13 +28,10 @@ export interface PolynomialFit extends Fit {
 
 function* requireDistinct(xs: readonly number[], needed: number): Work<void> {
   const seen = new Set<number>();
-  yield* inStrides(
-    xs.length,
-    (from, to) => {
-      for (let at = from; at < to && seen.size < needed; at++) seen.add(xs[at]);
-    },
-    2,
-  );
+  const collect = (from: number, to: number): void => {
+    for (let at = from; at < to && seen.size < needed; at++) seen.add(xs[at]);
+  };
+  yield* inStrides(xs.length, collect, 2);
   if (seen.size === needed) return;
   const points = needed === 1 ? 'point' : 'points';
   throw new Refusal(
@@ -77,6 +74,17 @@ function unscaled(coefficients: readonly number[], { xScale, yScale }: Frame): n
     .reverse();
 }
 
+/** Rids the centred coefficients of noise in place, and gives those of the powers of x, as clean. */
+function cleanedAndExpanded(centred: WideList, triangle: Triangle, shift: number, reach: number): number[] {
+  spreads(triangle, 0).forEach((spread, power) => {
+    if (isNoise(centred.high[power], 1, spread)) centred.high[power] = centred.low[power] = 0;
+  });
+  const spread = spreads(triangle, shift);
+  return expand(centred, shift).map((each, power) =>
+    isNoise(each, reach ** power, spread[power]) ? 0 : each,
+  );
+}
+
 /** Least squares by QR, on centred and scaled x. */
 export function* fitPolynomial(
   xs: readonly number[],
@@ -95,38 +103,22 @@ export function* fitPolynomial(
   yield* inStrides(xs.length, (from, to) => addPoints(triangle, frame, from, to), terms * (terms + 3));
   const refined = yield* refine(frame, triangle);
 
-  const { high, low } = refined.coefficients;
-  spreads(triangle, 0).forEach((spread, power) => {
-    if (isNoise(high[power], 1, spread)) high[power] = low[power] = 0;
-  });
+  const shift = centre * xScale;
   const reach = Math.max(across.max, -across.min) * xScale;
-  const spread = spreads(triangle, centre * xScale);
-  const expanded = expand(refined.coefficients, centre * xScale).map((coefficient, power) =>
-    isNoise(coefficient, reach ** power, spread[power]) ? 0 : coefficient,
-  );
+  const expanded = cleanedAndExpanded(refined.coefficients, triangle, shift, reach);
 
   const { r2, sumOfSquares } = yield* measureScatter(frame, refined, meanOfY(triangle));
   const scatter = Math.sqrt(sumOfSquares / (xs.length - terms));
+  const errors = spreads(triangle, shift).map((spread) => spread * scatter);
+  const powersAt = (x: number): number[] => expanded.map((_, power) => ((x - centre) * xScale) ** power);
   return {
     coefficients: unscaled(expanded, frame),
-    centred: unscaled(high, frame),
+    centred: unscaled(refined.coefficients.high, frame),
     centre,
     r2,
     residuals: refined.residuals,
-    standardErrors:
-      xs.length > terms
-        ? unscaled(
-            spread.map((each) => each * scatter),
-            frame,
-          )
-        : undefined,
-    errorAt: (x) =>
-      (spreadOf(
-        triangle,
-        high.map((_, power) => ((x - centre) * xScale) ** power),
-      ) *
-        scatter) /
-      frame.yScale,
+    standardErrors: xs.length > terms ? unscaled(errors, frame) : undefined,
+    errorAt: (x) => (spreadOf(triangle, powersAt(x)) * scatter) / frame.yScale,
     cancellation: expanded.reduceRight((total, coefficient) => total * reach + Math.abs(coefficient), 0),
   };
 }

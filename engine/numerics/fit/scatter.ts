@@ -53,11 +53,8 @@ export function* measureScatter(
 ): Work<{ r2: number; sumOfSquares: number }> {
   const count = frame.xs.length;
   const sums = { unexplained: 0, drift: 0, explained: 0 };
-  yield* inStrides(
-    count,
-    (from, to) => settleResiduals(frame, fit, mean, sums, from, to),
-    4 + fit.lastCorrection.length,
-  );
+  const settle = (from: number, to: number): void => settleResiduals(frame, fit, mean, sums, from, to);
+  yield* inStrides(count, settle, 4 + fit.lastCorrection.length);
   const isFlat = fit.coefficients.high.every((coefficient, power) => power === 0 || coefficient === 0);
   const explained = isFlat ? 0 : Math.max(0, sums.explained - sums.drift ** 2 / count);
   // Not 1 − unexplained/total, which cancels to a few digits where the fit is weak.

@@ -8,10 +8,7 @@ import { wavingPart } from './waves';
 const FADED = 1e-16;
 const MOST_PEAKS = 6;
 
-/**
- * Distances 10^−decades…10^decades to probe an infinite part at; each sweep is for when the last saw
- * only 0.
- */
+/** The distances to probe an infinite part at. Each sweep is for when the last saw only 0. */
 export const SWEEPS = [
   { decades: 36, perDecade: 2 },
   { decades: 9, perDecade: 8 },

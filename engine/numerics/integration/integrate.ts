@@ -73,10 +73,7 @@ function* firstPanels([from, to]: Range): Sampler<Panel[]> {
   return panels;
 }
 
-/**
- * Adaptive quadrature: subdivides the worst panel until the errors are small. `panels` is whole at
- * every yield.
- */
+/** Subdivides the worst panel until the errors are small. `panels` covers the range at every yield. */
 function* refine(range: Range, tolerance: number, panels: Panel[]): Sampler<void> {
   panels.push(...(yield* firstPanels(range)));
   for (;;) {

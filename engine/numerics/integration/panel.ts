@@ -73,10 +73,7 @@ function holeAmong(axis: Axis, nodes: readonly Sample[]): Sample | undefined {
   );
 }
 
-/**
- * Beside a first peak, the skirt of a second is too small to count as error: only its shape gives it
- * away.
- */
+/** Beside a first peak, the skirt of a second is too small to count as error: only its shape shows. */
 function* peakAmong(axis: Axis, nodes: readonly Sample[]): Sampler<Sample | undefined> {
   const sizes = sizesOf(nodes);
   const at = sizes.findIndex((_, index) => standsOut(sizes, index));

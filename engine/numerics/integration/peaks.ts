@@ -16,10 +16,7 @@ function fallsAway(sizes: readonly number[], top: number, side: number): boolean
   return false;
 }
 
-/**
- * Whether a sample towers over the valleys on both sides, as on the skirt of a peak that the samples
- * straddle.
- */
+/** Whether a sample towers over the valleys on both sides, as on the skirt of a narrow peak. */
 export function standsOut(sizes: readonly number[], at: number): boolean {
   return sizes[at] > sizes[at + 1] && fallsAway(sizes, at, -1) && fallsAway(sizes, at, 1);
 }

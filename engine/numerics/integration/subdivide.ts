@@ -1,15 +1,13 @@
 import type { Sampler } from '../../core/work';
-import { differences, extrapolate } from '../series/extrapolation';
 import { isSingular, PLAIN_AXIS, sampleAt, squaredAxis, type Sample } from './axis';
 import { abruptGaps, findCorner, mayHoldBreak, pinJump } from './breaks';
 import { CENTRE } from './gauss-kronrod';
 import { measure, type Panel } from './panel';
+import { extrapolated, isTrusted } from './singular-edge';
 
 const NARROWEST = 1e-12;
 const MOST_STALE_HALVINGS = 4;
-const EXTRAPOLATION_MARGIN = 10;
 const WIDE_RATIO = 100;
-const TRUSTED = 1e-6;
 /** Halving cuts the error at a jump twofold, and at a kink fourfold. */
 const SMOOTH_GAIN = 100;
 
@@ -19,20 +17,11 @@ export function canSubdivide({ start, end, approach, isFinal }: Panel): boolean 
   return wide && !isFinal && (approach?.stale ?? 0) < MOST_STALE_HALVINGS;
 }
 
-/**
- * The middle by exponent, where the ends differ by more than a ratio: `1/x^2` over 1…1e30 takes 100
- * halvings.
- */
+/** The middle by exponent, where the ends are far apart: `1/x^2` over 1…1e30 takes 100 halvings. */
 function* geometricMiddle({ axis, start, end }: Panel, leastRatio: number): Sampler<Sample | undefined> {
   const ratio = end.t / start.t;
   const isWide = ratio > 0 && ratio < Infinity && Math.max(ratio, 1 / ratio) > leastRatio;
   return isWide ? yield* sampleAt(axis, start.t * Math.sqrt(ratio)) : undefined;
-}
-
-/** Good enough that a worse result nearer its singular edge is rounding, as in `(1 - cos(x))/x^2` at 0. */
-function isTrusted({ start, end, error, rule, approach }: Panel): boolean {
-  const isAtEdge = isSingular(start) !== isSingular(end);
-  return isAtEdge && (approach?.stale !== undefined || error < TRUSTED * rule.mass);
 }
 
 /** Where to cut a panel: the end of its first part and the start of its second. */
@@ -50,38 +39,6 @@ function* chooseCut(panel: Panel): Sampler<[Sample, Sample]> {
     (isBroken ? yield* findCorner(axis, nodes) : undefined) ??
     nodes[CENTRE];
   return [cut, cut];
-}
-
-/** Rounding moves the totals at random, but the faint pole of `1 + 1e-9/x` adds as much at every halving. */
-function growsSteadily(totals: readonly number[]): boolean {
-  const [a, b, c] = differences(totals.slice(-4));
-  return c / b > 0.98 && Math.abs((a / b) * (c / b) - 1) < 0.05;
-}
-
-/**
- * Halving alone never finishes `x^-0.9` at 0, or `x^-1.1` at infinity. But the totals after each halving
- * approach their limit geometrically, so the half at the singular edge takes its value from that limit.
- */
-function extrapolated(parent: Panel, inner: Panel, outer: Panel): Panel {
-  const { totals: earlier = [parent.rule.value], stale = 0 } = parent.approach ?? {};
-  const total = earlier[earlier.length - 1] + (inner.value + outer.value - parent.rule.value);
-  const totals = [...earlier, total];
-  const inherited = isTrusted(parent) ? parent.error + outer.error : Infinity;
-  // Away from 0, the rounding of x itself blurs the distance to the edge.
-  const blur = (1e-12 * Math.abs(inner.start.t)) / (inner.end.t - inner.start.t);
-  const limit = extrapolate(totals, blur);
-  if (limit && EXTRAPOLATION_MARGIN * limit.error < Math.min(inner.error, inherited)) {
-    const value = inner.value + (limit.value - total);
-    return { ...inner, value, error: EXTRAPOLATION_MARGIN * limit.error, approach: { totals, stale: 0 } };
-  }
-  if (inner.error <= inherited || inner.error === Infinity || growsSteadily(totals))
-    return { ...inner, approach: { totals } };
-  return {
-    ...inner,
-    value: parent.value - outer.value,
-    error: inherited,
-    approach: { totals, stale: stale + 1 },
-  };
 }
 
 /** A power of the distance from an edge looks the same however often it is halved. */

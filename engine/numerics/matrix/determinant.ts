@@ -6,7 +6,7 @@ import { equilibrate, type Scales } from './equilibrate';
 import { axisVector, factorise, substitute, type Factors } from './lu';
 import { mayLoseDigits, sensitivity } from './sensitivity';
 import { withoutSpecks } from './spectrum';
-import { entry, listOf, rowsOf, subtractMultiple, vectorOf } from './vector';
+import { entry, rowsOf, subtractMultiple, vectorOf, type Vector } from './vector';
 
 function pivotProduct({ rows, sign }: Factors): Scalar {
   let product: Scalar = sign;
@@ -33,23 +33,14 @@ function* roundingCorrection(m: Matrix, factors: Factors): Work<Scalar> {
   const withImaginary = rows[0].im !== undefined;
   const scaled = rowsOf(m);
   equilibrate(scaled);
-  const lower = rows.map((row, at) =>
-    vectorOf(
-      listOf(row).map((cell, col) => (col < at ? cell : Number(col === at))),
-      withImaginary,
-    ),
-  );
+  const vectorBy = (cellAt: (at: number) => Scalar): Vector =>
+    vectorOf(Array.from(rows.keys(), cellAt), withImaginary);
+  const lower = rows.map((row, at) => vectorBy((col) => (col < at ? entry(row, col) : Number(col === at))));
   const nearIdentity = rows.map((row, col) => axisVector(row, col, 1));
   for (let col = 0; col < m.cols; col++) {
-    const upper = vectorOf(
-      rows.map((row, at) => (at <= col ? entry(row, col) : 0)),
-      withImaginary,
-    );
-    const excess = residual(
-      lower,
-      upper,
-      order.map((row) => entry(scaled[row], col)),
-    );
+    const upper = vectorBy((row) => (row <= col ? entry(rows[row], col) : 0));
+    const given = order.map((row) => entry(scaled[row], col));
+    const excess = residual(lower, upper, given);
     subtractMultiple(nearIdentity[col], substitute(factors, excess, 0), 1, 0);
     yield 8 * m.cells.length;
   }

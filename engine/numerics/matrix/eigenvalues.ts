@@ -33,17 +33,11 @@ function* realEigenvalues(rows: Vector[]): Work<Scalar[]> {
 function* complexEigenvalues({ rows, norm }: Balanced): Work<Scalar[]> {
   const drop = complex(0, -1.25 * norm);
   const doubled = shifted(rows, drop).flatMap(({ re, im = [] }) => [
-    vectorOf(
-      re.flatMap((part, at) => [part, -im[at]]),
-      false,
-    ),
-    vectorOf(
-      re.flatMap((part, at) => [im[at], part]),
-      false,
-    ),
+    re.flatMap((part, at) => [part, -im[at]]),
+    re.flatMap((part, at) => [im[at], part]),
   ]);
   yield 16 * rows.length ** 2;
-  const values = yield* realEigenvalues(doubled);
+  const values = yield* realEigenvalues(doubled.map((row) => vectorOf(row, false)));
   return values.filter((value) => imaginaryPart(value) > 0).map((value) => addScalars(value, drop));
 }
 

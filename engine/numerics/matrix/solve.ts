@@ -80,11 +80,8 @@ export function* solvePrecisely(m: Matrix, rightSides: readonly List[]): Work<Li
     scaleEntries(b, rowScales);
     const scale = unitScale(largestSize(b));
     scaleVector(b, scale);
-    const x = yield* refine(
-      rows,
-      factors,
-      factors.order.map((row) => entry(b, row)),
-    );
+    const inPivotOrder = factors.order.map((row) => entry(b, row));
+    const x = yield* refine(rows, factors, inPivotOrder);
     dropSpecks(x, noiseLevels(reach, x));
     scaleEntries(x, columnScales);
     scaleVector(x, 1 / scale);

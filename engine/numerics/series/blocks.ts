@@ -23,7 +23,8 @@ export function blockEndAfter(index: number): number {
   return end;
 }
 
-function limitOf(totals: readonly number[], tolerance: number): number {
+function limitOf(blocks: readonly Block[], part: 're' | 'im', tolerance: number): number {
+  const totals = blocks.map((block) => block[part]);
   const last = totals[totals.length - 1];
   const estimate = extrapolate(totals);
   if (estimate && estimate.error <= tolerance) return estimate.value;
@@ -31,12 +32,8 @@ function limitOf(totals: readonly number[], tolerance: number): number {
 }
 
 function extrapolatedLimit(blocks: readonly Block[], tolerance: number): Scalar | undefined {
-  const [re, im] = (['re', 'im'] as const).map((part) =>
-    limitOf(
-      blocks.map((block) => block[part]),
-      tolerance,
-    ),
-  );
+  const re = limitOf(blocks, 're', tolerance);
+  const im = limitOf(blocks, 'im', tolerance);
   return Number.isNaN(re + im) ? undefined : complex(re, im);
 }
 
@@ -46,10 +43,7 @@ function smoothedLimit(blocks: readonly Block[], tolerance: number): Scalar | un
   return modulus(subtractScalars(last, before)) <= tolerance ? last : undefined;
 }
 
-/**
- * The totals of 1 − 1 + 1 − … are all 0, and those of `(-1)^k*(1/k + 1e-6)` settle too. Their terms
- * don't vanish.
- */
+/** The totals of 1 − 1 + 1 − … and of `(-1)^k*(1/k + 1e-6)` settle, but their terms don't vanish. */
 function tendToZero(peaks: readonly number[]): boolean {
   const limit = isSettling(peaks) && extrapolate(peaks);
   return limit ? Math.abs(limit.value) <= peaks[peaks.length - 1] / 1000 : false;

@@ -43,10 +43,7 @@ export function wynnEpsilon(totals: readonly number[]): Estimate {
   return best;
 }
 
-/**
- * The limit of a run of totals, where they approach one regularly. `blur` is their steps' relative
- * rounding.
- */
+/** The limit of totals that approach one regularly. `blur` is their steps' relative rounding. */
 export function extrapolate(totals: readonly number[], blur?: number): Estimate | undefined {
   const recent = totals.slice(-TOTALS_USED);
   return isSettling(differences(recent), blur) ? wynnEpsilon(recent) : undefined;

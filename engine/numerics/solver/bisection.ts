@@ -26,10 +26,7 @@ function isBetween(x: number, a: number, b: number): boolean {
   return a < b ? a < x && x < b : b < x && x < a;
 }
 
-/**
- * A hole such as that of `sin(x)/x` at 0 says nothing of the side that the root is on, so sample
- * beside it.
- */
+/** A hole such as that of `sin(x)/x` at 0 doesn't say which side the root is on, so sample beside it. */
 function* sampleInside(x: number, [a, b]: Crossing): Sampler<Point> {
   const f = yield x;
   if (!Number.isNaN(f)) return { x, f };

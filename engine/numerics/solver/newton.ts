@@ -21,10 +21,7 @@ function limited(move: number, x: number): number {
   return Math.sign(move) * Math.min(Math.max(Math.abs(move), 4 * Number.EPSILON * size), Math.max(size, 1));
 }
 
-/**
- * Halves a move until |f| falls: `atan(x - 1)` from 4 overshoots, and `ln(x) = -5` from 1 leaves the
- * domain.
- */
+/** Halves a move until |f| falls: `atan(x - 1)` from 4 overshoots, and `ln(x) = -5` leaves its domain. */
 function* shortened(from: Point, move: number, problem: Problem): Sampler<Point | undefined> {
   for (let tries = 0; tries < MOST_RESCALINGS; tries++, move /= 2) {
     const x = confine(from.x + move, problem);

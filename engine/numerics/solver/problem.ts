@@ -1,8 +1,5 @@
 export const MAX_ITERATIONS = 100;
-/**
- * A move this small, relative to x, ends a search. The residual never does: its size depends on the
- * units.
- */
+/** A move this small, relative to x, ends a search. The residual, which depends on units, never does. */
 export const SMALLEST_MOVE = 1e-14;
 
 export interface Point {
