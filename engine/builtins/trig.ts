@@ -1,4 +1,3 @@
-import { nearlyEqual } from '../core/noise';
 import type { AngleUnit, Environment } from '../core/settings';
 import { complex, imaginaryPart, realPart, type Scalar, type Value } from '../core/value';
 import {
@@ -13,6 +12,7 @@ import {
   timesI,
 } from '../numerics/complex/trig';
 import { cosine, fromRadians, sine, tangent } from '../numerics/real/angles';
+import { snapToOne } from '../numerics/real/clean-sum';
 import { realArgument } from './arguments';
 import { checked, isFiniteScalar } from './arithmetic/warnings';
 import type { ScalarWord, Word } from './word';
@@ -63,9 +63,7 @@ function inverse(
   const valueAt = (z: Scalar): Scalar => {
     if (typeof z !== 'number') return ofComplex(z);
     const value = ofReal(z);
-    if (value === value || z !== z) return value;
-    // A cosine that rounding has pushed just past 1 still has a real angle.
-    return nearlyEqual(Math.abs(z), 1) ? ofComplex(Math.sign(z)) : ofComplex(z);
+    return value === value || z !== z ? value : ofComplex(snapToOne(z));
   };
   const rule = (z: Scalar, env: Environment): Scalar => {
     const value = angular ? inAngleUnit(valueAt(z), env.angleUnit) : valueAt(z);
@@ -88,14 +86,14 @@ export const TRIG_WORDS: readonly Word[] = [
   circular('sin', Math.sin, sine, complexSine),
   circular('cos', Math.cos, cosine, complexCosine),
   circular('tan', Math.tan, tangent, complexTangent),
-  inverse('asin', true, Math.asin, inverseSine),
-  inverse('acos', true, Math.acos, inverseCosine),
+  inverse('asin', true, (x) => Math.asin(snapToOne(x)), inverseSine),
+  inverse('acos', true, (x) => Math.acos(snapToOne(x)), inverseCosine),
   inverse('atan', true, Math.atan, (z) => overI(inverseHyperbolicTangent(timesI(z)))),
   { kind: 'plain', name: 'atan2', arity: [2, 2], maps: true, angular: true, run: atan2 },
   hyperbolic('sinh', Math.sinh, (z) => overI(complexSine(timesI(z), 'rad'))),
   hyperbolic('cosh', Math.cosh, (z) => complexCosine(timesI(z), 'rad')),
   hyperbolic('tanh', Math.tanh, (z) => overI(complexTangent(timesI(z), 'rad'))),
   inverse('asinh', false, Math.asinh, (z) => overI(inverseSine(timesI(z)))),
-  inverse('acosh', false, Math.acosh, inverseHyperbolicCosine),
+  inverse('acosh', false, (x) => Math.acosh(snapToOne(x)), inverseHyperbolicCosine),
   inverse('atanh', false, Math.atanh, inverseHyperbolicTangent),
 ];

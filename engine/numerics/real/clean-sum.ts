@@ -13,3 +13,11 @@ export function cleanSum(a: number, b: number): number {
   if (decimal === decimal) return decimal;
   return nearlyEqual(a, -b) ? 0 : sum;
 }
+
+/** ±1 for a number that only rounding keeps from it, where a logarithm or an arccosine would show the gap. */
+export function snapToOne(x: number): number {
+  const gap = x * x - 1;
+  if (gap * gap > 1e-28) return x;
+  const one = x < 0 ? -1 : 1;
+  return cleanSum(x, -one) === 0 ? one : x;
+}

@@ -42,10 +42,14 @@ export function lastPlace(x: number): number {
   return DECIMAL_DIGITS - exponent - (size < POWERS_OF_TEN[exponent - SMALLEST_POWER] ? 0 : 1);
 }
 
-/** `x` in units of that decimal place, or NaN unless it is a whole number of them. */
+/**
+ * `x` in units of that decimal place, or NaN unless it is a whole number of them. Where the last three digits
+ * are zeros, `x` may miss by rounding, as 100.1 + 200.2 misses 300.3.
+ */
 export function decimalUnits(x: number, places: number): number {
   const shifted = shiftPoint(x, places);
   const whole = round(shifted);
+  if (whole % 1000 === 0 && nearlyEqual(x, fromDecimal(whole, -places))) return whole;
   const miss = shifted - whole;
   // Three roundings, squared. Most numbers fail this cheap test, and skip the exact one.
   return miss * miss <= 1.2e-31 * whole * whole && fromDecimal(whole, -places) === x ? whole : NOT_DECIMAL;
