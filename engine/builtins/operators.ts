@@ -2,7 +2,7 @@ import { nearlyEqual } from '../core/noise';
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { isMatrix, isScalar, type Matrix, type Scalar, type Value } from '../core/value';
-import type { Work } from '../core/work';
+import { isWork, type Work } from '../core/work';
 import { divideScalars, multiplyScalars, negateScalar, squareRoot } from '../numerics/complex/arithmetic';
 import { toRadians } from '../numerics/real/angles';
 import { doubleFactorial, factorial } from '../numerics/special/factorial';
@@ -10,13 +10,13 @@ import type { BinarySymbol, UnarySymbol } from '../syntax/tree';
 import { realArgument } from './arguments';
 import { areEqual, isTrue, refuseOrder } from './arithmetic/comparison';
 import { matrixProduct, raiseMatrix } from './arithmetic/matrix';
-import { modulo, moduloOfReals } from './arithmetic/modulo';
+import { modulo, moduloOfPower, moduloOfReals } from './arithmetic/modulo';
 import { power, powerOfReals } from './arithmetic/power';
 import { divide, divideReals, multiply, multiplyReals } from './arithmetic/product';
 import { add, addReals, subtract, subtractReals } from './arithmetic/sum';
 import { checked } from './arithmetic/warnings';
-import { applyCellwise, OPERATOR_STRETCH } from './cellwise';
-import { mapBinary, type BinaryRule, type UnaryRule } from './mapping';
+import { applyCellwise, OPERATOR_STRETCH, WORD_STRETCH } from './cellwise';
+import { mapArguments, mapBinary, type BinaryRule, type UnaryRule } from './mapping';
 
 /** `real` takes two plain numbers and `scalar` real or complex ones. Lists and matrices go cell by cell. */
 export interface BinaryOperator {
@@ -40,10 +40,10 @@ const divideWithMatrix: MatrixRule = (_a, b) => {
   return undefined;
 };
 
-const raiseWithMatrix: MatrixRule = (a, b, env) => {
+function raiseWithMatrix(a: Value, b: Value, env: Environment): Work<Matrix> {
   if (isMatrix(b)) throw new Refusal('usage', "An exponent can't be a matrix");
   return raiseMatrix(a as Matrix, b, env);
-};
+}
 
 function byPercent(change: BinaryRule): BinaryOperator {
   const rule: BinaryRule = (a, percent, env) => change(a, divideScalars(multiply(a, percent, env), 100), env);
@@ -102,6 +102,16 @@ export const UNARY_OPERATORS: Readonly<Record<UnarySymbol, UnaryRule>> = {
   '%': (x) => divideScalars(x, 100),
   '°': degrees,
 };
+
+/** `base^exponent mod divisor`, for values of any kind. */
+export function* applyModuloOfPower(args: readonly Value[], env: Environment): Work<Value> {
+  const [base, exponent, divisor] = args;
+  if (isMatrix(base) || isMatrix(exponent)) {
+    return mapBinary(yield* raiseWithMatrix(base, exponent, env), divisor, moduloOfReals, modulo, env);
+  }
+  const result = applyCellwise((parts) => mapArguments(parts, moduloOfPower, env), args, WORD_STRETCH);
+  return isWork(result) ? yield* result : result;
+}
 
 /** An operator between two values of any kind. */
 export function applyOperator(

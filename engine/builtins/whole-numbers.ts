@@ -5,7 +5,6 @@ import { STRIDE, type Work } from '../core/work';
 import { beginCommonDivisor, beginCommonMultiple, type Fold } from '../numerics/whole/common';
 import { isPrime, primalityFuel, primeFactors } from '../numerics/whole/primes';
 import { wholeArgument } from './arguments';
-import { modulo } from './arithmetic/modulo';
 import { checked } from './arithmetic/warnings';
 import { cellsOf, mapArguments } from './mapping';
 import type { SlicedWord, Word } from './word';
@@ -66,13 +65,6 @@ function* factor(args: readonly Value[]): Work<Answer> {
 export const WHOLE_NUMBER_WORDS: readonly Word[] = [
   combining('gcd', beginCommonDivisor),
   combining('lcm', beginCommonMultiple),
-  {
-    kind: 'plain',
-    name: 'mod',
-    arity: [2, 2],
-    maps: true,
-    run: (args, env) => modulo(args[0] as Scalar, args[1] as Scalar, env),
-  },
   { kind: 'scalar', name: 'isprime', real: primality },
   { kind: 'sliced', name: 'factor', arity: [1, 1], run: factor },
 ];

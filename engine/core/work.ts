@@ -1,10 +1,14 @@
-import type { Answer, Scalar } from './value';
+import type { Answer, Scalar, Value } from './value';
 
 /**
  * Work that may be long. It yields the fuel it has used since it last yielded, one unit being about one
  * pass of a simple loop, and the driver may pause it there to let a frame draw.
  */
 export type Work<Result> = Generator<number, Result, void>;
+
+export function isWork(result: Value | Work<Value>): result is Work<Value> {
+  return typeof result === 'object' && 'next' in result;
+}
 
 /** The most fuel to use between two yields: about a millisecond on a phone. */
 export const STRIDE = 4096;

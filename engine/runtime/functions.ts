@@ -7,6 +7,7 @@ import { openLine, parseAlone } from '../syntax/statement';
 import type { CallNode, NameNode, Node } from '../syntax/tree';
 import type { FunctionDefinition } from './contract';
 import type { Procedure } from './machine/frames';
+import { goesCellByCell, mayGiveList } from './vocabulary';
 import { findDefinition, type Workspace } from './workspace';
 
 // Before a statement is compiled, the functions that it can reach are parsed, and no others. What the compiler
@@ -28,6 +29,10 @@ export interface UserFunction {
   reachesRand: boolean;
   /** It may give a list or a matrix although its arguments are numbers. */
   reachesLists: boolean;
+  /** It calls a word that follows the angle unit. */
+  reachesAngles: boolean;
+  /** Given a list, it may do more than work on each cell by itself. */
+  mixesCells: boolean;
   /** Its steps, for each pattern of numbers and lists that it has been called with. */
   readonly procedures: Map<string, Procedure>;
 }
@@ -37,6 +42,7 @@ export const FUEL_PER_CHARACTER = 4;
 const FUEL_PER_FUNCTION = 16;
 /** Inlining takes native stack, so even a chain of tiny functions must soon count as large. */
 const SIZE_OF_CALL = 8;
+const INHERITED_FACTS = ['reachesRand', 'reachesLists', 'reachesAngles', 'mixesCells'] as const;
 
 function parseBody({ name, params, body }: FunctionDefinition, workspace: Workspace): Node | Refusal {
   try {
@@ -45,13 +51,6 @@ function parseBody({ name, params, body }: FunctionDefinition, workspace: Worksp
     if (!(error instanceof Refusal)) throw error;
     return new Refusal('syntax', `In the definition of ${name}: ${error.message}`, { hint: error.hint });
   }
-}
-
-function mayGiveList(use: NameNode | CallNode): boolean {
-  if (use.name === 'seq' || use.name === 'tabulate') return true;
-  const word = WORDS.get(use.name);
-  if (word?.kind === 'plain') return !word.maps && !word.givesScalar;
-  return word?.kind === 'sliced' && !word.quick && !word.givesScalar;
 }
 
 /** The function of this name, added to `fresh` if it hasn't been met before. */
@@ -70,6 +69,8 @@ function reach(name: string, workspace: Workspace, fresh: UserFunction[]): UserF
     reachesRecursion: false,
     reachesRand: false,
     reachesLists: false,
+    reachesAngles: false,
+    mixesCells: false,
     procedures: new Map(),
   };
   workspace.functions.set(name, reached);
@@ -85,17 +86,21 @@ function noteUse(user: UserFunction, use: NameNode | CallNode, workspace: Worksp
     user.reachesLists ||= definition.kind !== 'variable' || !isScalar(definition.value);
     return;
   }
+  if (use.kind !== 'call') return;
   const word = WORDS.get(use.name);
-  if (use.kind === 'call' && use.binds) user.size = Infinity;
+  if (use.binds) user.size = Infinity;
   user.reachesRand ||= word?.kind === 'plain' && word.random === true;
   user.reachesLists ||= mayGiveList(use);
+  user.reachesAngles ||= word !== undefined && 'angular' in word && word.angular === true;
+  user.mixesCells ||= !goesCellByCell(use);
 }
 
 function* survey(user: UserFunction, workspace: Workspace, fresh: UserFunction[]): Work<void> {
   if (user.body instanceof Refusal) return;
-  const { uses, nodeCount, hasList } = mentionsOf(user.body, user.definition.params);
+  const { uses, nodeCount, hasList, hasIndex } = mentionsOf(user.body, user.definition.params);
   user.size = nodeCount + SIZE_OF_CALL;
   user.reachesLists = hasList;
+  user.mixesCells = hasIndex;
   for (const use of uses) {
     const callee = reach(use.name, workspace, fresh);
     if (callee) {
@@ -111,7 +116,7 @@ function fuelToRead({ definition }: UserFunction): number {
 }
 
 /** Makes a fact that holds for a function hold for all that lead to it. */
-function spreadToCallers(fresh: readonly UserFunction[], fact: 'reachesRand' | 'reachesLists'): void {
+function spreadToCallers(fresh: readonly UserFunction[], fact: (typeof INHERITED_FACTS)[number]): void {
   const pending = fresh.filter((user) => user.callees.some((callee) => callee[fact]));
   for (let user = pending.pop(); user; user = pending.pop()) {
     if (!user[fact]) for (const caller of user.callers) pending.push(caller);
@@ -150,8 +155,8 @@ export function* loadFunctions(names: readonly string[], workspace: Workspace): 
     yield* survey(fresh[at], workspace, fresh);
     yield fuelToRead(fresh[at]);
   }
-  spreadToCallers(fresh, 'reachesRand');
-  spreadToCallers(fresh, 'reachesLists');
+  const callers = fresh.filter((user) => user.callees.length > 0);
+  if (callers.length > 0) for (const fact of INHERITED_FACTS) spreadToCallers(callers, fact);
   measure(fresh);
 }
 

@@ -9,9 +9,12 @@ const OTHER_NAMES: ReadonlyMap<string, string> = new Map([
   ['arcsin', 'asin'],
   ['arccos', 'acos'],
   ['arctan', 'atan'],
+  ['cosec', '1/sin(x)'],
   ['cot', '1/tan(x)'],
   ['sec', '1/cos(x)'],
   ['csc', '1/sin(x)'],
+  ['x10', '*10'],
+  ['pow', 'x^y'],
   ['lg', 'log10'],
   ['avg', 'mean'],
   ['average', 'mean'],
@@ -44,7 +47,7 @@ function splitInTwo(name: string, workspace: Workspace): string | undefined {
 export function hintForUnknown(name: string, workspace: Workspace): string | undefined {
   const meant =
     OTHER_NAMES.get(name) ??
-    (name.length === 2 ? splitInTwo(name, workspace) : undefined) ??
+    (name.length === 2 || /^pi.$/.test(name) ? splitInTwo(name, workspace) : undefined) ??
     nearMatch(name, allNames(workspace)) ??
     (PHYSICAL_CONSTANTS.has(name) ? `const.${name}` : splitInTwo(name, workspace));
   if (meant) return `Did you mean ${meant}?`;

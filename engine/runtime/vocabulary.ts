@@ -3,10 +3,12 @@ import { WORDS } from '../builtins/table';
 import type { Arity } from '../builtins/word';
 import { spellingProblem } from '../syntax/names';
 import { KEYWORDS } from '../syntax/tokens';
+import type { CallNode } from '../syntax/tree';
 
-/** The built-ins that choose when to evaluate their arguments, so the evaluator holds their meaning. */
+/** The built-ins that choose when and how to evaluate their arguments, so the evaluator holds their meaning. */
 const FORM_ARITIES: ReadonlyMap<string, Arity> = new Map([
   ['if', [3, 3]],
+  ['mod', [2, 2]],
   ['seq', [4, 5]],
   ['tabulate', [4, 5]],
 ]);
@@ -31,6 +33,28 @@ export function builtInArity(name: string): Arity | undefined {
   const word = WORDS.get(name);
   if (!word) return FORM_ARITIES.get(name);
   return word.kind === 'scalar' ? ONE_ARGUMENT : word.arity;
+}
+
+/** Whether a built-in, given lists, makes each cell of its result from the same cell of each. */
+export function goesCellByCell({ name, operands }: CallNode): boolean {
+  const word = WORDS.get(name);
+  if (word?.kind === 'plain') return word.maps === true;
+  if (word?.kind === 'sliced') return word.maps === true && operands.length > 1;
+  return word?.kind === 'scalar' || name === 'if' || name === 'mod';
+}
+
+/** Whether a built-in gives one number whatever its arguments. */
+export function givesOneNumber({ name, binds }: CallNode): boolean {
+  const word = WORDS.get(name);
+  return word?.kind === 'sampling' || (!binds && word?.kind !== 'scalar' && word?.givesScalar === true);
+}
+
+/** Whether a built-in may give a list or a matrix although its arguments are numbers. */
+export function mayGiveList({ name }: CallNode): boolean {
+  const word = WORDS.get(name);
+  if (word?.kind === 'plain') return !word.maps && !word.givesScalar;
+  if (word?.kind === 'sliced') return !word.quick && !word.givesScalar;
+  return name === 'seq' || name === 'tabulate';
 }
 
 /** Whether the second of this many arguments names an index or an unknown. */

@@ -6,11 +6,13 @@ interface Mentions {
   readonly uses: (NameNode | CallNode)[];
   nodeCount: number;
   hasList: boolean;
+  hasIndex: boolean;
 }
 
 function visit(node: Node, bound: readonly string[], found: Mentions): void {
   found.nodeCount++;
   if (node.kind === 'list') found.hasList = true;
+  if (node.kind === 'index') found.hasIndex = true;
   if (node.kind === 'call' || (node.kind === 'name' && !bound.includes(node.name))) found.uses.push(node);
   if ('operand' in node) visit(node.operand, bound, found);
   if (!('operands' in node)) return;
@@ -19,7 +21,7 @@ function visit(node: Node, bound: readonly string[], found: Mentions): void {
 }
 
 export function mentionsOf(node: Node, bound: readonly string[]): Mentions {
-  const found: Mentions = { uses: [], nodeCount: 0, hasList: false };
+  const found: Mentions = { uses: [], nodeCount: 0, hasList: false, hasIndex: false };
   visit(node, bound, found);
   return found;
 }

@@ -1,4 +1,5 @@
 import { Refusal, type ErrorKind, type Span } from '../core/refusal';
+import { matchAt } from './characters';
 import type { Reader } from './reader';
 import { quote } from './readings';
 import { Token } from './tokens';
@@ -14,9 +15,13 @@ const CHARACTER_HINTS: readonly [characters: string, hint: string][] = [
   ['$€£¥', 'Leave currency signs out.'],
   ['\'"′″’', 'Write feet and inches as 5 ft + 3 in to cm, and a derivative as diff(f(x), x, 2).'],
   ['½⅓⅔¼¾⅛', 'Write a fraction as 1/2.'],
+  ['∠', 'Write polar(5, 30°).'],
+  ['₀₁₂₃₄₅₆₇₈₉', 'Write x1 for a name, and log(x, 2) for a base.'],
   ['∛', 'Write cbrt(x).'],
   ['±', 'A list gives both answers: 5 + [1, -1]*2.'],
 ];
+
+const RAISED = / *(?:\^|\*\*)|[⁻⁰¹²³⁴⁵⁶⁷⁸⁹]/y;
 
 export function refuseAt(place: Span, kind: ErrorKind, message: string, hint?: string): Refusal {
   return new Refusal(kind, message, { hint, span: { start: place.start, end: place.end } });
@@ -98,19 +103,33 @@ export function functionWithoutBrackets(reader: Reader, node: NameNode): Refusal
   );
 }
 
+function percentAsRemainder(reader: Reader): Refusal {
+  const place = { start: reader.previousEnd - 1, end: reader.end };
+  return refuseAt(
+    place,
+    'syntax',
+    "'%' means percent; for a remainder use mod",
+    'Write 7 mod 2, or 10% * 50.',
+  );
+}
+
+/** Refuses `7 % -2`, which is spaced as a remainder. The reader is at what follows the `%`. */
+export function checkAfterPercent(reader: Reader): void {
+  if (matchAt(/ % [-−]\S/y, reader.text, reader.previousEnd - 2)) throw percentAsRemainder(reader);
+}
+
+/** Textbooks print `n 2^n` and `(k + 1)3^k`. But the `x` of `4 x 10^3` may be meant as a times sign. */
+function startsPowerAsFactor({ text, previousEnd, end }: Reader, last: Node): boolean {
+  if (/[\d.]/.test(text[previousEnd - 1]) || (last.kind === 'name' && /^x$/i.test(last.name))) return false;
+  return matchAt(RAISED, text, end) !== '';
+}
+
 /** Refuses `12 500`, `sin 30` and `a % b`. The reader is at what stands beside `last`. */
 export function checkSideBySide(reader: Reader, last: Node): void {
-  if (reader.text[reader.previousEnd - 1] === '%') {
-    const place = { start: reader.previousEnd - 1, end: reader.end };
-    throw refuseAt(
-      place,
-      'syntax',
-      "'%' means percent; for a remainder use mod",
-      'Write 7 mod 2, or 10% * 50.',
-    );
-  }
+  if (reader.text[reader.previousEnd - 1] === '%') throw percentAsRemainder(reader);
   if (reader.token !== Token.Number) return;
   if (reader.suspicion?.span?.end === reader.previousEnd) throw reader.suspicion;
+  if (startsPowerAsFactor(reader, last)) return;
   const place = { start: last.start, end: reader.end };
   if (last.kind !== 'number') {
     throw refuseAt(

@@ -23,6 +23,7 @@
 import { MAX_NESTING } from '../core/limits';
 import { parseConversion, parseTarget } from './conversion';
 import {
+  checkAfterPercent,
   checkSideBySide,
   checkThousands,
   functionWithoutBrackets,
@@ -159,6 +160,7 @@ function parsePostfix(reader: Reader, operand: Node): Node {
     );
   }
   advance(reader);
+  if (token === Token.Percent) checkAfterPercent(reader);
   const symbol = POSTFIX_SYMBOLS[token];
   if (symbol) return { kind: 'unary', start, end, symbol, operand };
   if (token === Token.Superscript) {

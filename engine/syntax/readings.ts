@@ -67,12 +67,12 @@ function isPercentage(node: Node): boolean {
   return true;
 }
 
-/** The 10 of `10%` or the -10 of `-10%`. */
-function percentPoints(node: Node): Node | undefined {
+/** The 10 of `10%` or the -30 of `-30°`; nothing where the node doesn't end in that sign. */
+export function amountBefore(sign: '%' | '°', node: Node): Node | undefined {
   if (node.kind !== 'unary') return undefined;
-  if (node.symbol === '%') return node.operand;
-  const points = node.symbol === '-' ? percentPoints(node.operand) : undefined;
-  return points && { ...node, operand: points };
+  if (node.symbol === sign) return node.operand;
+  const amount = node.symbol === '-' ? amountBefore(sign, node.operand) : undefined;
+  return amount && { ...node, operand: amount };
 }
 
 /** Makes a sum's bare percentages relative, from the first term on that isn't a percentage itself. */
@@ -80,7 +80,7 @@ export function markRelativePercentages(terms: Node[], symbols: BinarySymbol[]):
   let at = 0;
   while (at < terms.length && isPercentage(terms[at])) at++;
   for (at++; at < terms.length; at++) {
-    const points = percentPoints(terms[at]);
+    const points = amountBefore('%', terms[at]);
     if (!points) continue;
     terms[at] = points;
     symbols[at - 1] = symbols[at - 1] === '+' ? '+%' : '-%';

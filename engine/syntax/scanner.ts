@@ -10,8 +10,10 @@ const GAP = /(?:[\s\u200b-\u200f\u202a-\u202e\u2060\u2061]+|#.*)*/y;
 const ROW_BREAK = /[\n\r\u2028\u2029]/;
 /** No name may hold these, but `µm` is a unit, and `θ` is better refused as a name than as a character. */
 const FOREIGN_LETTER = /[µÀ-ÖØ-öø-ÿΑ-ορ-ω℃℉\u212b]/y;
+/** `3!==6`, and a line that ends in `5!=`. */
+const FACTORIAL_THEN_EQUALS = /[^]!==|\S!=\s*$/y;
 
-const UNIT_PART = String.raw`(?:° ?[CFKR]\b|°|[A-Za-zµμÅ℃℉\u212b]\w*)(?:[²³]|(?:\^|\*\*)\d+)?`;
+const UNIT_PART = String.raw`(?:[°º˚](?: ?[CFKR]\b)?|[A-Za-zµμÅ℃℉\u212b]\w*)(?:[²³]|(?:\^|\*\*)\d+)?`;
 export const UNIT_SPELLING = new RegExp(String.raw`${UNIT_PART}(?: *[/÷*×·⋅] *${UNIT_PART}){0,2}`, 'y');
 const END_OF_TERM = /(?:\s|#.*$)*(?:[-+−–]|to\b)/my;
 
@@ -58,7 +60,8 @@ function pairedToken({ text, end, following }: Reader, single: Token): Token {
       ? Token.DoubleFactorial
       : single;
   }
-  if (single === Token.Factorial) return text.charCodeAt(end + 1) === Char.Equals ? single : Token.Unequal;
+  if (single === Token.Factorial)
+    return matchAt(FACTORIAL_THEN_EQUALS, text, end - 2) ? single : Token.Unequal;
   if (single === Token.Less) return Token.AtMost;
   if (single === Token.Greater) return Token.AtLeast;
   return single === Token.Define ? Token.Equal : single;

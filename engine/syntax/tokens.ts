@@ -93,7 +93,7 @@ const OPERATORS: readonly [token: Token, characters: string, level: Level, symbo
   [Token.Factorial, '!', Level.Postfix],
   [Token.DoubleFactorial, '', Level.Postfix],
   [Token.Percent, '%', Level.Postfix],
-  [Token.Degree, '°º', Level.Postfix],
+  [Token.Degree, '°º˚', Level.Postfix],
   [Token.Superscript, '', Level.Postfix],
   [Token.Member, '', Level.Postfix],
 ];

@@ -1,11 +1,13 @@
 import { nearestWhole, nearlyEqual } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
-import type { Scalar } from '../../core/value';
+import type { Scalar, Value } from '../../core/value';
 import { cleanSum } from '../../numerics/real/clean-sum';
 import { decimalUnits, fromDecimal, lastPlace, tidy } from '../../numerics/real/decimal';
 import { multiplyModulo, powerModulo } from '../../numerics/whole/modular';
 import { realArgument } from '../arguments';
+import { mapBinary } from '../mapping';
+import { power, powerOfReals } from './power';
 import { checked, DIVISION_BY_ZERO } from './warnings';
 
 const { abs, round } = Math;
@@ -15,6 +17,8 @@ const { isSafeInteger, MAX_SAFE_INTEGER } = Number;
 const LARGEST_ROUNDED_QUOTIENT = 1e5;
 /** Past this, a divisor that has been rounded leaves no digit of the remainder. */
 const LARGEST_QUOTIENT = 1e15;
+const LARGEST_CHEAP_EXPONENT = 1_000;
+const FUEL_FOR_LARGE_POWER = 300;
 
 function remainder(a: number, b: number): number {
   const rest = a % b;
@@ -41,7 +45,9 @@ function decimalRemainder(a: number, b: number): number | undefined {
 
 function inexactRemainder(a: number, b: number): number {
   const quotient = abs(a / b);
-  if (abs(a) > MAX_SAFE_INTEGER && quotient > LARGEST_ROUNDED_QUOTIENT) throw lostRemainder();
+  // An exact divisor promises a remainder that is right to its last digit.
+  if (abs(a) > MAX_SAFE_INTEGER && (quotient > LARGEST_ROUNDED_QUOTIENT || isSafeInteger(b)))
+    throw lostRemainder();
   const decimal = quotient >= 1 ? decimalRemainder(a, b) : undefined;
   if (decimal !== undefined) return decimal;
   if (quotient > LARGEST_QUOTIENT && !isSafeInteger(b)) throw lostRemainder();
@@ -58,6 +64,20 @@ export function moduloOfReals(a: number, b: number, env: Environment): Scalar {
   if (isSafeInteger(a) && isSafeInteger(b)) return remainder(a, b);
   if (a === 0 || !Number.isFinite(a) || !Number.isFinite(b)) return checked(remainder(a, b), env, a, b);
   return inexactRemainder(nearestWhole(a) ?? a, nearestWhole(b) ?? b);
+}
+
+/** Takes a base, an exponent and a divisor. For whole numbers it is exact, however large the power. */
+export function moduloOfPower(args: readonly Value[], env: Environment): Scalar {
+  const base = args[0] as number;
+  const exponent = args[1] as number;
+  const divisor = args[2] as number;
+  const areWhole = isSafeInteger(base) && isSafeInteger(exponent) && isSafeInteger(divisor);
+  if (!areWhole || exponent < 0 || divisor === 0) {
+    return modulo(mapBinary(base, exponent, powerOfReals, power, env) as Scalar, divisor, env);
+  }
+  const size = abs(divisor);
+  if (exponent > LARGEST_CHEAP_EXPONENT) env.spend(FUEL_FOR_LARGE_POWER);
+  return remainder(powerModulo(remainder(base, size), exponent, size), divisor);
 }
 
 export function modulo(a: Scalar, b: Scalar, env: Environment): Scalar {

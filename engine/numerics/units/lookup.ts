@@ -9,6 +9,7 @@ function keyOf(spelling: string): string {
     .replace('³', '3')
     .replace(/[·⋅×]/, '*')
     .replace('÷', '/')
+    .replace(/[º˚]/, '°')
     .replace(/[µμ]/, 'u');
 }
 

@@ -3,18 +3,18 @@ import { applyCellwise, OPERATOR_STRETCH } from '../../builtins/cellwise';
 import { cellsOf, mapArguments } from '../../builtins/mapping';
 import type { Span } from '../../core/refusal';
 import { isScalar, type Scalar, type Value } from '../../core/value';
-import type { CallNode, LogicNode } from '../../syntax/tree';
+import type { CallNode, LogicNode, Node } from '../../syntax/tree';
 import { placed, type Machine, type Step } from '../machine/machine';
 import { closure, constant, QUICK_COST, type Operand } from '../machine/operand';
 import { placeOf, type Compiler, type HandOver, type Link } from './compiler';
+import { compileNarrowed } from './narrowing';
 import { applyUnary } from './operators';
 import { assignStep, compileBlock, hold, linkBlock, liveCell } from './steps';
 import { perform } from './tasks';
 
 type Branch = () => Operand;
 
-const TRUE: Branch = () => constant(1);
-const FALSE: Branch = () => constant(0);
+const UNUSED: Branch = () => constant(0);
 
 function truthOf(condition: Scalar): number {
   return isTrue(condition) ? 1 : 0;
@@ -66,21 +66,15 @@ function chooseOne(compiler: Compiler, test: Operand, node: Span, ifTrue: Branch
   return target;
 }
 
-/** By a condition that may be a list: runs each branch that some cell asks for, and picks cell by cell. */
-function chooseByCell(
-  compiler: Compiler,
-  test: Operand,
-  node: Span,
-  ifTrue: Branch,
-  ifFalse: Branch,
-): Operand {
+/** By a condition that may be a list: runs each arm that some cell asks for, and picks cell by cell. */
+function chooseByCell(compiler: Compiler, test: Operand, node: Span, ifTrue: Node, ifFalse: Node): Operand {
   const { machine } = compiler;
   const truths = hold(compiler, applyUnary(compiler, test, node, truthOf));
-  const ifAnyIs = (truth: number, branch: Branch): Operand => {
+  const ifAnyIs = (truth: number, arm: Node): Operand => {
     const isWanted = perform(compiler, [truths], node, true, ([all]) =>
       Number(isScalar(all) ? all === truth : cellsOf(all).includes(truth)),
     );
-    return chooseOne(compiler, isWanted, node, branch, FALSE);
+    return chooseOne(compiler, isWanted, node, () => compileNarrowed(compiler, arm, truths, truth), UNUSED);
   };
   const pick = (args: readonly Value[]): Value => (args[0] === 1 ? args[1] : args[2]);
   const pickEach = (args: readonly Value[]): Value => mapArguments(args, pick, machine);
@@ -89,29 +83,29 @@ function chooseByCell(
   );
 }
 
-function choose(compiler: Compiler, test: Operand, node: Span, ifTrue: Branch, ifFalse: Branch): Operand {
-  return (test.scalar ? chooseOne : chooseByCell)(compiler, test, node, ifTrue, ifFalse);
+function choose(compiler: Compiler, test: Operand, node: Span, ifTrue: Node, ifFalse: Node): Operand {
+  if (!test.scalar) return chooseByCell(compiler, test, node, ifTrue, ifFalse);
+  const yes: Branch = () => compiler.compile(compiler, ifTrue);
+  const no: Branch = () => compiler.compile(compiler, ifFalse);
+  return chooseOne(compiler, test, node, yes, no);
 }
 
 export function compileIf(compiler: Compiler, { operands }: CallNode): Operand {
-  const branch =
-    (at: number): Branch =>
-    () =>
-      compiler.compile(compiler, operands[at]);
-  return choose(compiler, compiler.compile(compiler, operands[0]), operands[0], branch(1), branch(2));
+  return choose(compiler, compiler.compile(compiler, operands[0]), operands[0], operands[1], operands[2]);
 }
 
-/** `a and b` is `if(a, b, 0)`, and `a or b` is `if(a, 1, b)`, with `b` made 1 or 0. */
+/** `a and b` is `if(a, b, 0)`, and `a or b` is `if(a, 1, b)`, made 1 or 0 at the end. */
 export function compileLogic(compiler: Compiler, node: LogicNode): Operand {
-  const { operands } = node;
+  const { operands, start } = node;
+  const isAnd = node.kind === 'and';
+  const settled: Node = { kind: 'number', start, end: start, value: isAnd ? 0 : 1 };
   let result = compiler.compile(compiler, operands[0]);
   for (let at = 1; at < operands.length; at++) {
     const next = operands[at];
-    const left = { start: node.start, end: operands[at - 1].end };
-    const right: Branch = () => applyUnary(compiler, compiler.compile(compiler, next), next, truthOf);
-    const isAnd = node.kind === 'and';
-    result = choose(compiler, result, left, isAnd ? right : TRUE, isAnd ? FALSE : right);
+    const left = { start, end: operands[at - 1].end };
+    result = choose(compiler, result, left, isAnd ? next : settled, isAnd ? settled : next);
     if (result.cost > QUICK_COST) result = hold(compiler, result);
   }
-  return result;
+  const last = operands[operands.length - 1];
+  return last.kind === 'comparison' ? result : applyUnary(compiler, result, last, truthOf);
 }

@@ -95,6 +95,7 @@ function call(compiler: Compiler, user: UserFunction, args: readonly Operand[], 
   const live = compiler.origin && user.reachesRecursion ? compiler.live : undefined;
   const target = liveCell(compiler, !user.reachesLists && allAre(args, 'scalar'));
   const procedure = procedureFor(compiler, user, args);
+  if (user.reachesAngles && !allAre(args, 'constant')) compiler.angularCalls++;
   compiler.links.push((next) =>
     callStep(compiler.machine, procedure, args, { live, target, next, place, spare: null }),
   );

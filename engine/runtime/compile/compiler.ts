@@ -44,6 +44,8 @@ export interface Compiler {
   /** The newest of the cells that hold something at this point. */
   live: Cell | undefined;
   scope: Binding | undefined;
+  /** In a branch that only some cells take, what stands for the lists that it reads. */
+  narrowed: ReadonlyMap<Node, Operand> | undefined;
   origin: Origin | undefined;
   /** What is being compiled may run many times. */
   repeats: boolean;
@@ -67,6 +69,7 @@ export function createCompiler(
     links: [],
     live: undefined,
     scope: undefined,
+    narrowed: undefined,
     origin: undefined,
     repeats: false,
     inlineRoom: MOST_INLINED_NODES,

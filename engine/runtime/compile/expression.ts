@@ -9,11 +9,11 @@ import { countProblem, usageProblem } from '../usage';
 import { builtInArity } from '../vocabulary';
 import { compileIf, compileLogic } from './branches';
 import { compileUserCall } from './calls';
-import { applyQuickly } from './closures';
+import { applyQuickly, type QuickRule } from './closures';
 import { placeOf, type Compiler } from './compiler';
 import { pickingDetail, showingDetails, VALUE_ONLY, type Delivery } from './details';
 import { compileMemberOfName, compileName, unknownName } from './names';
-import { compileArithmetic, compileComparison, compilePower, compileUnary } from './operators';
+import { compileArithmetic, compileComparison, compileModulo, compilePower, compileUnary } from './operators';
 import { compileSampling } from './sampling';
 import { compileSequence, compileSeries, miscountedSeries } from './series';
 import { compileAll, hold } from './steps';
@@ -28,6 +28,14 @@ function withNoDetails(compiler: Compiler, operand: Operand, node: CallNode, del
 
 function compileBuiltInCall(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
   if (node.name === 'if') return withNoDetails(compiler, compileIf(compiler, node), node, delivery);
+  if (node.name === 'mod') {
+    return withNoDetails(
+      compiler,
+      compileModulo(compiler, node.operands[0], node.operands[1], node),
+      node,
+      delivery,
+    );
+  }
   const word = WORDS.get(node.name);
   if (!word) return compileSequence(compiler, node, delivery);
   if (word.kind === 'sampling') return compileSampling(compiler, word, node, delivery);
@@ -57,14 +65,17 @@ function compileMember(compiler: Compiler, node: MemberNode): Operand {
 
 function compileConversion(compiler: Compiler, node: ConversionNode): Operand {
   const terms = compileAll(compiler, node.operands);
-  const convert = (values: readonly Value[]): Value =>
+  const convert: QuickRule = (values, env) =>
     convertTerms(
       values.map((value, at) => ({ value, unit: node.units[at] })),
       node.target,
-      compiler.machine,
+      env,
     );
   if (allAre(terms, 'scalar')) return applyQuickly(compiler, terms, node, true, convert);
-  return perform(compiler, terms, node, false, (values) => applyCellwise(convert, values, WORD_STRETCH));
+  const convertStretch = (values: readonly Value[]): Value => convert(values, compiler.machine);
+  return perform(compiler, terms, node, false, (values) =>
+    applyCellwise(convertStretch, values, WORD_STRETCH),
+  );
 }
 
 function compileByKind(compiler: Compiler, node: Node): Operand {
@@ -81,7 +92,7 @@ function compileByKind(compiler: Compiler, node: Node): Operand {
       return compilePower(compiler, node);
     case 'group':
     case 'form':
-      return compileByKind(compiler, node.operand);
+      return compileExpression(compiler, node.operand);
     case 'unary':
       return compileUnary(compiler, node);
     case 'comparison':
@@ -102,7 +113,7 @@ function compileByKind(compiler: Compiler, node: Node): Operand {
 
 /** Compiles any node. The steps that it needs go to `compiler.links`, and what is returned is quick to read. */
 export function compileExpression(compiler: Compiler, node: Node): Operand {
-  const operand = compileByKind(compiler, node);
+  const operand = compiler.narrowed?.get(node) ?? compileByKind(compiler, node);
   if (operand.constant && operand.scalar && typeof operand.v !== 'number')
     compiler.machine.expectsComplex = true;
   return operand.cost > QUICK_COST ? hold(compiler, operand) : operand;

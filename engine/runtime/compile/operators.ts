@@ -1,6 +1,8 @@
+import { moduloOfPower } from '../../builtins/arithmetic/modulo';
 import { applyCellwise, OPERATOR_STRETCH, WORD_STRETCH } from '../../builtins/cellwise';
 import { mapUnary, type UnaryRule } from '../../builtins/mapping';
 import {
+  applyModuloOfPower,
   applyOperator,
   BINARY_OPERATORS,
   UNARY_OPERATORS,
@@ -9,14 +11,21 @@ import {
 import type { Span } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar, Value } from '../../core/value';
-import type { BinarySymbol, ChainNode, Node, PowerNode, UnaryNode } from '../../syntax/tree';
+import {
+  withoutBrackets,
+  type BinarySymbol,
+  type ChainNode,
+  type Node,
+  type PowerNode,
+  type UnaryNode,
+} from '../../syntax/tree';
 import { insist, placed } from '../machine/machine';
-import { closure, QUICK_COST, type Operand } from '../machine/operand';
+import { allAre, closure, QUICK_COST, type Operand } from '../machine/operand';
 import { binaryClosure } from './binary-closure';
-import { applyToScalar, fold, type FastPath } from './closures';
+import { applyQuickly, applyToScalar, fold, type FastPath } from './closures';
 import { placeOf, type Compiler } from './compiler';
 import { byMeaning, scaled } from './fast-paths';
-import { hold } from './steps';
+import { compileAll, hold } from './steps';
 import { perform } from './tasks';
 
 const DEGREES_IN_EXPONENT = 'An exponential takes radians, but in degree mode ° leaves the angle in degrees';
@@ -102,11 +111,33 @@ export function compileUnary(compiler: Compiler, node: UnaryNode): Operand {
   );
 }
 
+/** `dividend mod divisor`. A power is taken together with its remainder, so that `7^100 mod 13` is exact. */
+export function compileModulo(compiler: Compiler, dividend: Node, divisor: Node, node: Span): Operand {
+  const power = withoutBrackets(dividend);
+  const { machine, compile } = compiler;
+  if (power.kind !== 'power') {
+    return applyBinary(
+      compiler,
+      'mod',
+      compile(compiler, dividend),
+      compile(compiler, divisor),
+      node.start,
+      node.end,
+    );
+  }
+  const parts = compileAll(compiler, [...power.operands, divisor]);
+  if (allAre(parts, 'scalar')) return applyQuickly(compiler, parts, node, true, moduloOfPower);
+  return perform(compiler, parts, node, false, (args) => applyModuloOfPower(args, machine));
+}
+
 export function compileArithmetic(compiler: Compiler, node: ChainNode): Operand {
   const { operands, symbols, start } = node;
   const { compile } = compiler;
-  let result = compile(compiler, operands[0]);
-  for (let at = 1; at < operands.length; at++) {
+  const startsWithMod = symbols[0] === 'mod';
+  let result = startsWithMod
+    ? compileModulo(compiler, operands[0], operands[1], { start, end: operands[1].end })
+    : compile(compiler, operands[0]);
+  for (let at = startsWithMod ? 2 : 1; at < operands.length; at++) {
     const next = operands[at];
     result = applyBinary(compiler, symbols[at - 1], result, compile(compiler, next), start, next.end);
   }

@@ -1,3 +1,4 @@
+import { OVERFLOW } from '../../builtins/arithmetic/warnings';
 import type { SamplingWord } from '../../builtins/word';
 import { Refusal } from '../../core/refusal';
 import type { Answer } from '../../core/value';
@@ -9,6 +10,14 @@ import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
 import { compileSample, compileTerm } from './loops';
 import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
+
+/** One run of a method. */
+interface Search {
+  readonly sampler: Sampler<Answer>;
+  readonly overflowsBefore: number;
+  /** The machine's count of overflows after the last sample; Infinity once a sample has had none. */
+  overflowsSeen: number;
+}
 
 /** What a method does between two samples. */
 const METHOD_COST = 16;
@@ -22,7 +31,9 @@ function residualOf(node: Node): Node | undefined {
 }
 
 function notAnEquation(): Refusal {
-  return new Refusal('usage', "solve takes one equation, with one '=' and no other comparison");
+  return new Refusal('usage', "solve takes one equation, with one '=' and no other comparison", {
+    hint: 'After a factorial, leave a space: x! = 120.',
+  });
 }
 
 /** `solve`, `integrate` and `diff`: a loop in which the method picks each value of the unknown. */
@@ -39,7 +50,7 @@ export function compileSampling(
 
   const args = compileAll(compiler, node.operands.slice(2));
   const { live, angularCalls } = compiler;
-  const sampler = liveState<Sampler<Answer>>(compiler);
+  const search = liveState<Search>(compiler);
   const { index, links, result } = compileTerm(compiler, node, () => compileSample(compiler, expression));
   if (word.warnsInDegrees && machine.angleUnit === 'deg' && compiler.angularCalls > angularCalls) {
     insist(
@@ -51,12 +62,21 @@ export function compileSampling(
   const target = liveCell(compiler, true);
 
   compiler.links.push((next) => {
+    const finish = (answer: Answer): Step => {
+      // Stray overflows are forgotten; one in every sample, as in x^200/200!, spoils the answer.
+      machine.overflows = search.v.overflowsBefore;
+      if (search.v.overflowsSeen < Infinity) machine.warn(OVERFLOW);
+      target.v = delivery.take(answer);
+      return next;
+    };
     const send = (sample: number): Step => {
       machine.fuel -= result.cost + METHOD_COST;
-      const request = sampler.v.next(sample);
-      if (request.done) target.v = delivery.take(request.value);
-      else index.v = request.value;
-      return request.done ? next : body;
+      const run = search.v;
+      run.overflowsSeen = machine.overflows > run.overflowsSeen ? machine.overflows : Infinity;
+      const request = run.sampler.next(sample);
+      if (request.done) return finish(request.value);
+      index.v = request.value;
+      return body;
     };
     const body: Step = linkSteps(
       links,
@@ -64,7 +84,11 @@ export function compileSampling(
     );
     return stepAt(place, () => {
       machine.fuel -= costOf(args);
-      sampler.v = word.run(readInto([], args), machine);
+      search.v = {
+        sampler: word.run(readInto([], args), machine),
+        overflowsBefore: machine.overflows,
+        overflowsSeen: -1,
+      };
       // A generator ignores the first value that it is sent.
       return send(NaN);
     });

@@ -1,8 +1,8 @@
 import { cellCount } from '../../builtins/cellwise';
 import type { Span } from '../../core/refusal';
 import type { Value } from '../../core/value';
-import type { Work } from '../../core/work';
-import { awaitWork, isWork, placed, type Machine, type Step } from '../machine/machine';
+import { isWork, type Work } from '../../core/work';
+import { awaitWork, placed, type Machine, type Step } from '../machine/machine';
 import { closure, costOf, readInto, type Operand } from '../machine/operand';
 import { placeOf, type Compiler } from './compiler';
 import { liveCell } from './steps';

@@ -4,6 +4,7 @@ import { mapArguments, type UnaryRule } from '../../builtins/mapping';
 import type { PlainWord, ScalarWord, SlicedWord } from '../../builtins/word';
 import type { Answer, Value } from '../../core/value';
 import type { Work } from '../../core/work';
+import { amountBefore } from '../../syntax/readings';
 import type { CallNode } from '../../syntax/tree';
 import { allAre, type Operand } from '../machine/operand';
 import { applyQuickly, runEachTime, type QuickRule } from './closures';
@@ -14,6 +15,9 @@ import { applyUnary, compileExponent } from './operators';
 import { compileAll } from './steps';
 import { perform } from './tasks';
 
+const CIRCULAR: readonly string[] = ['sin', 'cos', 'tan'];
+const EXPONENTIALS: readonly string[] = ['exp', 'sinh', 'cosh', 'tanh'];
+
 function ruleOf(word: ScalarWord): UnaryRule {
   return (z, env) => {
     if (typeof z === 'number') return word.real(z, env);
@@ -21,14 +25,24 @@ function ruleOf(word: ScalarWord): UnaryRule {
   };
 }
 
+function inDegrees(rule: UnaryRule): UnaryRule {
+  return (z, env) =>
+    rule(z, { angleUnit: 'deg', warn: (message) => env.warn(message), spend: (fuel) => env.spend(fuel) });
+}
+
 export function compileScalarWord(compiler: Compiler, word: ScalarWord, node: CallNode): Operand {
   const { degreeSigns } = compiler;
-  const operand = (word.name === 'exp' ? compileExponent : compiler.compile)(compiler, node.operands[0]);
+  const argument = node.operands[0];
+  // sin(390°) is exactly ½ only if the angle never becomes radians.
+  const degrees = CIRCULAR.includes(word.name) ? amountBefore('°', argument) : undefined;
+  const compile = EXPONENTIALS.includes(word.name) ? compileExponent : compiler.compile;
+  const operand = compile(compiler, degrees ?? argument);
   if (word.angular) {
-    compiler.angularCalls++;
-    // The ° of exp(sin(30°)) belongs to the sine.
+    if (!operand.constant) compiler.angularCalls++;
+    // The ° of exp(sin(2*30°)) belongs to the sine.
     compiler.degreeSigns = degreeSigns;
   }
+  if (degrees) return applyUnary(compiler, operand, node, inDegrees(ruleOf(word)));
   const native = word.angular && compiler.machine.angleUnit === 'deg' ? undefined : word.native;
   return applyUnary(
     compiler,
@@ -53,7 +67,7 @@ export function compilePlainWord(
   delivery: Delivery,
 ): Operand {
   const args = compileAll(compiler, node.operands);
-  if (word.angular) compiler.angularCalls++;
+  if (word.angular && !allAre(args, 'constant')) compiler.angularCalls++;
   // The details of one cell aren't those of the whole list.
   const isMapped = word.maps && !allAre(args, 'scalar');
   const rule: QuickRule =

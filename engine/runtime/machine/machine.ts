@@ -1,7 +1,7 @@
 import { OVERFLOW } from '../../builtins/arithmetic/warnings';
 import { Refusal, type Span } from '../../core/refusal';
 import type { AngleUnit, Environment } from '../../core/settings';
-import type { Details, Value } from '../../core/value';
+import type { Details } from '../../core/value';
 import type { Work } from '../../core/work';
 import type { Frame } from './frames';
 import type { Guard } from './guards';
@@ -78,10 +78,6 @@ export function createMachine(angleUnit: AngleUnit): Machine {
 export function placed(error: unknown, place: Span | undefined): unknown {
   if (place && error instanceof Refusal) error.span ??= { start: place.start, end: place.end };
   return error;
-}
-
-export function isWork(result: Value | Work<Value>): result is Work<Value> {
-  return typeof result === 'object' && 'next' in result;
 }
 
 /** A step that runs work for as long as the fuel lasts, again and again, and then goes on with its result. */
