@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import type { AngleUnit, Context, Outcome } from '@/engine';
+import type { Context, Outcome } from '@/engine';
+import type { Settings } from '@/lib/records';
 import { createFieldReader, FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
 import { currentContext, useEngineContext } from '@/stores/context';
 import type { Draft } from '@/stores/drafts';
@@ -23,16 +24,20 @@ export interface ToolRun<Form, Request> {
   readonly running: boolean;
   /** The message for each field that is at fault. */
   readonly errors: Readonly<Record<string, string | undefined>>;
-  /** Gone as soon as the form, the angle unit or an existing definition changes. */
+  /** Gone as soon as the form, a number setting or an existing definition changes. */
   readonly result?: ToolResult<Request>;
 }
 
 interface Attempt<Form, Request> {
   readonly form: Form;
-  readonly angleUnit: AngleUnit;
+  readonly numberSettings: string;
   readonly definitions: Context['definitions'];
   readonly controller: AbortController;
   readonly ending?: ToolResult<Request> | FieldProblem;
+}
+
+function numberSettingsOf({ angleUnit, digits, notation }: Settings): string {
+  return [angleUnit, digits, notation].join();
 }
 
 /** New names don't count, so saving a result doesn't take it off the screen. */
@@ -47,7 +52,7 @@ export function useToolRun<Form extends object, Request extends ToolRequest>(
 ): ToolRun<Form, Request> {
   const evaluate = useEvaluate();
   const form = useDraft();
-  const angleUnit = useSettings((settings) => settings.angleUnit);
+  const numberSettings = useSettings(numberSettingsOf);
   const { definitions } = useEngineContext();
   const [attempt, setAttempt] = useState<Attempt<Form, Request>>();
 
@@ -55,7 +60,7 @@ export function useToolRun<Form extends object, Request extends ToolRequest>(
     attempt &&
     !(
       shallow(attempt.form, form) &&
-      attempt.angleUnit === angleUnit &&
+      attempt.numberSettings === numberSettings &&
       stillHold(attempt.definitions, definitions)
     )
   ) {
@@ -82,7 +87,7 @@ export function useToolRun<Form extends object, Request extends ToolRequest>(
     if (fields) useDraft.setState(fields);
     const started = {
       form: useDraft.getState(),
-      angleUnit: useSettings.getState().angleUnit,
+      numberSettings: numberSettingsOf(useSettings.getState()),
       definitions: currentContext().definitions,
       controller: new AbortController(),
     };

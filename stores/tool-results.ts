@@ -4,7 +4,18 @@ import type { ToolRequest } from '@/lib/tool-form';
 
 import { commitOutcome } from './commit';
 import { deleteDataset, saveDataset } from './datasets';
+import { createDraft } from './drafts';
+import { useHistory } from './history';
 import { nameProblem } from './names';
+
+// Outside the result's card, which rotating the device builds anew.
+const useLastSaved = createDraft({ line: '', text: '', entryId: '' });
+
+export function useIsSaved(request: ToolRequest, success: Success): boolean {
+  const { line, text, entryId } = useLastSaved();
+  const isNewest = useHistory(({ records }) => records[0]?.id === entryId);
+  return isNewest && line === request.line && text === success.text;
+}
 
 /** Stores a tool's result with the datasets that its line needs, or gives a message and stores nothing. */
 export function saveToolResult(
@@ -22,5 +33,6 @@ export function saveToolResult(
   }
   problem ??= commitOutcome(line, success, kind);
   if (problem) saved.forEach(deleteDataset);
+  else useLastSaved.setState({ line, text: success.text, entryId: useHistory.getState().records[0].id });
   return problem;
 }

@@ -1,14 +1,10 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import type { IconName } from '@/constants/icons';
-import { CORNER, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { Action, ActionRow } from '@/components/tool/action-row';
 import type { BoxData, BoxKind } from '@/lib/paste/shapes';
+import { confirm } from '@/stores/confirm';
 import { showToast } from '@/stores/toast';
 
 import { SavedDataSheet } from './saved-data-sheet';
@@ -46,42 +42,29 @@ export function BoxActions<Box extends BoxKind>({
     setOpening(true);
   };
 
+  const clear = async (): Promise<void> => {
+    const message = 'What you entered here will be removed. Saved data stays.';
+    if (await confirm({ title: `Clear ${label}?`, message, confirmLabel: 'Clear', destructive: true }))
+      on.onClear();
+  };
+
+  const named = (verb: string): { label: string; 'aria-label': string } => ({
+    label: verb,
+    'aria-label': `${verb} ${label}`,
+  });
+
   return (
-    <View style={useStyles().row}>
-      <BoxAction verb="Paste" of={label} icon="clipboard-outline" onPress={() => void paste()} />
-      <BoxAction verb="Open" of={label} icon="folder-open-outline" onPress={open} />
-      <BoxAction verb="Save" of={label} icon="save-outline" disabled={!canSave} onPress={on.onSave} />
-      <BoxAction verb="Clear" of={label} icon="backspace-outline" disabled={!canClear} onPress={on.onClear} />
+    <ActionRow>
+      <Action {...named('Paste')} icon="clipboard-outline" onPress={() => void paste()} />
+      <Action {...named('Open')} icon="folder-open-outline" onPress={open} />
+      <Action {...named('Save')} icon="save-outline" disabled={!canSave} onPress={on.onSave} />
+      <Action
+        {...named('Clear')}
+        icon="backspace-outline"
+        disabled={!canClear}
+        onPress={() => void clear()}
+      />
       {opening && <SavedDataSheet kind={box} onPick={on.onOpen} onClose={() => setOpening(false)} />}
-    </View>
+    </ActionRow>
   );
 }
-
-interface BoxActionProps extends Pick<TouchableProps, 'onPress' | 'disabled'> {
-  readonly verb: string;
-  readonly of: string;
-  readonly icon: IconName;
-}
-
-/** A narrow button, so that four fit under a box on a small phone. */
-function BoxAction({ verb, of, icon, ...props }: BoxActionProps): ReactNode {
-  return (
-    <Touchable aria-label={`${verb} ${of}`} style={useStyles().action} {...props}>
-      <Icon name={icon} size={18} tone="accent" />
-      <AppText variant="caption">{verb}</AppText>
-    </Touchable>
-  );
-}
-
-const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: SPACE.xs },
-  action: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: SPACE.xs,
-    borderRadius: CORNER.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-  },
-}));

@@ -52,8 +52,7 @@ export function DataBox({
   const replace = (text: string): void => {
     onChangeText(text);
     if (isEmpty || text === value) return;
-    const message = `${label} ${text === '' ? 'cleared' : 'replaced'}`;
-    showToast({ message, action: { label: 'Undo', run: () => onChangeText(value) } });
+    showToast({ message: `${label} replaced`, action: { label: 'Undo', run: () => onChangeText(value) } });
   };
 
   return (
@@ -78,7 +77,7 @@ export function DataBox({
         onPaste={replace}
         onOpen={(data) => void runInSlices(writeData(data)).then(replace)}
         onSave={() => setSaving(true)}
-        onClear={() => replace('')}
+        onClear={() => onChangeText('')}
       />
       {saving && reading?.ok && <SaveDataDialog data={reading.data} onClose={() => setSaving(false)} />}
     </View>

@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/app-text';
+import { Pager } from '@/components/tool/pager';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { Fill, Row } from '@/components/ui/row';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { partFrom, partFromRow, partUntil, textOf, withPart, type Part } from '@/lib/paste/parts';
 import { runInSlices } from '@/lib/slices';
@@ -51,25 +49,14 @@ export function DataField({ value, onChangeText, badRow, children, ...props }: D
       />
       {children}
       {part && part !== WHOLE && (
-        <Row>
-          <IconButton
-            icon="chevron-back"
-            label="Earlier part"
-            disabled={part.before === 0}
-            onPress={() => show(partUntil(value, part.before))}
-          />
-          <Fill>
-            <AppText variant="caption" tone="muted" centered>
-              Editing one part, {Math.round((100 * part.before) / value.length)}% of the way in
-            </AppText>
-          </Fill>
-          <IconButton
-            icon="chevron-forward"
-            label="Later part"
-            disabled={part.after === 0}
-            onPress={() => show(partFrom(value, value.length - part.after))}
-          />
-        </Row>
+        <Pager
+          of="part"
+          place={`Editing one part, ${Math.round((100 * part.before) / value.length)}% of the way in`}
+          isFirst={part.before === 0}
+          isLast={part.after === 0}
+          onPrevious={() => show(partUntil(value, part.before))}
+          onNext={() => show(partFrom(value, value.length - part.after))}
+        />
       )}
       {(!part || (part !== WHOLE && badRow !== undefined)) && (
         <Button

@@ -27,8 +27,8 @@ export function Coefficients({ curve, errors, cancel }: CoefficientsProps): Reac
     return { label, value: errors?.[at] ? `${value} ±\u00a0${formatValue(errors[at], errorFormat)}` : value };
   });
   return (
-    <Card>
-      <Section title={errors?.some(Boolean) ? 'Coefficients ± standard error' : 'Coefficients'}>
+    <Section title={errors?.some(Boolean) ? 'Coefficients ± standard error' : 'Coefficients'}>
+      <Card>
         <DetailRows rows={rows} />
         {cancel && (
           <Notice
@@ -48,7 +48,7 @@ export function Coefficients({ curve, errors, cancel }: CoefficientsProps): Reac
             line.
           </AppText>
         )}
-      </Section>
-    </Card>
+      </Card>
+    </Section>
   );
 }

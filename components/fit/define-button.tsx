@@ -22,7 +22,6 @@ export function DefineButton({ body }: { readonly body: string }): ReactNode {
         label="Define as function"
         icon="code-slash-outline"
         look="tinted"
-        grow
         onPress={() => setNaming(true)}
       />
       {naming && (

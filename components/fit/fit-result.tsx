@@ -38,11 +38,12 @@ export function FitResult({ request, outcome }: FitResultProps): ReactNode {
           { label: 'R²', value: r2 },
           { label: 'Centred form', value: offerCentred ? equationOf(precise, format) : undefined },
         ]}
-        actions={<DefineButton body={body} />}
+        copied={equation.replace(/\s/g, ' ')}
         outcome={{ ...outcome, warnings: [] }}
         request={request}
       >
         <FitPlot request={request} body={body} equation={equation} />
+        <DefineButton body={body} />
       </ResultCard>
       <Coefficients cancel={cancel} curve={stated} errors={stderr as number[] | undefined} />
       <Prediction body={body} xRange={request.xRange} />

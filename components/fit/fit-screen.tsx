@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { DataBox } from '@/components/data-box/data-box';
-import { Examples, type Example } from '@/components/tool/examples';
+import { type Example } from '@/components/tool/examples';
 import { fieldProps } from '@/components/tool/field-props';
-import { ResultArea } from '@/components/tool/result-area';
-import { RunButton } from '@/components/tool/run-button';
+import { ToolForm } from '@/components/tool/tool-form';
 import { ToolScreen } from '@/components/tool/tool-screen';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import type { Choice } from '@/components/ui/choice';
 import { ChoiceChips } from '@/components/ui/choice-chips';
-import { Panes } from '@/components/ui/panes';
+import { GUIDES } from '@/constants/tool-guides';
 import { useToolRun } from '@/hooks/use-tool-run';
 import { prepareFit, type FitForm, type Model } from '@/lib/tools/fit';
 import { shapeOf } from '@/lib/tools/fit-formula';
@@ -72,47 +71,37 @@ export function FitScreen(): ReactNode {
 
   return (
     <ToolScreen tool="fit">
-      <Panes
-        first={
-          <>
-            <Examples examples={EXAMPLES} onPick={tool.change} />
-            <Card>
-              <DataBox label="Data" box="pairs" {...fieldProps(tool, 'data')} />
-            </Card>
-            <Card>
-              <ChoiceChips
-                label="Model"
-                showLabel
-                choices={MODELS}
-                value={model}
-                onChange={(chosen) => choose({ model: chosen })}
-              />
-              {model === 'polynomial' && (
-                <ChoiceChips
-                  label="Degree"
-                  showLabel
-                  choices={DEGREES}
-                  value={degree}
-                  onChange={(chosen) => choose({ degree: chosen })}
-                />
-              )}
-              <AppText tone="muted">{shapeOf(tool.form)}</AppText>
-            </Card>
-            <RunButton label="Fit" tool={tool} />
-          </>
-        }
-        second={
-          <ResultArea
-            tool={tool}
-            waiting={{
-              icon: 'analytics-outline',
-              message: 'Paste two columns, x and y, then choose a model to fit.',
-            }}
-          >
-            {(outcome, request) => <FitResult outcome={outcome} request={request} />}
-          </ResultArea>
-        }
-      />
+      <ToolForm
+        tool={tool}
+        verb="Fit"
+        examples={EXAMPLES}
+        guarded={['data']}
+        guide={GUIDES.fit}
+        result={(outcome, request) => <FitResult outcome={outcome} request={request} />}
+      >
+        <Card>
+          <DataBox label="Data" box="pairs" {...fieldProps(tool, 'data')} />
+        </Card>
+        <Card>
+          <ChoiceChips
+            label="Model"
+            showLabel
+            choices={MODELS}
+            value={model}
+            onChange={(chosen) => choose({ model: chosen })}
+          />
+          {model === 'polynomial' && (
+            <ChoiceChips
+              label="Degree"
+              showLabel
+              choices={DEGREES}
+              value={degree}
+              onChange={(chosen) => choose({ degree: chosen })}
+            />
+          )}
+          <AppText tone="muted">{shapeOf(tool.form)}</AppText>
+        </Card>
+      </ToolForm>
     </ToolScreen>
   );
 }

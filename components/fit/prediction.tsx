@@ -32,8 +32,8 @@ export function Prediction({ body, xRange }: PredictionProps): ReactNode {
 
   // The answer sits above the field, where the keyboard can't cover it.
   return (
-    <Card>
-      <Section title="Read the curve">
+    <Section title="Read the curve">
+      <Card>
         <View role="status" aria-label="Fitted y">
           <FittedText variant="figure" tone={answer ? 'accent' : 'muted'} selectable>
             {answer ?? 'y = …'}
@@ -47,7 +47,7 @@ export function Prediction({ body, xRange }: PredictionProps): ReactNode {
           error={error}
           hint={hint}
         />
-      </Section>
-    </Card>
+      </Card>
+    </Section>
   );
 }

@@ -2,10 +2,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { Plot } from '@/components/plot/plot';
 import { DetailRows } from '@/components/tool/detail-rows';
-import { AppText } from '@/components/ui/app-text';
+import { Pager } from '@/components/tool/pager';
 import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { Fill, Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { valueToText } from '@/engine';
 import { countOf } from '@/lib/phrases';
@@ -30,35 +28,24 @@ export function Residuals({ xs, residuals }: ResidualsProps): ReactNode {
   );
   const rows = xs
     .slice(start, end)
-    .map((x, at) => ({ label: `${start + at + 1}. x = ${valueToText(x)}`, value: residuals[start + at] }));
+    .map((x, at) => ({ label: `#${start + at + 1} · x = ${valueToText(x)}`, value: residuals[start + at] }));
 
   return (
-    <Card>
-      <Section title="Residuals">
+    <Section title="Residuals">
+      <Card>
         <Plot description="Residuals against x" layers={layers} height={140} yTitle="y minus fitted y" />
         <DetailRows rows={rows} />
         {xs.length > PAGE && (
-          <Row>
-            <IconButton
-              icon="chevron-back"
-              label="Previous residuals"
-              disabled={start === 0}
-              onPress={() => setStart(start - PAGE)}
-            />
-            <Fill>
-              <AppText aria-live="polite" variant="caption" tone="muted" centered>
-                {`${start + 1}–${end} of ${countOf(xs.length, 'point')}`}
-              </AppText>
-            </Fill>
-            <IconButton
-              icon="chevron-forward"
-              label="Next residuals"
-              disabled={end === xs.length}
-              onPress={() => setStart(end)}
-            />
-          </Row>
+          <Pager
+            of="residuals"
+            place={`${start + 1}–${end} of ${countOf(xs.length, 'point')}`}
+            isFirst={start === 0}
+            isLast={end === xs.length}
+            onPrevious={() => setStart(start - PAGE)}
+            onNext={() => setStart(end)}
+          />
         )}
-      </Section>
-    </Card>
+      </Card>
+    </Section>
   );
 }

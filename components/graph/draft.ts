@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { PREVIEW_DELAY_MS } from '@/hooks/use-live-outcome';
 import { BLANK_GRAPH, type GraphForm } from '@/lib/graph/form';
 import { createDraft } from '@/stores/drafts';
+import { showToast } from '@/stores/toast';
 
 interface GraphDraft extends GraphForm {
   readonly tab: 'graph' | 'table';
@@ -14,6 +15,18 @@ export const useGraphDraft = createDraft<GraphDraft>({ ...BLANK_GRAPH, tab: 'gra
 /** A change by a button or a tap, which is drawn at once. */
 export function setFields(fields: Partial<GraphDraft>): void {
   useGraphDraft.setState({ ...fields, typing: false });
+}
+
+/** Offers to undo a change that drops a function. */
+export function setFunctions(functions: readonly string[]): void {
+  const before = useGraphDraft.getState().functions;
+  const dropped = before.find((text) => text.trim() !== '' && !functions.includes(text));
+  setFields({ functions });
+  if (dropped === undefined) return;
+  showToast({
+    message: `Removed ${dropped}`,
+    action: { label: 'Undo', run: () => setFields({ functions: before }) },
+  });
 }
 
 /** A change by the keyboard, which is drawn once the typing pauses. */

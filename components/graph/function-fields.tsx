@@ -12,7 +12,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { curveName, MOST_FUNCTIONS, withFunction } from '@/lib/graph/form';
 import { useFunctions } from '@/stores/functions';
 
-import { setFields, typeFields, useGraphDraft } from './draft';
+import { setFields, setFunctions, typeFields, useGraphDraft } from './draft';
 import type { Graph } from './use-graph';
 
 const MOST_OFFERED = 8;
@@ -73,7 +73,7 @@ function FunctionField({ series, graph, autoFocus }: FunctionFieldProps): ReactN
       <Fill>
         <ExpressionField
           label={`Function ${name}`}
-          placeholder={series === 0 ? 'x^2 - 2' : undefined}
+          placeholder={series === 0 ? 'e.g. x^2 - 2' : undefined}
           autoFocus={autoFocus}
           value={functions[series] ?? ''}
           error={graph.errors[name]}
@@ -89,7 +89,7 @@ function FunctionField({ series, graph, autoFocus }: FunctionFieldProps): ReactN
         label={`Remove ${name}`}
         disabled={functions.join() === ''}
         style={[styles.beside, styles.remove]}
-        onPress={() => setFields({ functions: others.length > 0 ? others : [''] })}
+        onPress={() => setFunctions(others.length > 0 ? others : [''])}
       />
     </View>
   );

@@ -12,7 +12,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { useLayout } from '@/hooks/use-layout';
 import { AUTOMATIC_VIEW, withFunction, type GraphForm } from '@/lib/graph/form';
 
-import { setFields, useGraphDraft, useSettledForm } from './draft';
+import { setFields, setFunctions, useGraphDraft, useSettledForm } from './draft';
 import { FeatureList } from './feature-list';
 import { FunctionFields } from './function-fields';
 import { GraphCard } from './graph-card';
@@ -40,11 +40,8 @@ export function GraphScreen(): ReactNode {
 
   useEffect(() => {
     if (typeof plot !== 'string' || plot === '') return;
-    setFields({
-      ...AUTOMATIC_VIEW,
-      tab: 'graph',
-      functions: withFunction(useGraphDraft.getState().functions, plot),
-    });
+    setFields({ ...AUTOMATIC_VIEW, tab: 'graph' });
+    setFunctions(withFunction(useGraphDraft.getState().functions, plot));
   }, [plot]);
 
   const plots = form.tab === 'graph';
@@ -67,7 +64,7 @@ export function GraphScreen(): ReactNode {
         first={
           <>
             {!twoPanes && picture}
-            <Examples examples={EXAMPLES} onPick={(fields) => setFields({ ...AUTOMATIC_VIEW, ...fields })} />
+            <GraphExamples />
             <FunctionFields graph={graph} />
             {!twoPanes && figures}
             {plots && <RangeFields errors={graph.errors} />}
@@ -83,6 +80,17 @@ export function GraphScreen(): ReactNode {
         }
       />
     </ToolScreen>
+  );
+}
+
+function GraphExamples(): ReactNode {
+  return (
+    <Examples<GraphForm>
+      examples={EXAMPLES}
+      form={useGraphDraft()}
+      guarded={['functions']}
+      onPick={(fields) => setFields({ ...AUTOMATIC_VIEW, ...fields })}
+    />
   );
 }
 

@@ -1,11 +1,10 @@
 import { useCallback, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { Pager } from '@/components/tool/pager';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/grid';
-import { Row } from '@/components/ui/row';
 import { CORNER, SPACE } from '@/constants/theme';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -42,22 +41,12 @@ export function TableCard({ start, step, curves }: TableCardProps): ReactNode {
       {curves.length > 0 && table && (
         <>
           <Values columns={table.columns} />
-          <Row wrap>
-            <Button
-              label="Previous"
-              icon="arrow-up"
-              look="outline"
-              grow
-              onPress={() => setFields({ start: `${table.previous}` })}
-            />
-            <Button
-              label="Next"
-              icon="arrow-down"
-              look="outline"
-              grow
-              onPress={() => setFields({ start: `${table.next}` })}
-            />
-          </Row>
+          <Pager
+            of="rows"
+            place={`From x = ${start}`}
+            onPrevious={() => setFields({ start: `${table.previous}` })}
+            onNext={() => setFields({ start: `${table.next}` })}
+          />
         </>
       )}
     </Card>

@@ -46,7 +46,6 @@ export function MatrixCard({ side, errors }: MatrixCardProps): ReactNode {
   }, [error, scroller]);
 
   const label = `Matrix ${side}`;
-  const clear = (): void => replaceGrid(side, { ...grid, texts: {} }, `${label} cleared`);
 
   return (
     <Card>
@@ -81,7 +80,7 @@ export function MatrixCard({ side, errors }: MatrixCardProps): ReactNode {
         onPaste={(text) => pasteBlock(side, text)}
         onOpen={(matrix) => replaceGrid(side, gridOf(matrix), `Opened as ${label}`)}
         onSave={saving.run}
-        onClear={clear}
+        onClear={() => changeGrid(side, { texts: {} })}
       />
       {toSave && <SaveDataDialog data={toSave} onClose={saving.cancel} />}
     </Card>

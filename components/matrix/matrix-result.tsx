@@ -27,52 +27,38 @@ export function MatrixResult({ operation, request, outcome }: MatrixResultProps)
   const fraction = otherForms(value, format, 'rad').find(({ form }) => form === 'fraction');
   const toSave = storable(outcome);
 
-  const actions = (
-    <>
-      {eigenvalues && (
-        <Button
-          label="Copy eigenvalues"
-          icon="copy-outline"
-          look="tinted"
-          grow
-          onPress={() => void copyText(formatValue(eigenvalues, format))}
-        />
-      )}
-      {toSave && (
-        <Button
-          label="Save as matrix"
-          icon="save-outline"
-          look="tinted"
-          grow
-          onPress={() => setSaving(true)}
-        />
-      )}
-    </>
-  );
-
   return (
     <>
       <ResultCard
         kind="matrix"
         label={OPERATIONS[operation].answer}
         answer={
-          eigenvalues ? describeEigenvalues(eigenvalues, format) : matrix && <FittedMatrix matrix={matrix} />
+          eigenvalues
+            ? describeEigenvalues(eigenvalues, format)
+            : matrix && <FittedMatrix matrix={matrix} fractions={fraction?.text} />
         }
-        rows={
-          fraction && !eigenvalues
-            ? [
-                {
-                  label: matrix ? 'As fractions' : 'As a fraction',
-                  value: fraction.text.replace(/\], /g, '],\n'),
-                },
-              ]
-            : []
-        }
-        actions={actions}
+        rows={fraction && !matrix ? [{ label: 'As a fraction', value: fraction.text }] : []}
+        copied={eigenvalues && formatValue(eigenvalues, format)}
         outcome={outcome}
         request={request}
       >
         {eigenvalues && matrix && <Eigenvectors values={eigenvalues} vectors={matrix} />}
+        {eigenvalues && (
+          <Button
+            label="Copy eigenvectors"
+            icon="copy-outline"
+            look="tinted"
+            onPress={() => void copyText(outcome.text)}
+          />
+        )}
+        {toSave && (
+          <Button
+            label={eigenvalues ? 'Save vectors as matrix' : 'Save as matrix'}
+            icon="save-outline"
+            look="tinted"
+            onPress={() => setSaving(true)}
+          />
+        )}
       </ResultCard>
       {saving && toSave && <SaveDataDialog data={toSave} onClose={() => setSaving(false)} />}
     </>

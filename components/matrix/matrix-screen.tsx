@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { AngleSwitch } from '@/components/tool/angle-switch';
-import { Examples, type Example } from '@/components/tool/examples';
-import { ResultArea } from '@/components/tool/result-area';
-import { RunButton } from '@/components/tool/run-button';
+import { type Example } from '@/components/tool/examples';
+import { ToolForm } from '@/components/tool/tool-form';
 import { ToolScreen } from '@/components/tool/tool-screen';
+import { Card } from '@/components/ui/card';
 import { ChoiceChips } from '@/components/ui/choice-chips';
-import { Panes } from '@/components/ui/panes';
+import { GUIDES } from '@/constants/tool-guides';
 import { useToolRun } from '@/hooks/use-tool-run';
 import { gridOf, isBlank, type CellGrid } from '@/lib/tools/cell-grid';
 import { OPERATIONS, prepareMatrix, type MatrixForm, type Operation } from '@/lib/tools/matrix';
@@ -54,25 +54,22 @@ export function MatrixScreen(): ReactNode {
 
   return (
     <ToolScreen tool="matrix" action={<AngleSwitch />}>
-      <Panes
-        first={
-          <>
-            <Examples examples={EXAMPLES} onPick={tool.change} />
-            <MatrixCard side="A" errors={tool.errors} />
-            <ChoiceChips label="Operation" showLabel choices={CHOICES} value={operation} onChange={choose} />
-            {OPERATIONS[operation].needsB && <MatrixCard side="B" errors={tool.errors} />}
-            <RunButton label="Calculate" tool={tool} />
-          </>
-        }
-        second={
-          <ResultArea
-            tool={tool}
-            waiting={{ icon: 'grid-outline', message: 'Fill in a matrix, then choose an operation.' }}
-          >
-            {(outcome, request) => <MatrixResult operation={operation} outcome={outcome} request={request} />}
-          </ResultArea>
-        }
-      />
+      <ToolForm
+        tool={tool}
+        verb="Calculate"
+        examples={EXAMPLES}
+        guarded={['A', 'B']}
+        guide={GUIDES.matrix}
+        result={(outcome, request) => (
+          <MatrixResult operation={operation} outcome={outcome} request={request} />
+        )}
+      >
+        <MatrixCard side="A" errors={tool.errors} />
+        <Card>
+          <ChoiceChips label="Operation" showLabel choices={CHOICES} value={operation} onChange={choose} />
+        </Card>
+        {OPERATIONS[operation].needsB && <MatrixCard side="B" errors={tool.errors} />}
+      </ToolForm>
     </ToolScreen>
   );
 }

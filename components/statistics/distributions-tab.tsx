@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Examples } from '@/components/tool/examples';
 import { fieldProps } from '@/components/tool/field-props';
-import { ResultArea } from '@/components/tool/result-area';
-import { RunButton } from '@/components/tool/run-button';
+import { ToolForm } from '@/components/tool/tool-form';
 import { Card } from '@/components/ui/card';
 import type { Choice } from '@/components/ui/choice';
 import { ChoiceChips } from '@/components/ui/choice-chips';
 import { ExpressionField } from '@/components/ui/expression-field';
 import { Grid } from '@/components/ui/grid';
-import { Panes } from '@/components/ui/panes';
+import { GUIDES } from '@/constants/tool-guides';
 import { useToolRun, type ToolRun } from '@/hooks/use-tool-run';
 import {
   prepareDistribution,
@@ -50,27 +48,17 @@ interface FormProps {
 export function DistributionsTab(): ReactNode {
   const tool = useToolRun(useDistributionDraft, prepareDistribution);
   return (
-    <Panes
-      first={
-        <>
-          <Examples examples={DISTRIBUTION_EXAMPLES} onPick={tool.change} />
-          <FamilyCard tool={tool} />
-          <QuestionCard tool={tool} />
-          <RunButton label="Calculate" tool={tool} />
-        </>
-      }
-      second={
-        <ResultArea
-          tool={tool}
-          waiting={{
-            icon: 'stats-chart-outline',
-            message: 'Choose a distribution and a value to see its probability.',
-          }}
-        >
-          {(outcome, request) => <DistributionResult outcome={outcome} request={request} />}
-        </ResultArea>
-      }
-    />
+    <ToolForm
+      tool={tool}
+      verb="Calculate"
+      examples={DISTRIBUTION_EXAMPLES}
+      guarded={[]}
+      guide={GUIDES.distributions}
+      result={(outcome, request) => <DistributionResult outcome={outcome} request={request} />}
+    >
+      <FamilyCard tool={tool} />
+      <QuestionCard tool={tool} />
+    </ToolForm>
   );
 }
 

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Examples } from '@/components/tool/examples';
 import { fieldProps } from '@/components/tool/field-props';
-import { ResultArea } from '@/components/tool/result-area';
-import { RunButton } from '@/components/tool/run-button';
+import { ToolForm } from '@/components/tool/tool-form';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import type { Choice } from '@/components/ui/choice';
 import { ChoiceChips } from '@/components/ui/choice-chips';
 import { ExpressionField } from '@/components/ui/expression-field';
-import { Panes } from '@/components/ui/panes';
+import { GUIDES } from '@/constants/tool-guides';
 import { MAX_ALPHA, MIN_ALPHA } from '@/engine';
 import { useToolRun } from '@/hooks/use-tool-run';
-import { hasTails, type Tail, type TestName } from '@/lib/tools/statistics/test-form';
+import { BLANK_FIELDS, hasTails, type Tail, type TestName } from '@/lib/tools/statistics/test-form';
 import { prepareTest } from '@/lib/tools/statistics/tests';
 
 import { useDataDraft } from './drafts';
@@ -48,55 +46,45 @@ export function TestsTab(): ReactNode {
   const tool = useToolRun(useDataDraft, prepareTest);
   const { test, tail } = tool.form;
   return (
-    <Panes
-      first={
-        <>
-          <Examples examples={TEST_EXAMPLES} onPick={tool.change} />
-          <Card>
-            <ChoiceChips
-              label="Test"
-              showLabel
-              choices={TESTS}
-              value={test}
-              onChange={(chosen) => tool.change({ test: chosen })}
-            />
-            <AppText variant="caption" tone="muted">
-              {PURPOSES[test]}
-            </AppText>
-          </Card>
-          <Card>
-            <TestFields key={test} tool={tool} />
-          </Card>
-          <Card>
-            {hasTails(test) && (
-              <ChoiceChips
-                label="Alternative (tail)"
-                showLabel
-                choices={TAILS}
-                value={tail}
-                onChange={(chosen) => tool.change({ tail: chosen })}
-              />
-            )}
-            <ExpressionField
-              label="Significance level α"
-              hint={`From ${MIN_ALPHA} to ${MAX_ALPHA}`}
-              {...fieldProps(tool, 'alpha')}
-            />
-          </Card>
-          <RunButton label="Run test" tool={tool} />
-        </>
-      }
-      second={
-        <ResultArea
-          tool={tool}
-          waiting={{
-            icon: 'stats-chart-outline',
-            message: 'Choose a test and enter its data to get a p-value and a decision.',
-          }}
-        >
-          {(outcome, request) => <TestResult outcome={outcome} request={request} />}
-        </ResultArea>
-      }
-    />
+    <ToolForm
+      tool={tool}
+      verb="Run test"
+      examples={TEST_EXAMPLES}
+      guarded={BLANK_FIELDS}
+      guide={GUIDES.tests}
+      result={(outcome, request) => <TestResult outcome={outcome} request={request} />}
+    >
+      <Card>
+        <ChoiceChips
+          label="Test"
+          showLabel
+          choices={TESTS}
+          value={test}
+          onChange={(chosen) => tool.change({ test: chosen })}
+        />
+        <AppText variant="caption" tone="muted">
+          {PURPOSES[test]}
+        </AppText>
+      </Card>
+      <Card>
+        <TestFields key={test} tool={tool} />
+      </Card>
+      <Card>
+        {hasTails(test) && (
+          <ChoiceChips
+            label="Alternative (tail)"
+            showLabel
+            choices={TAILS}
+            value={tail}
+            onChange={(chosen) => tool.change({ tail: chosen })}
+          />
+        )}
+        <ExpressionField
+          label="Significance level α"
+          hint={`From ${MIN_ALPHA} to ${MAX_ALPHA}`}
+          {...fieldProps(tool, 'alpha')}
+        />
+      </Card>
+    </ToolForm>
   );
 }

@@ -1,7 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
 import { valueToText, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
 import { sendToCalculator } from '@/hooks/send-to-calculator';
@@ -9,25 +7,30 @@ import { joinWithAnd } from '@/lib/phrases';
 import type { HistoryKind } from '@/lib/records';
 import type { ToolRequest } from '@/lib/tool-form';
 import { showToast } from '@/stores/toast';
-import { saveToolResult } from '@/stores/tool-results';
+import { saveToolResult, useIsSaved } from '@/stores/tool-results';
+
+import { Action, ActionRow } from './action-row';
 
 export interface ResultActionsProps {
   readonly kind: HistoryKind;
   readonly request: ToolRequest;
   readonly outcome: Success;
-  /** The tool's own buttons, shown first. */
-  readonly actions?: ReactNode;
+  /** What Copy gives, where the answer on show isn't the outcome's own text. */
+  readonly copied?: string;
 }
 
-export function ResultActions({ kind, request, outcome, actions }: ResultActionsProps): ReactNode {
-  const [savedLine, setSavedLine] = useState<string>();
-  const saved = savedLine === request.line;
+export function ResultActions({
+  kind,
+  request,
+  outcome,
+  copied = outcome.text,
+}: ResultActionsProps): ReactNode {
+  const saved = useIsSaved(request, outcome);
   const unsavedNames = saved ? [] : (request.definitions ?? []).map(({ name }) => name);
 
   const save = (): void => {
     const problem = saveToolResult(request, outcome, kind);
     if (problem) return showToast({ message: problem, tone: 'error' });
-    setSavedLine(request.line);
     const data = unsavedNames.length > 0 ? `, with the data as ${joinWithAnd(unsavedNames)}` : '';
     return showToast({ message: `Saved to history${data}` });
   };
@@ -39,24 +42,15 @@ export function ResultActions({ kind, request, outcome, actions }: ResultActions
     );
 
   return (
-    <Row wrap>
-      {actions}
-      <Button
-        label="Copy"
-        icon="copy-outline"
-        look="outline"
-        grow
-        onPress={() => void copyText(outcome.text)}
-      />
-      <Button
+    <ActionRow>
+      <Action label="Copy" icon="copy-outline" onPress={() => void copyText(copied)} />
+      <Action
         label={saved ? 'Saved' : 'Save to history'}
         icon={saved ? 'checkmark' : 'time-outline'}
-        look="outline"
-        grow
         disabled={saved}
         onPress={save}
       />
-      <Button label="Use in calculator" icon="calculator-outline" look="outline" grow onPress={send} />
-    </Row>
+      <Action label="Use in calculator" icon="calculator-outline" onPress={send} />
+    </ActionRow>
   );
 }

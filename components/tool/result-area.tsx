@@ -2,52 +2,39 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { BlankSlate } from '@/components/ui/blank-slate';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Fill, Row } from '@/components/ui/row';
 import { useScroller } from '@/components/ui/scroll-pane';
-import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/theme';
+import type { Guide } from '@/constants/tool-guides';
 import type { EvaluationError, Success } from '@/engine';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import type { ToolRun } from '@/hooks/use-tool-run';
+
+import { GuideCard } from './guide-card';
 
 /** Most answers come sooner than this, and a spinner for them would only flicker. */
 const PROGRESS_DELAY_MS = 150;
 
-interface ResultAreaProps<Request> {
+export interface ResultAreaProps<Request> {
   readonly tool: Pick<ToolRun<unknown, Request>, 'running' | 'result' | 'cancel'>;
-  /** What the second pane says before there is a result. */
-  readonly waiting: { readonly icon: IconName; readonly message: string };
-  readonly children: (outcome: Success, request: Request) => ReactNode;
+  readonly guide: Guide;
+  readonly result: (outcome: Success, request: Request) => ReactNode;
   /** More to show under a refusal, such as a partial result. */
   readonly failure?: (error: EvaluationError, request: Request) => ReactNode;
 }
 
 /** Where a tool's progress, refusal or result appears. It scrolls itself into view. */
-export function ResultArea<Request>({
-  tool,
-  waiting,
-  children,
-  failure,
-}: ResultAreaProps<Request>): ReactNode {
-  const { twoPanes } = useLayout();
+export function ResultArea<Request>({ tool, guide, result, failure }: ResultAreaProps<Request>): ReactNode {
   if (tool.running) return <Progress onCancel={tool.cancel} />;
-  if (!tool.result) {
-    return twoPanes ? (
-      <Card>
-        <BlankSlate title="No result yet" {...waiting} />
-      </Card>
-    ) : null;
-  }
+  if (!tool.result) return <GuideCard {...guide} />;
   const { outcome, request } = tool.result;
   return (
     <Revealed>
-      {outcome.ok ? children(outcome, request) : <Refused error={outcome.error} />}
+      {outcome.ok ? result(outcome, request) : <Refused error={outcome.error} />}
       {!outcome.ok && failure?.(outcome.error, request)}
     </Revealed>
   );

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FittedText } from '@/components/ui/fitted-text';
-import { MatrixGrid } from '@/components/ui/matrix-grid';
 import { Notice } from '@/components/ui/notice';
 import { SPACE } from '@/constants/theme';
-import { formatValue, isMatrix } from '@/engine';
+import { formatValue } from '@/engine';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { themedStyles } from '@/hooks/use-theme';
@@ -21,7 +20,7 @@ interface ResultCardProps extends ResultActionsProps {
   /** In place of the outcome's value. */
   readonly answer?: ReactNode;
   readonly rows?: readonly Figure[];
-  /** Plots and tiles, under the rows. */
+  /** Plots, tiles and the tool's own button, under the rows. */
   readonly children?: ReactNode;
 }
 
@@ -29,7 +28,7 @@ export function ResultCard({ label, answer, rows = [], children, ...result }: Re
   const styles = useStyles();
   const format = useNumberFormat();
   const { value = NaN, warnings } = result.outcome;
-  const shown = answer ?? (isMatrix(value) ? <MatrixGrid matrix={value} /> : formatValue(value, format));
+  const shown = answer ?? formatValue(value, format);
   useAnnouncement(`${label}: ${typeof shown === 'string' ? shown : result.outcome.text}`);
   return (
     <Card style={styles.card}>

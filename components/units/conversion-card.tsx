@@ -1,29 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ResultActions } from '@/components/tool/result-actions';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
 import { CORNER, SPACE } from '@/constants/theme';
-import type { Success } from '@/engine';
 import { themedStyles } from '@/hooks/use-theme';
-import { picked, swapped, type Side, type UnitsForm } from '@/lib/tools/units';
+import { picked, swapped, type ConversionState, type Side, type UnitsForm } from '@/lib/tools/units';
 
 import { AmountField } from './amount-field';
 import { ConvertedAmount } from './converted-amount';
 import { UnitPicker } from './unit-picker';
 
-interface ConversionCardProps {
+interface ConversionCardProps extends ConversionState {
   readonly form: UnitsForm;
-  readonly outcome?: Success;
-  readonly error?: string;
   readonly onChange: (fields: Partial<UnitsForm>) => void;
 }
 
-export function ConversionCard({ form, outcome, error, onChange }: ConversionCardProps): ReactNode {
+export function ConversionCard({ form, conversion, error, onChange }: ConversionCardProps): ReactNode {
   const styles = useStyles();
+  const outcome = conversion?.outcome;
   const picker = (label: string, side: Side): ReactNode => (
     <UnitPicker
       label={label}
@@ -55,12 +54,18 @@ export function ConversionCard({ form, outcome, error, onChange }: ConversionCar
           <Notice tone="warning" message={warning} />
         </View>
       ))}
+      {conversion && (
+        <View style={styles.actions}>
+          <ResultActions kind="units" request={conversion} outcome={conversion.outcome} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles(({ colors, accent }) => ({
   card: { gap: SPACE.xs, paddingVertical: SPACE.md, borderRadius: CORNER.xl },
+  actions: { marginTop: SPACE.sm, marginBottom: SPACE.xs },
   rule: { flex: 1, height: 1, backgroundColor: colors.line },
   swap: {
     alignItems: 'center',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ResultActions } from '@/components/tool/result-actions';
 import { ToolScreen } from '@/components/tool/tool-screen';
 import { ChoiceChips } from '@/components/ui/choice-chips';
 import { Panes } from '@/components/ui/panes';
@@ -39,8 +38,7 @@ export function UnitsScreen(): ReactNode {
               scroll={!isTablet}
               onChange={(category) => category !== form.category && change(openingChoice(category))}
             />
-            <ConversionCard form={form} outcome={conversion?.outcome} error={error} onChange={change} />
-            {conversion && <ResultActions kind="units" request={conversion} outcome={conversion.outcome} />}
+            <ConversionCard form={form} conversion={conversion} error={error} onChange={change} />
           </>
         }
         second={<AllUnits choice={form} texts={conversion?.inAllUnits} onPick={(to) => change({ to })} />}

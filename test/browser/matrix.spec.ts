@@ -55,7 +55,8 @@ test('an inverse is rounded to fit, with all its digits and its fractions at han
   await button(page, 'Example: Magic square').click();
   await button(page, 'Calculate').click();
   await expect(result(page).getByText(/^0\.1472+$/)).toBeInViewport({ ratio: 1 });
-  await expect(page.getByText('53/360')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Fractions' }).click();
+  await expect(result(page).getByText('53/360')).toBeInViewport({ ratio: 1 });
   await page.getByRole('checkbox', { name: 'All digits' }).click();
   await expect(result(page)).toContainText('0.1472222222');
 });

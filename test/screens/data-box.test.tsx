@@ -34,15 +34,17 @@ test('says how it read a paste, and names a bad row', async () => {
   expect(screen.getByRole('button', { name: 'Save Data' })).toBeDisabled();
 });
 
-test('an empty clipboard changes nothing, and Clear can be undone', async () => {
+test('an empty clipboard changes nothing, and Clear asks first', async () => {
   await launchApp('/tools/fit');
   await fill('Data', '1 2');
   await paste('');
   expect(box()).toHaveDisplayValue('1 2');
   await press('Clear Data');
-  expect(box()).toHaveDisplayValue('');
-  await press('Undo');
+  await press('Cancel');
   expect(box()).toHaveDisplayValue('1 2');
+  await press('Clear Data');
+  await press('Clear');
+  expect(box()).toHaveDisplayValue('');
 });
 
 test('saving checks the name, and asks before it replaces a dataset', async () => {
@@ -97,8 +99,8 @@ test('a bad row deep in long data is mended in place', async () => {
   expect(box().props.value).toMatch(/^2999\t\?\n3000\t/);
   await fill('Data', box().props.value.replace('?', '2999'));
   expect(status()).toHaveTextContent(/5,000 pairs/);
-  await press('Earlier part');
+  await press('Previous part');
   expect(box().props.value).toMatch(/^\d{4}\t[^]*\n2998\t2998\n$/);
-  await press('Later part');
+  await press('Next part');
   expect(box().props.value).toMatch(/^2999\t2999\n/);
 });

@@ -16,7 +16,7 @@ beforeEach(() => launchApp('/tools/fit'));
 test('a line shows its equation, R², standard errors and residuals', async () => {
   await fit('0, 1\n1, 3\n2, 2\n3, 6');
   expect(result()).toHaveTextContent(/y = 1.4·x \+ 0.9/);
-  for (const row of ['R²: 0.7', 'Slope: 1.4 ± 0.6481', 'Intercept: 0.9 ± 1.212', '3. x = 2: -1.7'])
+  for (const row of ['R²: 0.7', 'Slope: 1.4 ± 0.6481', 'Intercept: 0.9 ± 1.212', '#3 · x = 2: -1.7'])
     expect(screen.getByLabelText(row)).toBeOnTheScreen();
 });
 
@@ -56,5 +56,5 @@ test('many residuals come a page at a time', async () => {
   await fit(Array.from({ length: 12 }, (_, x) => `${x}, ${2 * x}`).join('\n'));
   await press('Next residuals');
   expect(screen.getByText('11–12 of 12 points')).toBeOnTheScreen();
-  expect(screen.getByLabelText('12. x = 11: 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('#12 · x = 11: 0')).toBeOnTheScreen();
 });

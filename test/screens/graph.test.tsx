@@ -63,7 +63,7 @@ test('the table lists values from a start and a step', async () => {
   await fill('Step', '1/2');
   expect(screen.getByText('undefined')).toBeOnTheScreen();
   expect(screen.getByText('0.7071067812')).toBeOnTheScreen();
-  await press('Next');
+  await press('Next rows');
   expect(screen.getByLabelText('Start')).toHaveDisplayValue('9.5');
   await fill('Step', '0');
   expect(screen.getByText("Can't be 0")).toBeOnTheScreen();

@@ -70,7 +70,7 @@ test("complex eigenvalues show as a ± bi, and complex matrices aren't saved", a
   await press('Example: Damped oscillator');
   await press('Calculate');
   expect(result()).toHaveTextContent(/-1 ± 3i/);
-  expect(screen.queryByRole('button', { name: 'Save as matrix' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /as matrix/ })).toBeNull();
   await fill(cell(1, 1), 'i');
   await press('Save Matrix A');
   expect(screen.getByText('Only a matrix of real numbers can be saved')).toBeOnTheScreen();

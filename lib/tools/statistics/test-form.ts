@@ -8,7 +8,7 @@ export const GROUP_FIELDS = ([1, 2, 3, 4, 5, 6, 7, 8, 9, 10] as const).map(
   (group) => `group${group}` as const,
 );
 
-const BLANK_FIELDS = [
+export const BLANK_FIELDS = [
   'data',
   'second',
   'pairs',
