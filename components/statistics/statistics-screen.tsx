@@ -36,4 +36,6 @@ export function StatisticsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md } });
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+});
