@@ -1,10 +1,23 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 
-// A module loads when it is first used, so the Calculator doesn't wait for the sheets and tools.
+const numericFiles = ['engine', 'lib/paste', 'lib/plot'].flatMap((folder) =>
+  readdirSync(join(__dirname, folder), { recursive: true }).map((file) => join(__dirname, folder, file)),
+);
+
+// A module loads when it is first used, so the Calculator doesn't wait for the sheets and tools. That costs
+// a call at each use of an import, which the numeric loops can't afford.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: Object.fromEntries(numericFiles.map((file) => [file, true])) },
+  },
 });
+
+// The benchmark's own packages are no part of the app, so they aren't crawled or watched.
+config.resolver.blockList = [config.resolver.blockList, /dev[\\/]bench[\\/]node_modules/].flat();
 
 module.exports = config;
