@@ -24,16 +24,18 @@ export const test = base.extend<{ watchdog: void }>({
   ],
 });
 
+export async function seedStorage(page: Page, stored: Record<string, unknown>) {
+  await page.goto('/metadata.json');
+  await page.evaluate((collections) => {
+    for (const [name, value] of Object.entries(collections)) {
+      localStorage.setItem(`calc.v1.${name}`, typeof value === 'string' ? value : JSON.stringify(value));
+    }
+  }, stored);
+}
+
 /** Opens a route. `stored` seeds collections by name, once: a reload keeps what the app wrote since. */
 export async function openApp(page: Page, path = '/', stored: Record<string, unknown> = {}) {
-  if (Object.keys(stored).length > 0) {
-    await page.goto('/metadata.json');
-    await page.evaluate((collections) => {
-      for (const [name, value] of Object.entries(collections)) {
-        localStorage.setItem(`calc.v1.${name}`, typeof value === 'string' ? value : JSON.stringify(value));
-      }
-    }, stored);
-  }
+  if (Object.keys(stored).length > 0) await seedStorage(page, stored);
   await page.goto(path);
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
 }

@@ -1,0 +1,77 @@
+import type { Locator, Page } from '@playwright/test';
+
+const CPU_SLOWDOWN = 4;
+/** How long a finger rests on a control. */
+const HOLD_MS = 80;
+
+/** An element on screen, with this in its text or value. */
+export interface Sight {
+  readonly selector: string;
+  readonly text?: string;
+}
+
+export async function slowDown(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
+}
+
+/** Runs in the page. Milliseconds from the next `trigger` event, or else from navigation, until the sight is painted. */
+async function watch({ selector, text = '', trigger }: Sight & { trigger?: string }): Promise<number> {
+  const start = await new Promise<number>((resolve) => {
+    if (trigger)
+      addEventListener(trigger, (event) => resolve(event.timeStamp), { capture: true, once: true });
+    else resolve(0);
+  });
+  const matches = (element: HTMLInputElement): boolean =>
+    (element.value || element.textContent).includes(text) && element.checkVisibility();
+  do await new Promise(requestAnimationFrame);
+  while (![...document.querySelectorAll<HTMLInputElement>(selector)].some(matches));
+  // A message posted during a frame arrives once that frame is painted.
+  const { port1, port2 } = new MessageChannel();
+  port2.postMessage(null);
+  await new Promise((resolve) => (port1.onmessage = resolve));
+  return performance.now() - start;
+}
+
+export async function timeLaunch(page: Page, sight: Sight): Promise<number> {
+  await page.goto('/', { waitUntil: 'commit' });
+  return page.evaluate(watch, sight);
+}
+
+export async function timeEvent(
+  page: Page,
+  trigger: keyof WindowEventMap,
+  act: () => Promise<void>,
+  sight: Sight,
+): Promise<number> {
+  const elapsed = page.evaluate(watch, { ...sight, trigger });
+  await page.waitForTimeout(HOLD_MS);
+  await act();
+  return elapsed;
+}
+
+/** Timed from the release, which is when a control acts. */
+export async function timePress(control: Locator, sight: Sight): Promise<number> {
+  const page = control.page();
+  await control.hover();
+  await page.mouse.down();
+  return timeEvent(page, 'pointerup', () => page.mouse.up(), sight);
+}
+
+export class Laps {
+  private readonly byName = new Map<string, number[]>();
+
+  add(name: string, ms: number): void {
+    this.byName.set(name, [...(this.byName.get(name) ?? []), ms]);
+  }
+
+  print(): void {
+    const rows = [...this.byName].map(([name, laps]) => {
+      const sorted = laps.toSorted((a, b) => a - b);
+      const at = (share: number): number =>
+        Number(sorted[Math.round(share * (laps.length - 1))].toPrecision(3));
+      return [name, { runs: laps.length, 'best ms': at(0), 'median ms': at(0.5), '95% ms': at(0.95) }];
+    });
+    console.table(Object.fromEntries(rows));
+  }
+}
