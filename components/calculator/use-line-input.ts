@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { Line } from '@/lib/editor/edits';
 import { useLine } from '@/stores/line';
@@ -30,7 +31,8 @@ export function useLineInput(): Pick<
     selection,
     onChangeText: (typed) => report({ text: typed }),
     onSelectionChange: ({ nativeEvent }) => {
-      if (Date.now() >= echoesUntil.current) report({ selection: nativeEvent.selection });
+      const hasMoved = !shallow(nativeEvent.selection, useLine.getState().selection);
+      if (hasMoved && Date.now() >= echoesUntil.current) report({ selection: nativeEvent.selection });
     },
   };
 }

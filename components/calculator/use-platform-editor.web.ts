@@ -39,9 +39,11 @@ function reportCaret({ target }: Event): void {
 
 function fitToText(area: HTMLTextAreaElement): void {
   const { scrollTop } = area;
-  // Only text that fits can have become shorter than the area.
-  if (area.scrollHeight <= area.clientHeight) area.style.height = '0';
-  area.style.height = `${area.scrollHeight}px`;
+  const overflows = (): boolean => area.scrollHeight > area.clientHeight;
+  if (area.rows > 1) area.rows = 1;
+  // Only text that fits can have become shorter than the area. One row needs no height, so no second layout.
+  if (!overflows()) area.style.height = '';
+  if (overflows()) area.style.height = `${area.scrollHeight}px`;
   area.scrollTop = area.selectionEnd === area.value.length ? area.scrollHeight : scrollTop;
 }
 
