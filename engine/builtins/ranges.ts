@@ -1,5 +1,5 @@
 import { MAX_LIST_LENGTH, MAX_SERIES_TERMS } from '../core/limits';
-import { nearlyEqual } from '../core/noise';
+import { nearestWhole, nearlyEqual } from '../core/noise';
 import { Refusal } from '../core/refusal';
 import type { Value } from '../core/value';
 import { decimalUnits, fewestPlaces, fromDecimal } from '../numerics/real/decimal';
@@ -64,5 +64,8 @@ export function sequenceRange(fromValue: Value, toValue: Value, stepValue: Value
     const isExact = Number.isSafeInteger(Math.abs(first) + count * Math.abs(stride));
     if (isExact) return { first, stride, scale: fromDecimal(1, places), count };
   }
+  // Counting in steps from 0 makes -π to π pass through 0 itself.
+  const stepsFromZero = from * to < 0 ? nearestWhole(from / step) : undefined;
+  if (stepsFromZero) return { first: stepsFromZero, stride: 1, scale: 1 / step, count };
   return { first: from, stride: step, scale: 1, count };
 }

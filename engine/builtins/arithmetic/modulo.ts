@@ -43,11 +43,14 @@ function decimalRemainder(a: number, b: number): number | undefined {
   return fromDecimal(remainder(a < 0 ? -rest : rest, b < 0 ? -divisor : divisor), -places);
 }
 
+/** An exact divisor promises a remainder that is right to its last digit, which takes a round dividend. */
+function survivesRounding(a: number, b: number): boolean {
+  return abs(a / b) <= LARGEST_ROUNDED_QUOTIENT && (!isSafeInteger(b) || a % 1e6 === 0);
+}
+
 function inexactRemainder(a: number, b: number): number {
   const quotient = abs(a / b);
-  // An exact divisor promises a remainder that is right to its last digit.
-  if (abs(a) > MAX_SAFE_INTEGER && (quotient > LARGEST_ROUNDED_QUOTIENT || isSafeInteger(b)))
-    throw lostRemainder();
+  if (abs(a) > MAX_SAFE_INTEGER && !survivesRounding(a, b)) throw lostRemainder();
   const decimal = quotient >= 1 ? decimalRemainder(a, b) : undefined;
   if (decimal !== undefined) return decimal;
   if (quotient > LARGEST_QUOTIENT && !isSafeInteger(b)) throw lostRemainder();

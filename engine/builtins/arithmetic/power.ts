@@ -15,8 +15,6 @@ const { MAX_SAFE_INTEGER } = Number;
 
 /** With larger denominators, irrational exponents would start to pass for fractions. */
 const HIGHEST_ODD_ROOT = 9_999;
-/** How many roundings a whole power of a complex number may be excused. */
-const MOST_ROUNDINGS = 100;
 
 /** 3^40 is odd, but the nearest double is even, which would give (−1)^(3^40) the wrong sign. */
 function checkExact(exponent: number): void {
@@ -65,7 +63,7 @@ function powerOfNonzero(base: Scalar, exponent: Scalar): Scalar {
   if (whole === undefined || !Number.isFinite(whole) || size === Infinity) {
     return fromPolar(size, argument(base) * exponent, 'rad');
   }
-  return cleanProduct(wholePower(base, whole), base, 1, Math.min(Math.abs(whole), MOST_ROUNDINGS));
+  return cleanProduct(wholePower(base, whole), base, 1, Math.abs(whole));
 }
 
 export function power(base: Scalar, exponent: Scalar, env: Environment): Scalar {

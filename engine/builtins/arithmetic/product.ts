@@ -4,6 +4,9 @@ import { complex, type Scalar } from '../../core/value';
 import { divideScalars, multiplyScalars } from '../../numerics/complex/arithmetic';
 import { checked, DIVISION_BY_ZERO } from './warnings';
 
+/** How many roundings a long product may be excused. */
+const MOST_ROUNDINGS = 100;
+
 function dropFaintPart(z: Scalar, roundings: number): Scalar {
   if (typeof z === 'number' || z.re === 0) return z;
   const re = Math.abs(z.re);
@@ -16,10 +19,11 @@ function dropFaintPart(z: Scalar, roundings: number): Scalar {
  * Drops a part of a product that is only what cancellation left, as in (0.3 + 0.6i)/(0.1 + 0.2i). Where an
  * operand has so faint a part itself, as 1 + 1e-20i does, the result's is real and stays.
  */
-export function cleanProduct(result: Scalar, a: Scalar, b: Scalar, roundings: number = 1): Scalar {
+export function cleanProduct(result: Scalar, a: Scalar, b: Scalar, factorCount: number = 1): Scalar {
   if (typeof result === 'number') return result;
   const slope = result.im / result.re;
   if (slope * slope > 1e-24 && slope * slope < 1e24) return result;
+  const roundings = Math.min(factorCount, MOST_ROUNDINGS);
   const inherited = dropFaintPart(a, roundings) !== a || dropFaintPart(b, roundings) !== b;
   return inherited ? result : dropFaintPart(result, roundings);
 }

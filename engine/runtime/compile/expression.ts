@@ -15,7 +15,8 @@ import { pickingDetail, showingDetails, VALUE_ONLY, type Delivery } from './deta
 import { compileMemberOfName, compileName, unknownName } from './names';
 import { compileArithmetic, compileComparison, compileModulo, compilePower, compileUnary } from './operators';
 import { compileSampling } from './sampling';
-import { compileSequence, compileSeries, miscountedSeries } from './series';
+import { compileSequence } from './sequence';
+import { compileSeries, miscountedSeries } from './series';
 import { compileAll, hold } from './steps';
 import { perform } from './tasks';
 import { compilePlainWord, compileScalarWord, compileSlicedWord } from './words';

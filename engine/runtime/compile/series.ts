@@ -1,24 +1,24 @@
-import { OVERFLOW } from '../../builtins/arithmetic/warnings';
-import { assemble, checkItem } from '../../builtins/collections';
+import { cleanProduct } from '../../builtins/arithmetic/product';
+import { isFiniteScalar, OVERFLOW } from '../../builtins/arithmetic/warnings';
 import { applyOperator, BINARY_OPERATORS } from '../../builtins/operators';
-import { sequenceRange, seriesRange } from '../../builtins/ranges';
+import { seriesRange } from '../../builtins/ranges';
 import { Refusal } from '../../core/refusal';
-import { describeValue, isScalar, type Answer, type Value } from '../../core/value';
+import { describeValue, isScalar, type Answer, type Scalar, type Value } from '../../core/value';
 import { createSeries } from '../../numerics/series/accumulators';
+import type { Peek } from '../../numerics/series/outlook';
 import { mentionsOf } from '../../syntax/mentions';
 import type { CallNode } from '../../syntax/tree';
 import type { Machine } from '../machine/machine';
 import { closure, failing, read, type Cell, type Operand } from '../machine/operand';
 import { SERIES_ARGUMENTS } from '../vocabulary';
-import { applyToScalar } from './closures';
 import { findBinding, placeOf, type Compiler } from './compiler';
-import { compileCountedLoop, type Collector, type Pass } from './counted-loop';
+import { compileCountedLoop, type Pass } from './counted-loop';
 import type { Delivery } from './details';
-import { compileSample } from './loops';
 import { hold } from './steps';
 import { perform } from './tasks';
 
 interface SeriesPass extends Pass {
+  readonly isSum: boolean;
   readonly infinite: boolean;
   /** The running total by the language's own operator, kept only where the terms may be lists or matrices. */
   total: Value;
@@ -78,13 +78,33 @@ function divertCollections(
   return closure(divert, true, 2);
 }
 
-function beginSeries(machine: Machine, isSum: boolean, from: Value, to: Value): SeriesPass {
+/** Works a term out ahead of its turn. Nothing that goes wrong out there concerns the user. */
+function peekAt(machine: Machine, index: Operand, term: Operand): Peek {
+  return (at) => {
+    const { overflows } = machine;
+    index.v = at;
+    machine.fuel -= term.cost + 1;
+    machine.muted++;
+    try {
+      return read(term) as Scalar;
+    } catch (error) {
+      if (error instanceof Refusal) return NaN;
+      throw error;
+    } finally {
+      machine.muted--;
+      machine.overflows = overflows;
+    }
+  };
+}
+
+function beginSeries(machine: Machine, isSum: boolean, from: Value, to: Value, peek?: Peek): SeriesPass {
   const range = seriesRange(from, to);
   const infinite = to === Infinity;
   return {
     done: 0,
     range,
-    collector: createSeries(isSum ? 'sum' : 'product', infinite, range.first),
+    collector: createSeries(isSum ? 'sum' : 'product', infinite, range.first, machine, peek),
+    isSum,
     infinite,
     total: isSum ? 0 : 1,
     overflowsBefore: machine.overflows,
@@ -97,60 +117,34 @@ function endSeries(machine: Machine, pass: SeriesPass): Answer {
   const overflowed = machine.overflows > pass.overflowsBefore;
   const answer = pass.collector.finish(overflowed);
   if (!isScalar(pass.total)) return { ...answer, value: pass.total };
-  if (answer.value === Infinity || answer.value === -Infinity) {
+  const total = answer.value as Scalar;
+  if (!isFiniteScalar(total) && !Number.isNaN(total)) {
     // An infinite term has warned already; otherwise the total overflowed.
     if (warnings.length === 0) machine.warn(OVERFLOW);
   } else if (pass.infinite && warnings.includes(OVERFLOW, pass.warningsBefore)) {
     // The accumulator was told of the overflow, and found that the series had converged before it.
     warnings.splice(warnings.indexOf(OVERFLOW), 1);
   }
-  return answer;
+  if (pass.isSum || typeof total === 'number') return answer;
+  return { ...answer, value: cleanProduct(total, 1, 1, pass.done) };
 }
 
 /** `sum(term, k, from, to)` and `prod`. */
 export function compileSeries(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
   if (isAmbiguous(compiler, node)) return failing(() => ambiguity(node), placeOf(compiler, node));
   let isOfNumbers = true;
+  let peek: Peek | undefined;
   return compileCountedLoop<SeriesPass>(compiler, node, delivery, {
-    begin: (args) => beginSeries(compiler.machine, node.name === 'sum', args[0], args[1]),
+    begin: (args) => beginSeries(compiler.machine, node.name === 'sum', args[0], args[1], peek),
     term: (state) => {
       const term = compiler.compile(compiler, node.operands[0]);
       isOfNumbers = term.scalar;
+      // A term with steps holds a loop or a recursion, which may take for ever at a far index.
+      const index = findBinding(compiler, node.binds as string) as Operand;
+      if (isOfNumbers && compiler.links.length === 0) peek = peekAt(compiler.machine, index, term);
       return isOfNumbers ? term : divertCollections(compiler, node, state, term);
     },
     end: (pass) => endSeries(compiler.machine, pass),
     givesScalar: () => isOfNumbers,
-  });
-}
-
-function createSequence(): Collector {
-  const items: Value[] = [];
-  return {
-    add: (item) => {
-      const count = items.push(item);
-      if (typeof item !== 'number' || typeof items[0] !== 'number') checkItem(item, items[0], count - 1);
-      return false;
-    },
-    finish: () => ({ value: assemble(items) }),
-  };
-}
-
-function compileTableEntry(compiler: Compiler, node: CallNode): Operand {
-  const sample = compileSample(compiler, node.operands[0]);
-  return applyToScalar(compiler, sample, node, (y) => (Number.isFinite(y) ? y : NaN));
-}
-
-/** `seq(term, k, from, to, [step])` and `tabulate`. */
-export function compileSequence(compiler: Compiler, node: CallNode, delivery: Delivery): Operand {
-  return compileCountedLoop<Pass>(compiler, node, delivery, {
-    begin: (args) => ({
-      range: sequenceRange(args[0], args[1], args[2]),
-      collector: createSequence(),
-      done: 0,
-    }),
-    term: () =>
-      node.name === 'seq' ? compiler.compile(compiler, node.operands[0]) : compileTableEntry(compiler, node),
-    end: (pass) => pass.collector.finish(),
-    givesScalar: () => false,
   });
 }

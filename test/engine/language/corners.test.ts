@@ -33,6 +33,8 @@ test.each([
   ['1234567.1 + 2345678.2 - 3580245.29', 0.01],
   ['4.35*100 - 434.99', 0.01],
   ['1.1^2 - 1.2 - 0.01', 0],
+  ['seq(x, x, -pi, pi, pi/25)[26]', 0],
+  ['im(prod(1 - e^(2pi i k/7), k, 1, 6))', 0],
   ['acos(0.3/(0.1*3))', 0],
   ['ln(sqrt(2)^2/2)', 0],
   ['ln(0.999999999999999) < 0', 1],
@@ -45,6 +47,7 @@ test.each([
   ['3^34 mod 10^12', 181699666569],
   ['[2, 3]^100 mod -7', [-5, -3]],
   ['([[1, 1], [1, 0]]^10 mod 7)[1, 1]', 5],
+  ['10^16*1 mod 3e15', 1e15],
   ['2^-1 mod 3', 0.5],
 ])('the remainder of a power is exact: %s', (line, value) => expectQuietly(line, value));
 
@@ -72,6 +75,10 @@ test('an overflow warns if it is in every sample, and not if it is in some', asy
     expect.stringContaining('Overflow'),
   ]);
   expect((await successOf('integrate(1/(1 + exp(x)), x, 0, inf)')).warnings).toEqual([]);
+});
+
+test('a complex series warns of overflow as a real one does', async () => {
+  expect((await successOf('sum(1e308i, k, 1, 2)')).warnings).toEqual([expect.stringContaining('Overflow')]);
 });
 
 test('calculus in degrees warns of an angle that varies, wherever it is, and of no other', async () => {
