@@ -19,6 +19,12 @@ interface Version {
   readonly damagedText?: string;
 }
 
+interface Edit {
+  readonly writtenAt: number;
+  readonly before: Version;
+  readonly after: State;
+}
+
 /** A browser passes a write on to its other tabs a moment late, and meanwhile they can write over it unseen. */
 const CROSSING_MS = 1_000;
 
@@ -29,7 +35,9 @@ export class StorageLink {
   private readonly blank: Version;
   /** What the key held when it was last read or written. Whatever differs from it in the store is unsaved. */
   private stored: Version;
-  private lastWrite?: { readonly at: number; readonly over: Version };
+  private edits: readonly Edit[] = [];
+  /** What was last read, with anything that it had lost put back. Writing that is no new edit. */
+  private mended?: State;
   private closed = false;
 
   constructor(
@@ -61,29 +69,31 @@ export class StorageLink {
     if (this.closed || text === this.stored.text) return;
     const known = this.stored.state;
     this.stored = this.parse(text);
-    const origin = this.originOf(this.stored);
-    const theirs = origin ? this.merge(origin.state, this.stored.state, known) : this.stored.state;
-    this.store.setState(this.merge(known, this.store.getState(), theirs), true);
-    if (this.stored.damagedText !== undefined) this.onDamage();
+    const isDamaged = this.stored.damagedText !== undefined;
+    this.mended = isDamaged
+      ? this.merge(this.blank.state, this.stored.state, known)
+      : this.withCrossedEdits(this.stored);
+    this.store.setState(this.merge(known, this.store.getState(), this.mended), true);
+    if (isDamaged) this.onDamage();
   }
 
   /** Reads first, so that it never overwrites what it hasn't seen: unloaded, unreadable or another tab's. */
   async write(): Promise<void> {
     await this.read();
-    const over = this.stored;
-    if (over.damagedText !== undefined) await keepDamagedCopy(this.storage, this.name, over.damagedText);
+    const before = this.stored;
+    if (before.damagedText !== undefined) await keepDamagedCopy(this.storage, this.name, before.damagedText);
     if (!this.needsWrite) return;
-    const state = this.store.getState();
-    const text = writeStoredText(this.format, state);
-    const isNew = text !== over.text;
-    if (isNew) await this.storage.setItem(storageKey(this.name), text);
-    this.lastWrite = isNew ? { at: Date.now(), over } : undefined;
-    this.stored = { text, state };
+    const after = this.store.getState();
+    const text = writeStoredText(this.format, after);
+    if (text !== before.text) await this.storage.setItem(storageKey(this.name), text);
+    if (after !== this.mended) this.edits = [...this.recentEdits(), { writtenAt: Date.now(), before, after }];
+    this.stored = { text, state: after };
   }
 
   async remove(): Promise<void> {
     await this.storage.removeItem(storageKey(this.name));
     this.stored = this.blank;
+    this.edits = [];
     this.store.setState(this.blank.state, true);
     await removeDamagedCopies(this.storage, this.name);
   }
@@ -106,12 +116,16 @@ export class StorageLink {
     return { text, state, damagedText: fault && text };
   }
 
-  /** What a version grew from, where it may lack records for some other reason than that they were deleted. */
-  private originOf({ text, damagedText }: Version): Version | undefined {
-    if (damagedText !== undefined) return this.blank;
-    if (text === null || !this.lastWrite || Date.now() - this.lastWrite.at > CROSSING_MS) return undefined;
-    // Only a tab that saw the write can have undone it.
-    return text === this.lastWrite.over.text ? undefined : this.lastWrite.over;
+  private recentEdits(): Edit[] {
+    return this.edits.filter(({ writtenAt }) => Math.abs(Date.now() - writtenAt) < CROSSING_MS);
+  }
+
+  /** Another tab's version, with the edits from here that it wrote over unseen. */
+  private withCrossedEdits({ text, state }: Version): State {
+    if (text === null) return state;
+    // A version just like the one before an edit can only come from a tab that saw the edit and undid it.
+    const standing = this.recentEdits().filter(({ before }) => before.text !== text);
+    return standing.reduce((theirs, { before, after }) => this.merge(before.state, theirs, after), state);
   }
 
   private merge(before: State, after: State, onto: State): State {

@@ -63,9 +63,14 @@ function Effect({ code }: SnippetProps): ReactNode {
   const replaced = outcome.definitions
     .filter(({ name }) => definitions.has(name))
     .map(({ name }) => `'${name}'`);
+  const answer = `= ${answerText(outcome)}`;
+  // A list can wrap, but a figure has to shrink.
+  const AnswerText = answer.includes(',') ? AppText : FittedText;
   return (
     <>
-      <FittedText variant="caption" tone="muted">{`= ${answerText(outcome)}`}</FittedText>
+      <AnswerText variant="caption" tone="muted">
+        {answer}
+      </AnswerText>
       {replaced.length > 0 && (
         <AppText variant="caption" tone="warning">
           Replaces your {joinWithAnd(replaced)}

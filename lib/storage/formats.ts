@@ -69,7 +69,10 @@ function mergeRecords<Item extends StoredRecord>(
   const ids = new Set([...written, ...recordsNotIn(before, after)].map((record) => record.id));
   const names = new Set(written.map((record) => record.name).filter(Boolean));
   const untouched = onto.records.filter((record) => !ids.has(record.id) && !names.has(record.name));
-  return { records: [...written, ...untouched] };
+  const merged = { records: [...written, ...untouched] };
+  // The same records in another order aren't worth a write.
+  const isSame = merged.records.length === after.records.length && recordsNotIn(merged, after).length === 0;
+  return isSame ? after : merged;
 }
 
 export function recordsFormat<Item extends StoredRecord>(

@@ -242,11 +242,13 @@ describe('what another tab wrote unannounced', () => {
   });
 });
 
-describe('a write from another tab, just after one from here', () => {
+describe('a write from another tab, just after two from here', () => {
   async function answerWrite(reply) {
     const storage = await launchStores({ [KEY]: [variable('a', '1'), variable('b')] });
     const before = stored(storage, 'variables');
     saveVariable({ name: 'a', value: 2 });
+    await idle();
+    saveVariable({ name: 'd', value: 4 });
     await idle();
     storage.items.set(KEY, JSON.stringify(reply(before, stored(storage, 'variables'))));
     const setItem = jest.spyOn(storage, 'setItem');
@@ -256,17 +258,20 @@ describe('a write from another tab, just after one from here', () => {
     return { values: values.sort(), writes: setItem.mock.calls.length };
   }
 
-  it("is joined with it if that tab hadn't seen it", async () => {
-    expect(await answerWrite(([a]) => [variable('c'), a])).toEqual({ values: ['a=2', 'c=1'], writes: 1 });
+  it("is joined with them if that tab hadn't seen them", async () => {
+    expect(await answerWrite(([a]) => [variable('c'), a])).toEqual({
+      values: ['a=2', 'c=1', 'd=4'],
+      writes: 1,
+    });
   });
 
   it('is not answered with another write if that tab had', async () => {
-    const { values, writes } = await answerWrite((_, after) => [variable('c'), ...after]);
-    expect({ values, writes }).toEqual({ values: ['a=2', 'b=1', 'c=1'], writes: 0 });
+    const { values, writes } = await answerWrite((_, after) => [...after, variable('c')]);
+    expect({ values, writes }).toEqual({ values: ['a=2', 'b=1', 'c=1', 'd=4'], writes: 0 });
   });
 
-  it('may undo it', async () => {
-    expect(await answerWrite((before) => before)).toEqual({ values: ['a=1', 'b=1'], writes: 0 });
+  it('may undo the last', async () => {
+    expect(await answerWrite((_, after) => after.slice(1))).toEqual({ values: ['a=2', 'b=1'], writes: 0 });
   });
 });
 
