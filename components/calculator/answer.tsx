@@ -56,7 +56,8 @@ export function Answer({ success, isStale, width }: AnswerProps): ReactNode {
   }
 
   const text = answerText(success);
-  const isFigure = value !== undefined && text.length <= LONGEST_FIGURE;
+  // A smaller answer leaves room for its warning on a short screen.
+  const isFigure = value !== undefined && text.length <= LONGEST_FIGURE && success.warnings.length === 0;
   return (
     <Touchable aria-label={`Copy ${text}`} onPress={copy} style={[styles.centered, isStale && styles.stale]}>
       {LONG_BINARY.test(text) ? (

@@ -5,6 +5,7 @@ import { Platform, type TextInput } from 'react-native';
 import { PlainInput } from '@/components/ui/plain-input';
 import { TOUCH_SIZE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useEnteredLines } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 
 import { useCalculatorLayout } from './use-calculator-layout';
@@ -14,7 +15,7 @@ import { usePlatformEditor } from './use-platform-editor';
 
 const LEADING = 1.3;
 /** A line longer than this is set smaller, so that more of it stays in view. */
-const LONG_LINE = 40;
+const LONG_LINE = 28;
 const LONG_LINE_SHARE = 0.85;
 
 export function LineEditor({ withSystemKeyboard }: { readonly withSystemKeyboard: boolean }): ReactNode {
@@ -22,6 +23,7 @@ export function LineEditor({ withSystemKeyboard }: { readonly withSystemKeyboard
   const { display, textScale } = useTheme();
   const { editorSize, editorMaxHeight } = useCalculatorLayout();
   const isLong = useLine(({ text }) => text.length * textScale > LONG_LINE);
+  const hasAnswer = useEnteredLines(({ latest }) => latest?.outcome.ok);
   const editor = useRef<TextInput>(null);
   const input = useLineInput();
   const enter = useEnter();
@@ -39,7 +41,7 @@ export function LineEditor({ withSystemKeyboard }: { readonly withSystemKeyboard
     <PlainInput
       ref={editor}
       aria-label="Expression"
-      placeholder="Type a formula"
+      placeholder={hasAnswer ? 'Next line' : 'Type a formula'}
       autoFocus={isInFront}
       multiline
       inputMode={withSystemKeyboard ? undefined : 'none'}

@@ -10,6 +10,8 @@ export interface Line {
 
 const BUILT_INS = new Set(WORD_REFERENCE.map((entry) => entry.word));
 const STATEMENTS = /[;\n#]|^\w+(\([\w ,]*\))? *=(?!=)/;
+/** A number, a name, or one call or bracket. */
+const SINGLE_TERM = /^([\d.]+|[A-Za-z_]\w*|([A-Za-z_]\w*)?\([^()]*\))$/;
 const SURROGATE_PAIR = /^[\uD800-\uDBFF][\uDC00-\uDFFF]$/;
 
 export function lineOf(text: string, caret: number = text.length): Line {
@@ -36,10 +38,18 @@ function insertApart(line: Line, head: string, tail: string = ''): Line {
   return insertText(line, (afterName || afterNumber ? ' ' : '') + head, tail + (beforeName ? ' ' : ''));
 }
 
+/** Whether an operator beside the caret would take only part of an insertion, as in 3×1+2. */
+function isBesideOperator(line: Line): boolean {
+  return (
+    /[-−*×/÷^√] *$/.test(beforeCaret(line)) || /^ *[*×/÷^²!%°]/.test(line.text.slice(line.selection.end))
+  );
+}
+
 /** Inserts a piece of a line at the caret, but a definition or a program after the rest, as lines of its own. */
 export function insertSnippet(line: Line, snippet: string): Line {
-  const standsAlone = line.text.trim() !== '' && STATEMENTS.test(snippet);
-  return standsAlone ? lineOf(`${line.text.trimEnd()}\n${snippet}`) : insertApart(line, snippet);
+  if (line.text.trim() !== '' && STATEMENTS.test(snippet))
+    return lineOf(`${line.text.trimEnd()}\n${snippet}`);
+  return insertApart(line, isBesideOperator(line) && !SINGLE_TERM.test(snippet) ? `(${snippet})` : snippet);
 }
 
 /** Whatever is selected becomes the argument. */
