@@ -7,7 +7,7 @@ import type { Peek } from './outlook';
 export function createSeries(
   operation: 'sum' | 'product',
   infinite: boolean,
-  from: number,
+  from: number = 1,
   env?: Environment,
   peek: Peek = () => NaN,
 ): SeriesAccumulator {
