@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -34,7 +35,8 @@ export const ResultView = memo(function ResultView(reading: Reading): ReactNode 
   }, [outcome]);
   const notesComeFirst = outcome?.ok && outcome.text.length > LONG_ANSWER;
   const isWorthSaying = stage === 'entered' || (stage === 'preview' && outcome?.ok);
-  useAnnouncement(outcome && isWorthSaying ? spoken(outcome) : undefined);
+  const isInFront = useIsFocused();
+  useAnnouncement(outcome && isWorthSaying && isInFront ? spoken(outcome) : undefined);
   const fontSize = answerSize * textScale;
   const minHeight = Math.ceil(fontSize * TYPE_SCALE.answer.leading);
   return (

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Fill, Row } from '@/components/ui/row';
 import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Reading } from '@/lib/paste/read-data';
 
 interface ReadingStatusProps {
@@ -29,9 +30,11 @@ function linesOf(reading?: Reading): { icon: IconName; tone: Tone; text: string 
 
 /** Says how the text in a data box was read, or which row stopped it. */
 export function ReadingStatus({ label, reading }: ReadingStatusProps): ReactNode {
+  const lines = linesOf(reading);
+  useAnnouncement(reading && lines.map(({ text }) => text).join('. '));
   return (
     <View role="status" aria-label={`How ${label} was read`} style={styles.lines}>
-      {linesOf(reading).map(({ icon, tone, text }) => (
+      {lines.map(({ icon, tone, text }) => (
         <Row key={text} style={styles.lines}>
           <Icon name={icon} size={16} tone={tone} />
           <Fill>

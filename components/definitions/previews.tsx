@@ -6,6 +6,7 @@ import { ExpressionField } from '@/components/ui/expression-field';
 import { FittedText } from '@/components/ui/fitted-text';
 import { CORNER, SPACE } from '@/constants/theme';
 import type { Outcome } from '@/engine';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLiveOutcome } from '@/hooks/use-live-outcome';
 import { themedStyles } from '@/hooks/use-theme';
 import { paramsOf, type DefinitionForm } from '@/lib/definition-form';
@@ -21,13 +22,15 @@ const PREVIEW_LENGTH = 120;
 
 export function ValuePreview({ label, outcome }: ValuePreviewProps): ReactNode {
   const styles = useStyles();
+  const text = outcome?.ok ? shortenResult(outcome.text, PREVIEW_LENGTH) : undefined;
+  useAnnouncement(text);
   return (
     <View accessible role="status" style={styles.preview}>
       <AppText variant="caption" tone="muted">
         {outcome?.ok ? `${label} =` : 'Preview'}
       </AppText>
       <FittedText variant="figure" tone={outcome?.ok ? 'accent' : 'muted'}>
-        {outcome?.ok ? shortenResult(outcome.text, PREVIEW_LENGTH) : '…'}
+        {text ?? '…'}
       </FittedText>
     </View>
   );

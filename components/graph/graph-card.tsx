@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/row';
 import { SPACE } from '@/constants/theme';
 import { formatValue } from '@/engine';
 import { vibrate } from '@/hooks/feedback';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { throughFeatures } from '@/lib/graph/features';
@@ -83,16 +84,22 @@ export function GraphCard({ graph }: { readonly graph: Graph }): ReactNode {
 
 function Readout({ graph: { curves, trace } }: { readonly graph: Graph }): ReactNode {
   const format = useNumberFormat();
+  const place = trace && curves.length > 0 ? `x = ${formatValue(trace.x, format)}` : undefined;
+  const heights = [...(trace?.heights ?? [])].map(([series, y]) => ({
+    series,
+    text: `${curveName(series)} = ${formatHeight(y, format)}`,
+  }));
+  useAnnouncement(place && [place, ...heights.map(({ text }) => text)].join(', '));
   return (
     <View role="status" aria-label="Point" style={styles.readout}>
-      {trace && curves.length > 0 ? (
+      {place ? (
         <>
-          <AppText variant="label">x = {formatValue(trace.x, format)}</AppText>
-          {[...trace.heights].map(([series, y]) => (
+          <AppText variant="label">{place}</AppText>
+          {heights.map(({ series, text }) => (
             <Row key={series} style={styles.shrinks}>
               <LineSample series={series} />
               <AppText variant="label" style={styles.shrinks}>
-                {curveName(series)} = {formatHeight(y, format)}
+                {text}
               </AppText>
             </Row>
           ))}

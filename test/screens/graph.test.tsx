@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { fill, launchApp, press, settle } from '../support/phone';
 import { userFunction } from '../support/records';
@@ -20,6 +21,7 @@ test('a tap reads the curve', async () => {
   });
   await settle();
   expect(screen.getByLabelText('Point')).toHaveTextContent('x = -10y1 = -30');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('x = -10, y1 = -30');
 });
 
 test('zooms, pans and resets', async () => {
