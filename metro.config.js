@@ -12,7 +12,8 @@ const numericFiles = ['engine', 'lib/paste', 'lib/plot'].flatMap((folder) =>
 // a call at each use of an import, which the numeric loops can't afford.
 config.transformer.getTransformOptions = async () => ({
   transform: {
-    experimentalImportSupport: true,
+    // Babel then writes exports as plain properties, which are smaller and quicker than getters.
+    experimentalImportSupport: false,
     inlineRequires: { blockList: Object.fromEntries(numericFiles.map((file) => [file, true])) },
   },
 });
