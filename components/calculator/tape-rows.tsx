@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -19,7 +19,7 @@ function onOneLine(input: string): string {
   return input.slice(0, LONGEST_INPUT).replace(/\s*\n\s*/g, '; ');
 }
 
-export function EntryRow({ entry }: { readonly entry: HistoryEntry }): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry }: { readonly entry: HistoryEntry }): ReactNode {
   const styles = useStyles();
   const input = onOneLine(entry.input);
   // The result of `a = 3`, or of a function's definition, only says the line over again.
@@ -40,7 +40,7 @@ export function EntryRow({ entry }: { readonly entry: HistoryEntry }): ReactNode
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function FailedRow({ failed: { id, line, message } }: { readonly failed: FailedLine }): ReactNode {
   const styles = useStyles();

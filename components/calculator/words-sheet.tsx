@@ -46,6 +46,7 @@ export function WordsSheet({ onClose }: { readonly onClose: () => void }): React
         keyExtractor={(entry) => entry.word}
         keyboardShouldPersistTaps="handled"
         stickySectionHeadersEnabled={false}
+        windowSize={5}
         contentContainerStyle={styles.list}
         renderSectionHeader={({ section }) => (
           <AppText variant="overline" tone="muted" headingLevel={3} style={styles.group}>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LineSample } from '@/components/plot/line-sample';
@@ -39,7 +39,7 @@ function remarkOn({ findings, searching }: Graph): string | undefined {
     : 'No roots, extrema or intersections found here. Zoom out or pan to look further.';
 }
 
-export function FeatureList({ graph }: { readonly graph: Graph }): ReactNode {
+export const FeatureList = memo(function FeatureList({ graph }: { readonly graph: Graph }): ReactNode {
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   if (graph.curves.length === 0) return null;
@@ -74,7 +74,7 @@ export function FeatureList({ graph }: { readonly graph: Graph }): ReactNode {
       </Card>
     </Section>
   );
-}
+});
 
 function FeatureRow({ feature, graph }: { readonly feature: Feature; readonly graph: Graph }): ReactNode {
   const styles = useStyles();

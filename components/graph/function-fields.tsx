@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LineSample } from '@/components/plot/line-sample';
@@ -17,7 +17,7 @@ import type { Graph } from './use-graph';
 
 const MOST_OFFERED = 8;
 
-export function FunctionFields({ graph }: { readonly graph: Graph }): ReactNode {
+export const FunctionFields = memo(function FunctionFields({ graph }: { readonly graph: Graph }): ReactNode {
   const functions = useGraphDraft((form) => form.functions);
   const [added, setAdded] = useState<readonly string[]>();
   const offered = useFunctions(({ records }) => records)
@@ -52,7 +52,7 @@ export function FunctionFields({ graph }: { readonly graph: Graph }): ReactNode 
       )}
     </Card>
   );
-}
+});
 
 interface FunctionFieldProps {
   readonly series: number;

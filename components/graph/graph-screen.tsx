@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
 
 import { AngleSwitch } from '@/components/tool/angle-switch';
 import { Examples, type Example } from '@/components/tool/examples';
@@ -37,6 +37,8 @@ export function GraphScreen(): ReactNode {
   const { plot } = useLocalSearchParams();
   const form = useSettledForm();
   const graph = useGraph(form);
+  // A redraw takes several renders. The picture follows each, and the fields and figures catch up after.
+  const trailing = useDeferredValue(graph);
 
   useEffect(() => {
     if (typeof plot !== 'string' || plot === '') return;
@@ -52,7 +54,7 @@ export function GraphScreen(): ReactNode {
     </>
   );
   const figures = plots ? (
-    <FeatureList graph={graph} />
+    <FeatureList graph={trailing} />
   ) : (
     <TableCard start={form.start} step={form.step} curves={graph.curves} />
   );
@@ -65,9 +67,9 @@ export function GraphScreen(): ReactNode {
           <>
             {!twoPanes && picture}
             <GraphExamples />
-            <FunctionFields graph={graph} />
+            <FunctionFields graph={trailing} />
             {!twoPanes && figures}
-            {plots && <RangeFields errors={graph.errors} />}
+            {plots && <RangeFields errors={trailing.errors} />}
           </>
         }
         second={
@@ -94,7 +96,7 @@ function GraphExamples(): ReactNode {
   );
 }
 
-function RangeFields({ errors }: Pick<Graph, 'errors'>): ReactNode {
+const RangeFields = memo(function RangeFields({ errors }: Pick<Graph, 'errors'>): ReactNode {
   return (
     <Section title="View">
       <Card>
@@ -108,4 +110,4 @@ function RangeFields({ errors }: Pick<Graph, 'errors'>): ReactNode {
       </Card>
     </Section>
   );
-}
+});

@@ -56,6 +56,8 @@ function Entries({ entries }: { readonly entries: readonly HistoryEntry[] }): Re
       }
     >
       <EntryList
+        // A new list draws its first rows first, where the old one would redraw its whole window.
+        key={settledFilter.query}
         entries={shown}
         filter={filter}
         onFilter={setFilter}

@@ -45,6 +45,7 @@ const useStyles = themedStyles(({ colors, accent }) => ({
   shade: { ...PLACED, backgroundColor: accent.shade },
   solid: { ...PLACED, backgroundColor: accent.solid },
   outlined: { ...PLACED, backgroundColor: accent.shade, borderWidth: 2, borderColor: accent.solid },
-  dot: { ...ROUND, backgroundColor: colors.text, opacity: 0.7 },
+  // An opacity would make each of the hundreds of dots a layer of its own.
+  dot: { ...ROUND, backgroundColor: `${colors.text}B3` },
   mark: { ...ROUND, backgroundColor: colors.card, borderWidth: 2.5, borderColor: colors.text },
 }));

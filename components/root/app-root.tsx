@@ -12,7 +12,9 @@ import { MessageLayer } from '@/components/ui/message-layer';
 import type { Engine } from '@/engine';
 import { ActiveEngine } from '@/hooks/use-evaluate';
 import { useUnloadGuard } from '@/hooks/use-unload-guard';
+import { measureAhead } from '@/lib/storage/size';
 import type { KeyValueStorage } from '@/lib/storage/storage';
+import { useHistory } from '@/stores/history';
 import { loadStores, useSaveFailed } from '@/stores/load';
 
 import { ChosenTheme } from './chosen-theme';
@@ -42,7 +44,9 @@ export function AppRoot({ storage, engine }: AppRootProps): ReactNode {
   }, [storage]);
 
   useEffect(() => {
-    if (ready) hideSplash();
+    if (!ready) return;
+    hideSplash();
+    measureAhead(useHistory.getState().records);
   }, [ready]);
 
   if (!ready) return null;

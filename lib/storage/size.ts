@@ -1,3 +1,5 @@
+import { eachRange, runInSlices } from '@/lib/slices';
+
 /** Android can't read back a value over about 2 MB. */
 export const MAX_COLLECTION_BYTES = 1_800_000;
 
@@ -46,6 +48,11 @@ export function collectionBytes(records: readonly object[]): number {
   let bytes = 1;
   for (let i = 0; i < records.length; i++) bytes += recordBytes(records[i]);
   return bytes;
+}
+
+/** Encodes loaded records between frames, so that the first save doesn't have to. */
+export function measureAhead(records: readonly object[]): void {
+  void runInSlices(eachRange(records.length, (from, to) => records.slice(from, to).forEach(encode)));
 }
 
 export function collectionJson(records: readonly object[]): string {
