@@ -15,7 +15,7 @@ export const GUIDES = {
     tips: [
       'The search starts at your guess. Change it to find another root.',
       'A bracket keeps the search between two values.',
-      'Your own variables and functions work in every field.',
+      'Your own variables and functions work here too.',
     ],
   },
   integrate: {

@@ -18,6 +18,8 @@ export interface ToolRequest {
   readonly line: string;
   /** Data that the line names and that isn't saved yet. Saving the result saves it too. */
   readonly definitions?: readonly Definition[];
+  /** About the form, shown with the result. */
+  readonly warning?: string;
 }
 
 export class FieldProblem extends Error {

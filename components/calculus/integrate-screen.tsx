@@ -59,12 +59,8 @@ export function IntegrateScreen(): ReactNode {
         <Card>
           <ExpressionField label="f(x)" placeholder="e.g. sin(x)" {...fieldProps(tool, 'integrand')} />
           <Grid minColumnWidth={100}>
-            <ExpressionField
-              label="Lower bound"
-              placeholder="e.g. 0 or -inf"
-              {...fieldProps(tool, 'lower')}
-            />
-            <ExpressionField label="Upper bound" placeholder="e.g. π or inf" {...fieldProps(tool, 'upper')} />
+            <ExpressionField label="Lower bound" placeholder="e.g. 0" {...fieldProps(tool, 'lower')} />
+            <ExpressionField label="Upper bound" placeholder="e.g. π" {...fieldProps(tool, 'upper')} />
           </Grid>
           <ExpressionField
             label="Tolerance"

@@ -67,7 +67,7 @@ export function SeriesScreen(): ReactNode {
           details &&
           request.infinite && (
             <Card>
-              <DetailRows rows={rowsOf(details, false)} />
+              <DetailRows atTop rows={rowsOf(details, false)} />
               <SeriesPlot request={request} termsUsed={Number(details.terms)} />
             </Card>
           )
@@ -84,7 +84,7 @@ export function SeriesScreen(): ReactNode {
           <ExpressionField label="Term in k" placeholder="e.g. 1/k^2" {...fieldProps(tool, 'term')} />
           <Grid minColumnWidth={100}>
             <ExpressionField label="Start" {...fieldProps(tool, 'start')} />
-            <ExpressionField label="End" placeholder="e.g. 100 or inf" {...fieldProps(tool, 'end')} />
+            <ExpressionField label="End" placeholder="e.g. 100" {...fieldProps(tool, 'end')} />
           </Grid>
         </Card>
       </ToolForm>

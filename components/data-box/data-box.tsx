@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACE, TYPEFACE } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { useSliced } from '@/hooks/use-sliced';
 import { themedStyles } from '@/hooks/use-theme';
 import { readOnce } from '@/lib/paste/recent';
@@ -44,6 +45,7 @@ export function DataBox({
   compact,
 }: DataBoxProps): ReactNode {
   const styles = useStyles();
+  const { isTablet } = useLayout();
   const [saving, setSaving] = useState(false);
   const { latest, pending } = useSliced(useCallback(() => readOnce(value, box), [value, box]));
   const reading = pending ? undefined : latest;
@@ -65,7 +67,7 @@ export function DataBox({
         error={error}
         badRow={reading?.ok === false ? rowNamedIn(reading.error) : undefined}
         onChangeText={onChangeText}
-        style={[styles.input, compact && styles.compact]}
+        style={[styles.input, isTablet && styles.tall, compact && styles.compact]}
       >
         {!isEmpty && !error && <ReadingStatus label={label} reading={reading} />}
       </DataField>
@@ -87,5 +89,6 @@ export function DataBox({
 const useStyles = themedStyles(({ textScale }) => ({
   box: { gap: SPACE.sm },
   input: { height: 104 * textScale, fontFamily: TYPEFACE.regular },
+  tall: { height: 180 * textScale },
   compact: { height: 60 * textScale },
 }));

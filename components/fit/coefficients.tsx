@@ -29,7 +29,7 @@ export function Coefficients({ curve, errors, cancel }: CoefficientsProps): Reac
   return (
     <Section title={errors?.some(Boolean) ? 'Coefficients ± standard error' : 'Coefficients'}>
       <Card>
-        <DetailRows rows={rows} />
+        <DetailRows atTop rows={rows} />
         {cancel && (
           <Notice
             tone="warning"

@@ -18,9 +18,10 @@ import { curveName } from '@/lib/graph/form';
 import { formatHeight } from '@/lib/graph/table';
 import { tappedX } from '@/lib/graph/view';
 import { clamp } from '@/lib/plot/canvas';
-import type { Layer, Point, Range } from '@/lib/plot/layers';
+import type { Layer, Point } from '@/lib/plot/layers';
 import { LINE_NAMES } from '@/lib/plot/strokes';
 import { joinWithAnd } from '@/lib/phrases';
+import { roughRange } from '@/lib/tools/rough-figure';
 
 import { setFields } from './draft';
 import type { Graph } from './use-graph';
@@ -28,12 +29,10 @@ import { ViewButtons } from './view-buttons';
 
 function describe({ curves, view }: Graph): string {
   if (curves.length === 0) return 'An empty graph';
-  const ends = ({ min, max }: Range): string =>
-    [min, max].map((end) => formatValue(end, { digits: 4, notation: 'auto' })).join(' to ');
   const lines = curves.map(
     ({ series, expression }) => `${curveName(series)} = ${expression} (${LINE_NAMES[series]})`,
   );
-  return `Graph of ${joinWithAnd(lines)}, for x from ${ends(view.x)} and y from ${ends(view.y)}`;
+  return `Graph of ${joinWithAnd(lines)}, for x ${roughRange(view.x)} and y ${roughRange(view.y)}`;
 }
 
 export function GraphCard({ graph }: { readonly graph: Graph }): ReactNode {

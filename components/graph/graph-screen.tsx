@@ -47,12 +47,10 @@ export function GraphScreen(): ReactNode {
   }, [plot]);
 
   const plots = form.tab === 'graph';
-  const picture = (
-    <>
-      <Segmented label="Show as" choices={TABS} value={form.tab} onChange={(tab) => setFields({ tab })} />
-      {plots && <GraphCard graph={graph} />}
-    </>
+  const tabs = (
+    <Segmented label="Show as" choices={TABS} value={form.tab} onChange={(tab) => setFields({ tab })} />
   );
+  const picture = plots && <GraphCard graph={graph} />;
   const figures = plots ? (
     <FeatureList graph={trailing} />
   ) : (
@@ -65,6 +63,7 @@ export function GraphScreen(): ReactNode {
       <Panes
         first={
           <>
+            {tabs}
             {!twoPanes && picture}
             <GraphExamples />
             <FunctionFields graph={trailing} />

@@ -29,7 +29,8 @@ export function FittedMatrix({ matrix, fractions }: FittedMatrixProps): ReactNod
   const decimals = fit(formatValue(matrix, format));
   const isRounded = decimals.cellTexts.some((text, at) => text !== formatValue(matrix.cells[at], format));
   const { cellTexts, fontSize } = form === 'Fractions' && fractions ? fit(fractions) : decimals;
-  const mayOverflow = form === 'All digits' || fontSize <= TYPE_SCALE.label.size;
+  const mayOverflow =
+    form === 'All digits' || (fontSize <= TYPE_SCALE.label.size && (!isRounded || form !== undefined));
   const chip = (label: NonNullable<typeof form>): ReactNode => (
     <Chip
       label={label}

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { AngleSwitch } from '@/components/tool/angle-switch';
 import { type Example } from '@/components/tool/examples';
+import { Revealed } from '@/components/tool/revealed';
 import { ToolForm } from '@/components/tool/tool-form';
 import { ToolScreen } from '@/components/tool/tool-screen';
 import { Card } from '@/components/ui/card';
@@ -68,7 +69,11 @@ export function MatrixScreen(): ReactNode {
         <Card>
           <ChoiceChips label="Operation" showLabel choices={CHOICES} value={operation} onChange={choose} />
         </Card>
-        {OPERATIONS[operation].needsB && <MatrixCard side="B" errors={tool.errors} />}
+        {OPERATIONS[operation].needsB && (
+          <Revealed when={isBlank(B)}>
+            <MatrixCard side="B" errors={tool.errors} />
+          </Revealed>
+        )}
       </ToolForm>
     </ToolScreen>
   );

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    rowGap: SPACE.md,
     marginBottom: -SPACE.sm,
     paddingTop: SPACE.sm,
     borderTopWidth: 1,

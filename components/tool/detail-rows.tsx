@@ -22,12 +22,24 @@ export function useFigureTexts(figures: readonly Figure[]): { label: string; tex
   );
 }
 
-export function DetailRows({ rows }: { readonly rows: readonly Figure[] }): ReactNode {
+interface DetailRowsProps {
+  readonly rows: readonly Figure[];
+  /** Nothing is above them in their card, so the first has no rule. */
+  readonly atTop?: boolean;
+}
+
+export function DetailRows({ rows, atTop }: DetailRowsProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="list">
-      {useFigureTexts(rows).map(({ label, text }) => (
-        <View key={label} accessible role="listitem" aria-label={`${label}: ${text}`} style={styles.row}>
+      {useFigureTexts(rows).map(({ label, text }, at) => (
+        <View
+          key={label}
+          accessible
+          role="listitem"
+          aria-label={`${label}: ${text}`}
+          style={[styles.row, atTop && at === 0 && styles.top]}
+        >
           <AppText tone="muted" style={styles.label}>
             {label}
           </AppText>
@@ -50,6 +62,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
+  top: { paddingTop: 0, borderTopWidth: 0 },
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 }));

@@ -1,13 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Fill, Row } from '@/components/ui/row';
-import { useScroller } from '@/components/ui/scroll-pane';
-import { SPACE } from '@/constants/theme';
 import type { Guide } from '@/constants/tool-guides';
 import type { EvaluationError, Success } from '@/engine';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -15,6 +13,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { ToolRun } from '@/hooks/use-tool-run';
 
 import { GuideCard } from './guide-card';
+import { Revealed } from './revealed';
 
 /** Most answers come sooner than this, and a spinner for them would only flicker. */
 const PROGRESS_DELAY_MS = 150;
@@ -37,20 +36,6 @@ export function ResultArea<Request>({ tool, guide, result, failure }: ResultArea
       {outcome.ok ? result(outcome, request) : <Refused error={outcome.error} />}
       {!outcome.ok && failure?.(outcome.error, request)}
     </Revealed>
-  );
-}
-
-function Revealed({ children }: { readonly children: ReactNode }): ReactNode {
-  const scroller = useScroller();
-  const view = useRef<View>(null);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => scroller?.reveal(view.current));
-    return () => cancelAnimationFrame(frame);
-  }, [scroller]);
-  return (
-    <View ref={view} collapsable={false} style={styles.stack}>
-      {children}
-    </View>
   );
 }
 
@@ -85,5 +70,3 @@ function Progress({ onCancel }: { readonly onCancel: () => void }): ReactNode {
     </Revealed>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: SPACE.lg } });

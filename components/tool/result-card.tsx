@@ -44,6 +44,7 @@ export function ResultCard({ label, answer, rows = [], children, ...result }: Re
           shown
         )}
       </View>
+      {result.request.warning !== undefined && <Notice tone="warning" message={result.request.warning} />}
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}

@@ -23,25 +23,35 @@ const useDraft = createDraft<UnitsForm>({ value: '1', ...openingChoice(UNIT_CATE
 const change = useDraft.setState;
 
 export function UnitsScreen(): ReactNode {
-  const { isTablet } = useLayout();
+  const { isTablet, twoPanes } = useLayout();
   const form = useDraft();
   const { conversion, error } = useConversion(form);
+  const categories = (
+    <ChoiceChips
+      label="Category"
+      choices={CATEGORY_CHOICES}
+      value={form.category}
+      scroll={!isTablet}
+      onChange={(category) => category !== form.category && change(openingChoice(category))}
+    />
+  );
+  // A phone on its side has just the height for the card.
+  const isLow = twoPanes && !isTablet;
   return (
     <ToolScreen tool="units">
       <Panes
         first={
           <>
-            <ChoiceChips
-              label="Category"
-              choices={CATEGORY_CHOICES}
-              value={form.category}
-              scroll={!isTablet}
-              onChange={(category) => category !== form.category && change(openingChoice(category))}
-            />
+            {!isLow && categories}
             <ConversionCard form={form} conversion={conversion} error={error} onChange={change} />
           </>
         }
-        second={<AllUnits choice={form} texts={conversion?.inAllUnits} onPick={(to) => change({ to })} />}
+        second={
+          <>
+            {isLow && categories}
+            <AllUnits choice={form} texts={conversion?.inAllUnits} onPick={(to) => change({ to })} />
+          </>
+        }
       />
     </ToolScreen>
   );

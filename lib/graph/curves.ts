@@ -1,6 +1,7 @@
 import type { CurveLayer, Range } from '@/lib/plot/layers';
 import { curveLine, curvePoints, NOISE, tabulated, tabulateLine } from '@/lib/plot/sampling';
 import { describeError, FieldProblem } from '@/lib/tool-form';
+import { withoutLeftSide } from '@/lib/tools/textbook';
 
 import { checked, curveName, type Calculator, type Checked } from './form';
 
@@ -18,7 +19,6 @@ export interface Drawing extends Pick<Checked<never>, 'errors'> {
 }
 
 const PROBES = 12;
-const LEFT_SIDE = /^\s*(y\d?|\w+\s*\(\s*x\s*\))\s*=(?!=)/;
 
 async function sampleCurve(
   typed: string,
@@ -27,7 +27,7 @@ async function sampleCurve(
   { read, evaluate }: Calculator,
 ): Promise<Curve> {
   const field = curveName(series);
-  const expression = read.formula(field, typed.replace(LEFT_SIDE, ''), { bound: ['x'] });
+  const expression = read.formula(field, withoutLeftSide(typed), { bound: ['x'] });
   const outcome = await evaluate(curveLine({ expression, variable: 'x', range }));
   if (!outcome.ok) throw new FieldProblem(field, describeError(outcome.error));
   const samples = tabulated(outcome);

@@ -3,6 +3,8 @@ import { drawable } from '@/lib/plot/ranges';
 import { tabulateLine, type Steps } from '@/lib/plot/sampling';
 import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
 
+import { constantWarning, withoutDifferential, withoutLeftSide } from './textbook';
+
 export interface IntegralForm {
   readonly integrand: string;
   readonly lower: string;
@@ -23,7 +25,8 @@ const PROBES_A_DECADE = 8;
 const VISIBLE_SHARE = 0.01;
 
 export async function prepareIntegral(form: IntegralForm, read: FieldReader): Promise<IntegralRequest> {
-  const expression = read.formula('integrand', form.integrand, { bound: ['x'] });
+  const integrand = withoutDifferential(withoutLeftSide(form.integrand));
+  const expression = read.formula('integrand', integrand, { bound: ['x'] });
   const lower = await read.number('lower', form.lower, { infinite: true });
   const upper = await read.number('upper', form.upper, { infinite: true });
   const tolerance = await read.number('tolerance', form.tolerance.trim() || BLANK_INTEGRAL_FORM.tolerance);
@@ -32,6 +35,7 @@ export async function prepareIntegral(form: IntegralForm, read: FieldReader): Pr
   const option = tolerance.value === Number(BLANK_INTEGRAL_FORM.tolerance) ? '' : `, ${tolerance.text}`;
   return {
     line: `integrate(${expression}, x, ${lower.text}, ${upper.text}${option})`,
+    warning: constantWarning(expression, 'x'),
     expression,
     bounds: { min: Math.min(lower.value, upper.value), max: Math.max(lower.value, upper.value) },
   };

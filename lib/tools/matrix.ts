@@ -112,7 +112,7 @@ export function describeEigenvalues(values: List, format: NumberFormat): string 
     } else {
       left.splice(twin, 1);
       const size = formatValue({ re: 0, im: -im }, format);
-      parts.push(re === 0 ? `±${size}` : `${formatValue(re, format)} ±\u00a0${size}`);
+      parts.push(re === 0 ? `±${size}` : `${formatValue(re, format)}\u00a0±\u00a0${size}`);
     }
   }
   return parts.join(parts.join('').length > ONE_LINE ? '\n' : ', ');

@@ -4,6 +4,8 @@ import type { Points } from '@/lib/plot/layers';
 import { tabulateLine } from '@/lib/plot/sampling';
 import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
 
+import { constantWarning } from './textbook';
+
 export type SeriesOperation = 'sum' | 'product';
 
 export interface SeriesForm {
@@ -29,6 +31,9 @@ const FEWEST_PLOTTED = 10;
 
 export async function prepareSeries(form: SeriesForm, read: FieldReader): Promise<SeriesRequest> {
   const term = read.formula('term', form.term, { bound: ['k'] });
+  const words: string[] = term.match(/[A-Za-z_]\w*/g) ?? [];
+  if (words.includes('i') && !words.includes('k'))
+    throw new FieldProblem('term', 'Count with k: i is the imaginary unit');
   const start = await read.number('start', form.start, { whole: true });
   if (Math.abs(start.value) > 1e15) throw new FieldProblem('start', 'Must be between -1e15 and 1e15');
   const end = await read.number('end', form.end, { whole: true, infinite: true });
@@ -42,7 +47,7 @@ export async function prepareSeries(form: SeriesForm, read: FieldReader): Promis
   }
   const { operation } = form;
   const line = `${operation === 'sum' ? 'sum' : 'prod'}(${term}, k, ${start.text}, ${end.text})`;
-  return { line, operation, term, start: start.value, infinite };
+  return { line, operation, term, start: start.value, infinite, warning: constantWarning(term, 'k') };
 }
 
 /** The line that lists the terms to plot. */

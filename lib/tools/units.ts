@@ -53,11 +53,19 @@ function isHalfTyped(value: string): boolean {
   return !inspection.ok && inspection.error.kind === 'unfinished';
 }
 
+/** "5 m" would otherwise be 5 times a stored m. */
+function typedUnit(value: string, { units }: UnitCategory): Unit | undefined {
+  const rest = /^\s*[-−]?[\d.]+(?:e[-+]?\d+)?(.*)/i.exec(value)?.[1].trim();
+  return units.find(({ id, symbol }) => rest === id || rest === symbol);
+}
+
 export async function convert(
   { value, category, from, to }: UnitsForm,
   read: FieldReader,
   evaluate: (line: string) => Promise<Outcome>,
 ): Promise<ConversionState> {
+  const named = typedUnit(value, category);
+  if (named) return { error: `Type only the number, with From set to ${named.name}` };
   if (isHalfTyped(value)) return {};
   const run = async (line: string): Promise<Success> => {
     const outcome = await evaluate(line);

@@ -46,3 +46,14 @@ test('partial products start at the first index, and stop once they have settled
   expect(ys.slice(0, 2)).toEqual([2, 2.5]);
   expect(xs).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9]);
 });
+
+test.each(['f(x) = 3x^2', 'y=3x^2', '3x^2 dx', '3x^2dx', '3x²dx', 'g(x) = (3x^2)dx '])(
+  '%s integrates as 3x^2',
+  async (integrand) => {
+    const { line } = await prepareIntegral(
+      { ...BLANK_INTEGRAL_FORM, integrand, lower: '0', upper: '2' },
+      read,
+    );
+    expect(await valueOf(line)).toBeCloseTo(8, 12);
+  },
+);

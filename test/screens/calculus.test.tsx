@@ -80,6 +80,11 @@ test('a finite product says nothing of convergence', async () => {
 
 const UNIT_RANGE = { 'Lower bound': '0', 'Upper bound': '1' };
 
+test('a formula in a stored variable, without x, is said to be constant', async () => {
+  await run('integrate', { 'f(x)': 't^2', ...UNIT_RANGE }, { variables: [variable('t', '3')] });
+  expect(screen.getByText(/has no x: 't' is taken from your definitions/)).toBeOnTheScreen();
+});
+
 test.each([
   ['solver', {}, 'Enter an equation'],
   ['solver', { Equation: 'x + y = 1' }, "Unknown name 'y'"],
@@ -89,6 +94,8 @@ test.each([
   ['solver', { Equation: 'x = 3', 'Bracket from': '2', 'Bracket to': '4' }, 'Must lie inside the bracket'],
   ['integrate', { 'f(x)': 'x', 'Lower bound': '0' }, 'Enter a number'],
   ['integrate', { 'f(x)': 'x', ...UNIT_RANGE, Tolerance: '0' }, 'Must be above 0'],
+  ['integrate', { 'f(x)': 'sin(x) = 0.5', ...UNIT_RANGE }, "no '='"],
+  ['series', { 'Term in k': '1/i^2', End: '10' }, 'Count with k'],
   ['series', { 'Term in k': 'k', Start: '1.5' }, 'Must be a whole number'],
   ['series', { 'Term in k': 'k', End: '0' }, "Can't be below the start"],
   ['series', { 'Term in k': 'k', End: '1000001' }, 'at most 1,000,000 terms'],

@@ -70,3 +70,19 @@ test('the table lists values from a start and a step', async () => {
   await fill('Step', '0');
   expect(screen.getByText("Can't be 0")).toBeOnTheScreen();
 });
+
+test('an equation is refused, where a name for the curve is dropped', async () => {
+  await launchApp('/tools/graph');
+  await fill('Function y1', 'g(x) = 2x');
+  expect(picture(/^Graph of y1 = +2x/)).toBeOnTheScreen();
+  await fill('Function y1', 'sin(x) = 0.5');
+  expect(picture(/An empty graph/)).toBeOnTheScreen();
+});
+
+test('removing a function can be undone', async () => {
+  await launchApp('/tools/graph?plot=x^3');
+  await press('Remove y1');
+  expect(screen.getByLabelText('Function y1')).toHaveDisplayValue('');
+  await press('Undo');
+  expect(screen.getByLabelText('Function y1')).toHaveDisplayValue('x^3');
+});

@@ -58,3 +58,8 @@ test('a bad value names its fault, a half-typed one waits, and neither leaves a 
   expect(screen.queryByRole('alert')).toBeNull();
   expect(screen.queryByRole('button', { name: 'Save to history' })).toBeNull();
 });
+
+test('a unit typed with the value is pointed to its picker', async () => {
+  await fill('Value', '5 ft');
+  expect(screen.getByRole('alert')).toHaveTextContent('Type only the number, with From set to Foot');
+});
