@@ -20,7 +20,10 @@ test.each([
   ['sum((0.5 + 0.5i)^k, k, 0, inf)', '1 + i'],
   ['sum((-1)^k*pi^(2k + 1)/(2k + 1)!, k, 0, inf)', '0'],
   ['sum((k - 1)/2^k, k, 0, inf)', '0'],
-  ['sum(if(k < 5000, 1/k^2, 0), k, 1, inf)', 'sum(1/k^2, k, 1, 4999)'],
+  ['sum(if(k < 50000, 1/k^2, 0), k, 1, inf)', 'sum(1/k^2, k, 1, 49999)'],
+  ['sum(poisspdf(k, 3) + poisspdf(k, 400), k, 0, inf)', '2'],
+  ['sum(sum(1/j, j, 1, k)/2^k, k, 1, inf)', '2ln(2)'],
+  ['sum((-1)^k*nCr(40, k), k, 0, 40)', '0'],
   ['sum(exp(2pi i k/7), k, 0, 6)', '0'],
   ['prod((k^3 - 1)/(k^3 + 1), k, 2, inf)', '2/3'],
   ['prod(1 - 2.25/k^2, k, 1, inf)', '-2/(3pi)'],
@@ -38,6 +41,8 @@ test.each([
   ['sum(1/k^2 + 1e-9/k, k, 1, inf)', 'diverges'],
   ['prod(1/2^k - 1, k, 1, inf)', 'diverges'],
   ['prod(1 - 1/(k^2 + 1e14), k, 1, inf)', 'too slowly'],
+  ['sum(1.01^k/k^10, k, 1, inf)', 'no finite value'],
+  ['sum(k!/100^k, k, 0, inf)', 'no finite value'],
   ['sum(1/(k - 50)^2, k, 1, inf)', 'Term number 50 has no finite value'],
   ['sum(1/ln(k!), k, 2, inf)', 'overflows'],
   ['sum((-25)^k/k!, k, 0, inf)', 'only rounding is left'],
@@ -47,6 +52,11 @@ test.each([
     hint: expect.stringContaining(hint),
   });
 });
+
+test.each([
+  ['sum((-20)^k/k!, k, 0, 100)', 'The terms cancel, so the sum is 0 only to within 5e-7'],
+  ['sum((-15)^k/k!, k, 0, 100)', 'The sum is certain to only about 2 digits'],
+])('%s warns "%s"', async (line, warning) => expect((await successOf(line)).warnings).toEqual([warning]));
 
 test('settles for fewer digits at the cap', () =>
   expectAnswer('sum(1/(k + 18.5)^1.15, k, 0, inf)', '4.321238499272731'));

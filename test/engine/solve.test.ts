@@ -67,6 +67,13 @@ test.each([
   ['solve(x = q, x, 0)', "Unknown name 'q'"],
 ])('%s is refused', async (line, message) => expect((await errorOf(line)).message).toContain(message));
 
+test('warns where rounding in the formula has moved a root, but not where the formula ripples', async () => {
+  const { value, warnings, details } = await successOf('solve(12000r/(1 - (1 + r)^-12) = 1000.01, r, 0.01)');
+  expect(warnings).toEqual([expect.stringContaining('certain to only')]);
+  expect(Math.abs(Number(value) - 1.5384571992148324e-6)).toBeLessThan(Number(details.error));
+  expect((await successOf('solve(x - 0.3sin(x) = 5000, x, 5000)')).warnings).toEqual([]);
+});
+
 test("works inside a user's function, and follows the angle unit", async () => {
   expect(await textOf(['angle(y) = solve(sin(a) = y, a, 10)', 'angle(0.5)'], { angleUnit: 'deg' })).toBe(
     '30',

@@ -2,6 +2,7 @@ import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
 import { roughly } from '../decimals';
 import { closeIn } from './bisection';
+import { driftOf } from './drift';
 import { newton } from './newton';
 import { polish, preferZero, type Polished } from './polish';
 import { MAX_ITERATIONS, type Point, type Problem } from './problem';
@@ -18,7 +19,9 @@ function* accept(candidate: Point, problem: Problem): Sampler<Root | undefined> 
   const flanks = yield* verify(point);
   if (!flanks || (yield* isOnSawtooth(point.x, problem.guess))) return undefined;
   const root = yield* polish(point, flanks, problem);
-  return root && { ...root, iterations: problem.iterations };
+  return (
+    root && { ...root, error: Math.max(root.error, yield* driftOf(root.x)), iterations: problem.iterations }
+  );
 }
 
 function falseLead(point: Point, changesSign: boolean): string | undefined {
