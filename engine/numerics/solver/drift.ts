@@ -4,6 +4,9 @@ import type { Sampler } from '../../core/work';
 const CHORDS = [3e-2, 1e-3, 3e-5, 1e-6, 3e-8];
 const SHORTEST_CHORD = 1e-12;
 
+/** Two misses are a small sample of the rounding. */
+const MARGIN = 10;
+
 interface Chord {
   readonly slope: number;
   /** How far from x it crosses 0. */
@@ -32,7 +35,7 @@ export function* driftOf(x: number): Sampler<number> {
     const chord = yield* chordAcross(x, share);
     if (areAlike(chord, shortest, 10)) break;
     if (longer && areAlike(chord, longer, 2) && chord.miss > longer.miss / 20)
-      return Math.max(chord.miss, longer.miss);
+      return MARGIN * Math.max(chord.miss, longer.miss);
     longer = chord;
   }
   return 0;
