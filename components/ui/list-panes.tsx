@@ -29,7 +29,8 @@ export function ListPanes({ toolbar, beside, children }: ListPanesProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  panes: { flexDirection: 'row' },
+  // With the keyboard up, a phone on its side has less height than the toolbar needs.
+  panes: { flexDirection: 'row', overflow: 'hidden' },
   toolbar: { gap: SPACE.sm, padding: SPACE.lg, paddingBottom: SPACE.sm },
   beside: { marginLeft: -SPACE.sm },
   rows: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
