@@ -8,13 +8,13 @@ import { idle, openQuestion, preview, stored, toasts } from '../support/stores';
 // Devices and backup files hold this format for good. Never edit the file: a new format gets one of its own.
 import v1 from './format-v1.json';
 
-const KEYS = Object.fromEntries(
+const STORED = Object.fromEntries(
   Object.entries(v1.collections).map(([name, json]) => [`calc.v1.${name}`, json]),
 );
 
 describe('what the first release stored', () => {
   it('opens with no complaint, and loses no field', async () => {
-    await launchStores(KEYS);
+    await launchStores(STORED);
     expect(JSON.parse((await prepareBackup()).json).collections).toMatchObject(v1.collections);
     expect(toasts()).toEqual([]);
   });
@@ -31,7 +31,7 @@ describe('what the first release stored', () => {
     ['B[2, 1]', '4'],
     ['ans*sin(30)', '21'],
   ])('still means the same: %s is %s', async (line, text) => {
-    await launchStores(KEYS);
+    await launchStores(STORED);
     expect(await preview(line)).toBe(text);
   });
 
