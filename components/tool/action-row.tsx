@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
 import { CORNER, SPACE } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/use-theme';
 
-/** Quiet actions under a rule, at the foot of what they act on. */
-export function ActionRow(props: ViewProps): ReactNode {
-  return <View style={[styles.row, { borderColor: useTheme().colors.line }]} {...props} />;
+interface ActionRowProps {
+  /** Sets it apart as the foot of its card. */
+  readonly ruled?: boolean;
+  readonly children: ReactNode;
+}
+
+/** Quiet actions, under what they act on. */
+export function ActionRow({ ruled, children }: ActionRowProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.row, ruled && styles.ruled]}>{children}</View>;
 }
 
 interface ActionProps extends Omit<TouchableProps, 'children' | 'style'> {
@@ -20,22 +27,16 @@ interface ActionProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function Action({ label, icon, ...props }: ActionProps): ReactNode {
   return (
-    <Touchable aria-label={label} style={styles.action} {...props}>
+    <Touchable aria-label={label} style={useStyles().action} {...props}>
       <Icon name={icon} tone="accent" />
       <AppText variant="caption">{label}</AppText>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACE.md,
-    marginBottom: -SPACE.sm,
-    paddingTop: SPACE.sm,
-    borderTopWidth: 1,
-  },
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md, marginBottom: -SPACE.xs },
+  ruled: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.line },
   action: {
     flexGrow: 1,
     alignItems: 'center',
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
     padding: SPACE.xs,
     borderRadius: CORNER.md,
   },
-});
+}));

@@ -42,7 +42,7 @@ export function ResultActions({
     );
 
   return (
-    <ActionRow>
+    <ActionRow ruled>
       <Action label="Copy" icon="copy-outline" onPress={() => void copyText(copied)} />
       <Action
         label={saved ? 'Saved' : 'Save to history'}
