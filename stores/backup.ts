@@ -5,7 +5,7 @@ import {
   restoreProblem,
   writeBackup,
   type PickedFile,
-} from '@/lib/backup';
+} from '@/lib/backup/contents';
 import { COLLECTION_NAMES, listCollections } from '@/lib/storage/storage';
 import type { StoredData } from '@/lib/storage/stored-data';
 

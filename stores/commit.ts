@@ -1,7 +1,7 @@
 import type { AngleUnit, Success } from '@/engine';
-import { usesAngles } from '@/lib/angle-use';
-import { variableFields, withRecord } from '@/lib/definitions';
-import { markRecursion } from '@/lib/dependents';
+import { usesAngles } from '@/lib/history/angle-use';
+import { variableFields, withRecord } from '@/lib/definitions/stored';
+import { markRecursion } from '@/lib/definitions/dependents';
 import type { HistoryKind, UserFunction, Variable } from '@/lib/records';
 
 import { useFunctions, useLastAnswer, useVariables } from './collections';

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import type { Context, Definition } from '@/engine';
-import { definitionOf } from '@/lib/definitions';
+import { definitionOf } from '@/lib/definitions/stored';
 
 import { useDatasets, useFunctions, useLastAnswer, useMatrices, useVariables } from './collections';
 

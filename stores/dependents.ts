@@ -1,4 +1,4 @@
-import { findDependents } from '@/lib/dependents';
+import { findDependents } from '@/lib/definitions/dependents';
 import { joinWithAnd } from '@/lib/phrases';
 
 import { useFunctions } from './collections';

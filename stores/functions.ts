@@ -1,4 +1,4 @@
-import { markRecursion } from '@/lib/dependents';
+import { markRecursion } from '@/lib/definitions/dependents';
 import { functionSchema, type UserFunction } from '@/lib/records';
 
 import { useFunctions } from './collections';

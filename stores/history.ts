@@ -1,4 +1,4 @@
-import { isShortOfRoom, pruneHistory, shortenEntry } from '@/lib/history-limits';
+import { isShortOfRoom, pruneHistory, shortenEntry } from '@/lib/history/limits';
 import { newId, type HistoryEntry } from '@/lib/records';
 import { newestFirst } from '@/lib/storage/formats';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { withRecord, type Fields } from '@/lib/definitions';
+import { withRecord, type Fields } from '@/lib/definitions/stored';
 import type { NamedRecord } from '@/lib/records';
 import type { SharingCollection } from '@/lib/storage/size';
 

@@ -1,4 +1,4 @@
-import { ANGLE_UNIT_NAMES } from '@/lib/history-labels';
+import { ANGLE_UNIT_NAMES } from '@/lib/history/labels';
 import type { HistoryEntry } from '@/lib/records';
 
 import { insertIntoLine } from './line';

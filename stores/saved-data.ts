@@ -1,4 +1,4 @@
-import type { Fields } from '@/lib/definitions';
+import type { Fields } from '@/lib/definitions/stored';
 import type { Dataset, SavedMatrix } from '@/lib/records';
 
 import { confirm } from './confirm';

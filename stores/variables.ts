@@ -1,5 +1,5 @@
 import type { Value } from '@/engine';
-import { variableFields } from '@/lib/definitions';
+import { variableFields } from '@/lib/definitions/stored';
 import { variableSchema } from '@/lib/records';
 
 import { useVariables } from './collections';

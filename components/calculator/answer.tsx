@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { isMatrix, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
 import { useTheme } from '@/hooks/use-theme';
-import { shortenResult } from '@/lib/history-limits';
+import { shortenResult } from '@/lib/history/limits';
 
 import { DisplayText } from './display-text';
 import { MatrixAnswer } from './matrix-answer';

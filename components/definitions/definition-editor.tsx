@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { useUnloadGuard } from '@/hooks/use-unload-guard';
-import { formFor, isEdited, isTooLongToEdit, type DefinitionForm } from '@/lib/definition-form';
+import { formFor, isEdited, isTooLongToEdit, type DefinitionForm } from '@/lib/definitions/form';
 import { joinWithAnd } from '@/lib/phrases';
 
 import { closeForm } from './editing';

@@ -3,8 +3,8 @@ import { FlatList } from 'react-native';
 
 import { BlankSlate } from '@/components/ui/blank-slate';
 import { PANE_LIST } from '@/components/ui/list-panes';
-import type { DefinitionRecord } from '@/lib/definition-form';
-import { searchDefinitions } from '@/lib/definition-summary';
+import type { DefinitionRecord } from '@/lib/definitions/form';
+import { searchDefinitions } from '@/lib/definitions/summary';
 
 import { DefinitionRow } from './definition-row';
 import { addDefinition, useEditing } from './editing';

@@ -12,8 +12,8 @@ import { CORNER, SPACE } from '@/constants/theme';
 import { TOOL_REGISTRY } from '@/constants/tools';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { themedStyles } from '@/hooks/use-theme';
-import type { DefinitionRecord } from '@/lib/definition-form';
-import { summarise } from '@/lib/definition-summary';
+import type { DefinitionRecord } from '@/lib/definitions/form';
+import { summarise } from '@/lib/definitions/summary';
 
 import { deleteDefinition, editDefinition, useEditing } from './editing';
 

@@ -5,8 +5,8 @@ import {
   type DefinitionForm,
   type DefinitionKind,
   type DefinitionRecord,
-} from '@/lib/definition-form';
-import { valueOfVariable } from '@/lib/definitions';
+} from '@/lib/definitions/form';
+import { valueOfVariable } from '@/lib/definitions/stored';
 import { confirm } from '@/stores/confirm';
 import { currentContext } from '@/stores/context';
 import { deleteWithCare } from '@/stores/dependents';

@@ -9,8 +9,8 @@ import type { Outcome } from '@/engine';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLiveOutcome } from '@/hooks/use-live-outcome';
 import { themedStyles } from '@/hooks/use-theme';
-import { paramsOf, type DefinitionForm } from '@/lib/definition-form';
-import { shortenResult } from '@/lib/history-limits';
+import { paramsOf, type DefinitionForm } from '@/lib/definitions/form';
+import { shortenResult } from '@/lib/history/limits';
 
 interface ValuePreviewProps {
   /** What has the value: a name or a call. */

@@ -10,7 +10,7 @@ import {
   type FormField,
   type FormProblems,
   type FormReading,
-} from '@/lib/definition-form';
+} from '@/lib/definitions/form';
 import { useEngineContext } from '@/stores/context';
 import { confirmIfUsed } from '@/stores/dependents';
 import { nameProblem } from '@/stores/names';

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, RowValue } from '@/components/ui/list-row';
 import { Fill } from '@/components/ui/row';
-import { entryNotes } from '@/lib/history-labels';
-import { shortenResult } from '@/lib/history-limits';
+import { entryNotes } from '@/lib/history/labels';
+import { shortenResult } from '@/lib/history/limits';
 import type { HistoryEntry } from '@/lib/records';
 
 import { TickBox } from './tick-box';

@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { useLayout } from '@/hooks/use-layout';
-import { KIND_LABELS } from '@/lib/history-labels';
-import type { HistoryFilter } from '@/lib/history-search';
+import { KIND_LABELS } from '@/lib/history/labels';
+import type { HistoryFilter } from '@/lib/history/search';
 import { HISTORY_KINDS } from '@/lib/records';
 import { useHistory } from '@/stores/history';
 

@@ -5,7 +5,7 @@ import { BlankSlate } from '@/components/ui/blank-slate';
 import { ListPanes } from '@/components/ui/list-panes';
 import { ScreenFrame } from '@/components/ui/screen-frame';
 import { ScrollPane } from '@/components/ui/scroll-pane';
-import { filterHistory, NO_FILTER, prepareSearch } from '@/lib/history-search';
+import { filterHistory, NO_FILTER, prepareSearch } from '@/lib/history/search';
 import type { HistoryEntry } from '@/lib/records';
 import { useHistory } from '@/stores/history';
 

@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/row';
 import { copyText } from '@/hooks/feedback';
 import { useSliced } from '@/hooks/use-sliced';
 import type { HistoryEntry } from '@/lib/records';
-import { writeReport } from '@/lib/report';
+import { writeReport } from '@/lib/history/report';
 import { runAtOnce } from '@/lib/slices';
 import { showToast } from '@/stores/toast';
 

@@ -4,7 +4,7 @@ import { Accented } from '@/components/ui/accented';
 import { AppText } from '@/components/ui/app-text';
 import { OptionCard } from '@/components/ui/option-card';
 import { Section } from '@/components/ui/section';
-import { offerBackupFile, pickBackupFile, removeBackupCopy } from '@/lib/backup-file';
+import { offerBackupFile, pickBackupFile, removeBackupCopy } from '@/lib/backup/file';
 import { prepareBackup, restoreFromFile } from '@/stores/backup';
 import { confirm } from '@/stores/confirm';
 import { resetDrafts } from '@/stores/drafts';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findDependents, markRecursion } from '@/lib/dependents';
+import { findDependents, markRecursion } from '@/lib/definitions/dependents';
 
 import { userFunction } from '../support/records';
 

@@ -1,5 +1,5 @@
-import { dayTitle, filterHistory, NO_FILTER, withDayHeadings } from '@/lib/history-search';
-import { writeReport } from '@/lib/report';
+import { dayTitle, filterHistory, NO_FILTER, withDayHeadings } from '@/lib/history/search';
+import { writeReport } from '@/lib/history/report';
 import { runAtOnce } from '@/lib/slices';
 
 import { entry, manyEntries } from '../support/records';

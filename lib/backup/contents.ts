@@ -1,12 +1,17 @@
 import { format } from 'date-fns/format';
 import * as v from 'valibot';
 
-import { markRecursion } from './dependents';
-import { countOf, formatMoment, joinWithAnd } from './phrases';
-import { timestampSchema } from './records';
-import { collectionBytes, MAX_COLLECTION_BYTES, MAX_SHARED_BYTES, SHARING_COLLECTIONS } from './storage/size';
-import { COLLECTION_LABELS, COLLECTION_NAMES } from './storage/storage';
-import { formatOf, type StoredData } from './storage/stored-data';
+import { markRecursion } from '../definitions/dependents';
+import { countOf, formatMoment, joinWithAnd } from '../phrases';
+import { timestampSchema } from '../records';
+import {
+  collectionBytes,
+  MAX_COLLECTION_BYTES,
+  MAX_SHARED_BYTES,
+  SHARING_COLLECTIONS,
+} from '../storage/size';
+import { COLLECTION_LABELS, COLLECTION_NAMES } from '../storage/storage';
+import { formatOf, type StoredData } from '../storage/stored-data';
 
 const APP = 'Mantissa';
 const VERSION = 1;

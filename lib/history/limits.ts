@@ -1,5 +1,5 @@
-import type { HistoryEntry } from './records';
-import { collectionBytes, MAX_COLLECTION_BYTES, recordBytes } from './storage/size';
+import type { HistoryEntry } from '../records';
+import { collectionBytes, MAX_COLLECTION_BYTES, recordBytes } from '../storage/size';
 
 const MAX_HISTORY_ENTRIES = 5_000;
 // Unpinning an entry makes it a byte longer, and must always fit.

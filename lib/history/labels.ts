@@ -1,6 +1,6 @@
 import type { AngleUnit } from '@/engine';
 
-import type { HistoryEntry, HistoryKind } from './records';
+import type { HistoryEntry, HistoryKind } from '../records';
 
 export const KIND_LABELS: Readonly<Record<HistoryKind, string>> = {
   expr: 'Calculator',

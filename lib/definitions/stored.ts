@@ -1,7 +1,7 @@
 import { isList, isMatrix, type Definition, type Value, type VariableDefinition } from '@/engine';
 
-import { newId, type NamedRecord, type Variable } from './records';
-import { readValueText, writeValueText } from './storage/value-text';
+import { newId, type NamedRecord, type Variable } from '../records';
+import { readValueText, writeValueText } from '../storage/value-text';
 
 /** A record before it is given its id and date. */
 export type Fields<Item extends NamedRecord> = Omit<Item, 'id' | 'updatedAt'>;

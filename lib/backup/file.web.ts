@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { PickedFile } from './backup';
+import type { PickedFile } from './contents';
 
 /** Safari reads the address only after the user has allowed the download. */
 const DOWNLOAD_LIFE_MS = 60_000;

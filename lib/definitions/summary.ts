@@ -1,8 +1,8 @@
 import { formatValue, isList, isMatrix, type NumberFormat, type Value } from '@/engine';
 
-import type { DefinitionRecord } from './definition-form';
-import { valueOfVariable } from './definitions';
-import { countOf } from './phrases';
+import type { DefinitionRecord } from './form';
+import { valueOfVariable } from './stored';
+import { countOf } from '../phrases';
 
 /** A definition as a row of a list shows it. */
 export interface DefinitionSummary {

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { PickedFile } from './backup';
+import type { PickedFile } from './contents';
 
 const FOLDER = 'backups';
 

@@ -2,8 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { HistoryEntry, HistoryKind } from './records';
-import { eachRange, runInSlices } from './slices';
+import type { HistoryEntry, HistoryKind } from '../records';
+import { eachRange, runInSlices } from '../slices';
 
 export interface HistoryFilter {
   readonly query: string;

@@ -1,6 +1,6 @@
 import { inspectExpression } from '@/engine';
 
-import type { UserFunction } from './records';
+import type { UserFunction } from '../records';
 
 type Graph = ReadonlyMap<string, readonly string[]>;
 

@@ -1,7 +1,7 @@
-import { entryNotes } from './history-labels';
-import { countOf, formatMoment } from './phrases';
-import type { HistoryEntry } from './records';
-import type { Sliced } from './slices';
+import { entryNotes } from './labels';
+import { countOf, formatMoment } from '../phrases';
+import type { HistoryEntry } from '../records';
+import type { Sliced } from '../slices';
 
 function entryBlock(entry: HistoryEntry): string {
   const heading = [formatMoment(entry.createdAt), ...entryNotes(entry)].join(' · ');
