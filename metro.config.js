@@ -4,8 +4,11 @@ const { join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 
+// Without the engine's index, which would load the whole engine at the first use of any of it.
 const numericFiles = ['engine', 'lib/paste', 'lib/plot'].flatMap((folder) =>
-  readdirSync(join(__dirname, folder), { recursive: true }).map((file) => join(__dirname, folder, file)),
+  readdirSync(join(__dirname, folder), { recursive: true })
+    .filter((file) => file !== 'index.ts')
+    .map((file) => join(__dirname, folder, file)),
 );
 
 // A module loads when it is first used, so the Calculator doesn't wait for the sheets and tools. That costs

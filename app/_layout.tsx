@@ -3,9 +3,12 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppRoot } from '@/components/root/app-root';
+// Starts the fonts loading while the router sets itself up.
+import '@/components/root/fonts';
 import { evaluate, type Engine } from '@/engine';
 
-const ENGINE: Engine = { evaluate };
+// Wrapped, so that the evaluator loads with the first line rather than before the first frame.
+const ENGINE: Engine = { evaluate: (...request) => evaluate(...request) };
 
 void preventAutoHideAsync();
 

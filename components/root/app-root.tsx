@@ -1,9 +1,3 @@
-import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
-import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
-import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -18,14 +12,7 @@ import { useHistory } from '@/stores/history';
 import { loadStores, useSaveFailed } from '@/stores/load';
 
 import { ChosenTheme } from './chosen-theme';
-
-const FONT_FILES = {
-  SpaceGrotesk_400Regular,
-  SpaceGrotesk_500Medium,
-  SpaceGrotesk_600SemiBold,
-  SpaceGrotesk_700Bold,
-  ...Ionicons.font,
-};
+import { FONTS_SETTLED } from './fonts';
 
 interface AppRootProps {
   readonly storage: KeyValueStorage;
@@ -34,13 +21,11 @@ interface AppRootProps {
 
 /** Draws nothing until the settings are read, so the first frame is already the user's own. */
 export function AppRoot({ storage, engine }: AppRootProps): ReactNode {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [storesLoaded, setStoresLoaded] = useState(false);
-  const ready = storesLoaded && (fontsLoaded || fontError !== null);
+  const [ready, setReady] = useState(false);
   useUnloadGuard(useSaveFailed());
 
   useEffect(() => {
-    void loadStores(storage).then(() => setStoresLoaded(true));
+    void Promise.all([FONTS_SETTLED, loadStores(storage)]).then(() => setReady(true));
   }, [storage]);
 
   useEffect(() => {

@@ -102,12 +102,11 @@ test('Graph', async ({ page }) => {
   await field(page, 'Function y1').fill('x*sin(3x) + tan(x)/5');
   await slowDown(page);
   for (let round = 0; round < ROUNDS; round++) {
-    for (const [zoom, end] of [
-      ['Zoom in', 5],
-      ['Zoom out', 10],
-    ] as const) {
-      const plot = { selector: `[role="img"][aria-label*="x from -${end} to ${end}"]` };
-      laps.add('Graph redraw', await timePress(button(page, zoom), plot));
+    for (const [zoom, ticks] of [
+      ['Zoom in', '024'],
+      ['Zoom out', '0510'],
+    ]) {
+      laps.add('Graph redraw', await timePress(button(page, zoom), labelled('Graph of', ticks)));
     }
   }
 });
