@@ -19,12 +19,13 @@ export function DistributionPlot({ distribution, shades, caption }: Distribution
   const sketch = useMemo(() => sketchOf(distribution, shades), [distribution, shades]);
   const heights = useLiveOutcome(sketch.line, 0)?.outcome;
   const layers = useMemo(() => (heights ? sketch.layers(tabulated(heights)) : []), [sketch, heights]);
+  const note = sketch.missesShading ? `${caption} (too far out to show)` : caption;
   return (
     <Plot
-      description={`${name} distribution ${roughRange(sketch.range)}. ${caption}`}
+      description={`${name} distribution ${roughRange(sketch.range)}. ${note}`}
       layers={layers}
       xRange={sketch.range}
-      xTitle={caption}
+      xTitle={note}
       wholeX={discrete}
       height={180}
     />

@@ -35,10 +35,10 @@ const CONTINUOUS_QUESTIONS: readonly Choice<Question>[] = [
 ];
 
 const DISCRETE_QUESTIONS: readonly Choice<Question>[] = [
+  { value: 'density', label: 'Exactly' },
   { value: 'lower', label: 'At most' },
   { value: 'upper', label: 'At least' },
   { value: 'between', label: 'Between' },
-  { value: 'density', label: 'Exactly' },
 ];
 
 interface FormProps {

@@ -50,7 +50,7 @@ export const TEST_EXAMPLES: readonly Example<TestForm>[] = [
   },
   {
     label: 'Opinion poll',
-    fields: { test: 'proptest', successes: '268', trials: '500', nullShare: '0.5', tail: 1 },
+    fields: { test: 'proptest', successes: '274', trials: '500', nullShare: '0.5', tail: 1 },
   },
   { label: 'Fair die', fields: { test: 'chi2gof', observed: '16, 24, 19, 27, 14, 20', expected: '' } },
   {
@@ -59,7 +59,7 @@ export const TEST_EXAMPLES: readonly Example<TestForm>[] = [
       test: 'anova',
       groupCount: 3,
       group1: '21, 24, 19, 23, 22',
-      group2: '25, 27, 22, 26, 24',
+      group2: '25, 27, 23, 26, 25',
       group3: '23, 20, 25, 21, 22',
     },
   },

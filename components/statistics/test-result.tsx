@@ -7,7 +7,6 @@ import { FittedText } from '@/components/ui/fitted-text';
 import { Notice } from '@/components/ui/notice';
 import { formatValue, type Success } from '@/engine';
 import { useNumberFormat } from '@/hooks/use-number-format';
-import { roughFigure } from '@/lib/tools/rough-figure';
 import { reportTest, type TestFigures } from '@/lib/tools/statistics/test-report';
 import type { TestRequest } from '@/lib/tools/statistics/tests';
 
@@ -19,31 +18,39 @@ interface TestResultProps {
 }
 
 /** Only Welch's fractional degrees of freedom follow the display settings. */
-function degrees(df: number | undefined): number | string | undefined {
-  return df !== undefined && Number.isInteger(df) ? roughFigure(df) : df;
+function degrees({ df, df1, df2 }: TestFigures): number | string {
+  if (df !== undefined) return Number.isInteger(df) ? `${df}` : df;
+  return df1 === undefined ? 'none' : `${df1}, ${df2}`;
 }
 
 export function TestResult({ outcome, request }: TestResultProps): ReactNode {
   const format = useNumberFormat();
   const figures = outcome.details as TestFigures;
   const report = useMemo(() => reportTest(request, figures), [request, figures]);
-  const { statistic, p, df, df1, df2, low, high } = figures;
+  const { statistic, p, low, high } = figures;
+  const decision = `Decision: ${report.decision}`;
   const answer = (
     <>
       <FittedText tone="accent" selectable>
         {formatValue(p, format)}
       </FittedText>
-      <Notice tone="accent" message={`Decision: ${report.decision}`} hint={report.conclusion} />
+      <Notice tone="accent" message={decision} hint={report.conclusion} />
     </>
   );
   return (
-    <ResultCard kind="stats" label="p-value" answer={answer} outcome={outcome} request={request}>
+    <ResultCard
+      kind="stats"
+      label="p-value"
+      answer={answer}
+      spoken={`${outcome.text}. ${decision}. ${report.conclusion}`}
+      outcome={outcome}
+      request={request}
+    >
       <FigureTiles
+        maxColumns={2}
         figures={[
           { label: report.statisticName, value: statistic },
-          { label: 'df', value: request.test === 'proptest' ? 'none' : degrees(df) },
-          { label: 'df between', value: degrees(df1) },
-          { label: 'df within', value: degrees(df2) },
+          { label: request.test === 'anova' ? 'df (between, within)' : 'df', value: degrees(figures) },
         ]}
       />
       {low !== undefined && high !== undefined && (

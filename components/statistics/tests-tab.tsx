@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { fieldProps } from '@/components/tool/field-props';
 import { ToolForm } from '@/components/tool/tool-form';
@@ -11,6 +12,7 @@ import { GUIDES } from '@/constants/tool-guides';
 import { MAX_ALPHA, MIN_ALPHA } from '@/engine';
 import { useToolRun } from '@/hooks/use-tool-run';
 import { BLANK_FIELDS, hasTails, type Tail, type TestName } from '@/lib/tools/statistics/test-form';
+import { describeAlternative } from '@/lib/tools/statistics/test-report';
 import { prepareTest } from '@/lib/tools/statistics/tests';
 
 import { useDataDraft } from './drafts';
@@ -66,18 +68,27 @@ export function TestsTab(): ReactNode {
           {PURPOSES[test]}
         </AppText>
       </Card>
+      <TestFields key={test} tool={tool} />
       <Card>
-        <TestFields key={test} tool={tool} />
-      </Card>
-      <Card>
+        {test === 'ttest' && (
+          <ExpressionField label="Hypothesised mean μ0" {...fieldProps(tool, 'nullMean')} />
+        )}
+        {test === 'proptest' && (
+          <ExpressionField label="Hypothesised proportion p0" {...fieldProps(tool, 'nullShare')} />
+        )}
         {hasTails(test) && (
-          <ChoiceChips
-            label="Alternative (tail)"
-            showLabel
-            choices={TAILS}
-            value={tail}
-            onChange={(chosen) => tool.change({ tail: chosen })}
-          />
+          <View>
+            <ChoiceChips
+              label="Alternative (tail)"
+              showLabel
+              choices={TAILS}
+              value={tail}
+              onChange={(chosen) => tool.change({ tail: chosen })}
+            />
+            <AppText variant="caption" tone="muted">
+              {describeAlternative(test, tail)}
+            </AppText>
+          </View>
         )}
         <ExpressionField
           label="Significance level α"

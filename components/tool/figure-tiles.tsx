@@ -9,12 +9,17 @@ import { themedStyles } from '@/hooks/use-theme';
 
 import { useFigureTexts, type Figure } from './detail-rows';
 
-export function FigureTiles({ figures }: { readonly figures: readonly Figure[] }): ReactNode {
+interface FigureTilesProps {
+  readonly figures: readonly Figure[];
+  readonly maxColumns?: number;
+}
+
+export function FigureTiles({ figures, maxColumns = 3 }: FigureTilesProps): ReactNode {
   const styles = useStyles();
   const tiles = useFigureTexts(figures);
   const longest = Math.max(...tiles.map(({ text }) => text.length));
   return (
-    <Grid role="list" minColumnWidth={Math.max(84, 26 + 9 * longest)} maxColumns={3} gap={SPACE.sm}>
+    <Grid role="list" minColumnWidth={Math.max(84, 26 + 9 * longest)} maxColumns={maxColumns} gap={SPACE.sm}>
       {tiles.map(({ label, text }) => (
         <View key={label} accessible role="listitem" aria-label={`${label}: ${text}`} style={styles.tile}>
           <AppText variant="caption" tone="muted">

@@ -19,17 +19,26 @@ interface ResultCardProps extends ResultActionsProps {
   readonly label: string;
   /** In place of the outcome's value. */
   readonly answer?: ReactNode;
+  /** What a screen reader announces after the label, where the value alone says too little. */
+  readonly spoken?: string;
   readonly rows?: readonly Figure[];
   /** Plots, tiles and the tool's own button, under the rows. */
   readonly children?: ReactNode;
 }
 
-export function ResultCard({ label, answer, rows = [], children, ...result }: ResultCardProps): ReactNode {
+export function ResultCard({
+  label,
+  answer,
+  spoken,
+  rows = [],
+  children,
+  ...result
+}: ResultCardProps): ReactNode {
   const styles = useStyles();
   const format = useNumberFormat();
   const { value = NaN, warnings } = result.outcome;
   const shown = answer ?? formatValue(value, format);
-  useAnnouncement(`${label}: ${typeof shown === 'string' ? shown : result.outcome.text}`);
+  useAnnouncement(`${label}: ${spoken ?? (typeof shown === 'string' ? shown : result.outcome.text)}`);
   return (
     <Card style={styles.card}>
       <View role="status" aria-label="Result" style={styles.answer}>

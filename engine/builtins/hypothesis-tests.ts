@@ -33,6 +33,11 @@ function detailsOf({ statistic, df, p, interval }: TestResult, alpha: number): D
   return { statistic, ...(df !== undefined && { df }), p, reject: p <= alpha ? 1 : 0, ...interval };
 }
 
+function answerWith(p: number, details: Details, env: Environment): Answer {
+  if (p === 0) env.warn('The p-value is below 1e-308, too small to hold, so it shows as 0');
+  return { value: p, details };
+}
+
 /** A word that gives a p-value. Its optional arguments are the significance level and the tail. */
 function testWord(
   name: string,
@@ -47,16 +52,16 @@ function testWord(
     if (leastExpected < ENOUGH_EXPECTED && !nearlyEqual(leastExpected, ENOUGH_EXPECTED)) {
       env.warn(`An expected count is below ${ENOUGH_EXPECTED}, so this p-value is only a rough guide`);
     }
-    return { value: result.p, details: detailsOf(result, options.alpha) };
+    return answerWith(result.p, detailsOf(result, options.alpha), env);
   }
   return { kind: 'sliced', name, arity, givesScalar: true, run };
 }
 
-function* anova(args: readonly Value[]): Work<Answer> {
+function* anova(args: readonly Value[], env: Environment): Work<Answer> {
   const groups: (readonly number[])[] = [];
   for (const group of args.slice()) groups.push(yield* dataArgument(group, `Group ${groups.length + 1}`));
   const details = yield* oneWayAnova(groups);
-  return { value: details.p, details };
+  return answerWith(details.p, details, env);
 }
 
 export const TEST_WORDS: readonly Word[] = [

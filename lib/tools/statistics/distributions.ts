@@ -51,7 +51,8 @@ interface Chosen extends Distribution {
 }
 
 function shown(x: number): string {
-  return roughFigure(x, 10);
+  // A typed decimal is shown whole, and the likes of pi/2 rounded.
+  return roughFigure(x, Number(x.toPrecision(14)) === x ? 14 : 6).replace('Infinity', '∞');
 }
 
 async function readDistribution(form: DistributionForm, read: FieldReader): Promise<Chosen> {
@@ -100,6 +101,11 @@ async function atPoint(
   return { ...asked, figures };
 }
 
+function describeInterval(from: number, to: number): string {
+  if (from === -Infinity) return `X ≤ ${shown(to)}`;
+  return to === Infinity ? `X ≥ ${shown(from)}` : `${shown(from)} ≤ X ≤ ${shown(to)}`;
+}
+
 async function between(form: DistributionForm, chosen: Chosen, read: FieldReader): Promise<Finding> {
   const { family, parameters, call } = chosen;
   const { discrete } = FAMILIES[family];
@@ -107,7 +113,7 @@ async function between(form: DistributionForm, chosen: Chosen, read: FieldReader
   const to = await read.number('to', form.to, { whole: discrete, infinite: true });
   if (to.value < from.value) throw new FieldProblem('to', 'Must not be less than the lower bound');
   const finding = {
-    title: `P(${shown(from.value)} ≤ X ≤ ${shown(to.value)})`,
+    title: `P(${describeInterval(from.value, to.value)})`,
     shade: { from: from.value, to: to.value },
   };
 
@@ -118,7 +124,9 @@ async function between(form: DistributionForm, chosen: Chosen, read: FieldReader
   const [whole, part] = fromAbove ? [`${start}.upper`, `${end}.upper`] : [end, start];
   const cancels =
     !discrete && (await read.number('to', `${whole} - ${part} < ${NARROW}*${whole}`)).value === 1;
-  const integral = `integrate(${wordCall(family, 'pdf', ['x', ...parameters])}, x, ${from.text}, ${to.text})`;
+  // Measured from the lower bound, because the language subtracts typed decimals without their rounding.
+  const density = wordCall(family, 'pdf', [`${from.value} + x`, ...parameters]);
+  const integral = `integrate(${density}, x, 0, ${to.value} - (${from.value}))`;
   return { ...finding, line: cancels ? integral : `${whole} - ${part}` };
 }
 

@@ -52,8 +52,13 @@ function around(centre: number, reach: number, least: number = -Infinity, most: 
 
 export const FAMILIES: Readonly<Record<FamilyStem, Family>> = {
   norm: { name: 'Normal', fields: ['mean', 'sd'], bulk: (mean, sd) => around(mean, 4 * sd) },
-  t: { name: "Student's t", fields: ['df'], bulk: (df) => around(0, df < 5 ? 6 : 4.5) },
+  t: { name: 't', fields: ['df'], bulk: (df) => around(0, df < 5 ? 6 : 4.5) },
   chi2: { name: 'Chi-square', fields: ['df'], bulk: (df) => around(df, 4.5 * Math.sqrt(2 * df), 0) },
+  f: {
+    name: 'F',
+    fields: ['df1', 'df2'],
+    bulk: (df1, df2) => around(1, Math.min(5 * Math.sqrt(2 / df1 + 2 / df2), 5), 0),
+  },
   bino: {
     name: 'Binomial',
     fields: ['trials', 'chance'],
@@ -65,11 +70,6 @@ export const FAMILIES: Readonly<Record<FamilyStem, Family>> = {
     fields: ['rate'],
     discrete: true,
     bulk: (mean) => around(mean, 4 * Math.sqrt(mean) + 2, 0),
-  },
-  f: {
-    name: 'F',
-    fields: ['df1', 'df2'],
-    bulk: (df1, df2) => around(1, Math.min(5 * Math.sqrt(2 / df1 + 2 / df2), 5), 0),
   },
 };
 

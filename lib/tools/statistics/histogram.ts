@@ -5,7 +5,7 @@ import { eachRange, type Sliced } from '@/lib/slices';
 
 import type { SummaryFigures } from './summary';
 
-const MOST_BINS = 36;
+const MOST_BINS = 40;
 
 type Extent = Pick<SummaryFigures, 'min' | 'max'>;
 
@@ -17,14 +17,14 @@ function* allWhole(values: readonly number[]): Sliced<boolean> {
   return whole;
 }
 
-/** Bins of a round width, about as many as Rice's rule asks for. A value on an edge is in the bin above. */
+/** Bins of a round width, their count growing with the cube root of n. A value on an edge is in the bin above. */
 export function* histogram(values: readonly number[], extent: Extent): Sliced<BarLayer> {
   const { min, max } = drawable(extent);
   if (isTooNarrow(extent))
     return { kind: 'bars', xs: [extent.min], ys: [values.length], width: (max - min) / 4 };
 
   const whole = yield* allWhole(values);
-  const wanted = (max - min) / Math.min(3 * Math.cbrt(values.length), MOST_BINS);
+  const wanted = (max - min) / Math.min(4 * Math.cbrt(values.length), MOST_BINS);
   const width = roundStep(whole ? Math.max(wanted, 1) : wanted);
   const first = snap(min, width, Math.floor);
   const edges = Array.from({ length: Math.floor((max - first) / width) + 2 }, (_, bin) =>

@@ -10,6 +10,8 @@ const MOST_BARS = 60;
 /** The picture of a distribution, waiting for its heights. */
 interface Sketch {
   readonly range: Range;
+  /** Nothing that is shaded or marked falls within the range. */
+  readonly missesShading: boolean;
   /** The line that gives the heights. */
   readonly line: string;
   readonly layers: (heights: readonly number[]) => Layer[];
@@ -50,6 +52,7 @@ export function sketchOf({ family, parameters }: Distribution, shades: readonly 
 
   return {
     range: { min: min - margin, max: max + margin },
+    missesShading: shades.every(({ from = min, to = max }) => from > max || to < min),
     line: tabulateLine(wordCall(family, 'pdf', ['x', ...parameters]), 'x', steps),
     layers,
   };

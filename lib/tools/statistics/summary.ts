@@ -13,7 +13,8 @@ export async function prepareSummary(
   read: FieldReader,
 ): Promise<SummaryRequest> {
   const { values, x, definitions } = await read.data('data', form.data, 'values');
-  return { line: `summary(${x})`, definitions, values };
+  // A lone value has no sd, so `summary` refuses it.
+  return { line: `${values.length > 1 ? 'summary' : 'mean'}(${x})`, definitions, values };
 }
 
 /** The line for the range, interquartile range, standard error and population sd, in that order. */

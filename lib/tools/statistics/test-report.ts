@@ -1,7 +1,7 @@
 import { roughFigure } from '@/lib/tools/rough-figure';
 
 import type { Distribution, FamilyStem, Shade } from './families';
-import { hasTails, type TestName } from './test-form';
+import { hasTails, type Tail, type TestName } from './test-form';
 import type { TestRequest } from './tests';
 
 /** A test's details. Which of the optional ones it has depends on the test. */
@@ -28,15 +28,17 @@ interface Wording {
   readonly symbol: string;
   /** What a test with a choice of tail compares with its null value. */
   readonly subject?: string;
+  /** The symbol of a null value that the user chooses. */
+  readonly nullName?: string;
   /** The null hypothesis and the alternative of a test without one. */
   readonly claims?: readonly [string, string];
 }
 
 const WORDINGS: Readonly<Record<TestName, Wording>> = {
-  ttest: { family: 't', symbol: 't', subject: 'the mean' },
+  ttest: { family: 't', symbol: 't', subject: 'the mean', nullName: 'μ0' },
   ttest2: { family: 't', symbol: 't', subject: 'the difference of means (first − second)' },
   ttestpaired: { family: 't', symbol: 't', subject: 'the mean difference (first − second)' },
-  proptest: { family: 'norm', symbol: 'z', subject: 'the proportion' },
+  proptest: { family: 'norm', symbol: 'z', subject: 'the proportion', nullName: 'p0' },
   chi2gof: {
     family: 'chi2',
     symbol: 'Chi-square',
@@ -46,6 +48,12 @@ const WORDINGS: Readonly<Record<TestName, Wording>> = {
 };
 
 const RELATIONS = ['is less than', 'differs from', 'is greater than'];
+
+/** What a choice of tail asks of the data, before any null value has been read. */
+export function describeAlternative(test: TestName, tail: Tail): string {
+  const { subject, nullName = '0' } = WORDINGS[test];
+  return `Asks whether ${subject} ${RELATIONS[tail + 1]} ${nullName}.`;
+}
 
 function shadesOf({ test, tail }: TestRequest, statistic: number): Shade[] {
   if (tail > 0 || !hasTails(test)) return [{ from: statistic }];

@@ -1,4 +1,5 @@
 import { MAX_ALPHA, MIN_ALPHA } from '@/engine';
+import { countOf } from '@/lib/phrases';
 import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
 
 import {
@@ -58,9 +59,16 @@ const READERS: Readonly<Record<TestName, (form: TestForm, read: FieldReader) => 
     return { texts: [successes.text, trials.text, share.text], nullValue: share.value };
   },
   async chi2gof(form, read) {
-    if (form.expected.trim() !== '') return readLists(['observed', 'expected'], form, read);
     const { x, values, definitions } = await read.data('observed', form.observed, 'values');
-    return { texts: [x, `seq(1, k, 1, ${values.length})`], definitions };
+    if (form.expected.trim() === '') return { texts: [x, `seq(1, k, 1, ${values.length})`], definitions };
+    const expected = await read.data('expected', form.expected, 'values');
+    if (expected.values.length !== values.length) {
+      throw new FieldProblem(
+        'expected',
+        `Enter ${countOf(values.length, 'value')}, one for each observed count`,
+      );
+    }
+    return { texts: [x, expected.x], definitions: [...definitions, ...expected.definitions] };
   },
   anova(form, read) {
     const fields = GROUP_FIELDS.slice(0, form.groupCount);
