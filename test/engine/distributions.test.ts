@@ -78,3 +78,27 @@ test('every inverse undoes its CDF, far into the tail', () =>
     ),
     { seed: 53, numRuns: 150 },
   ));
+
+test('normal tails keep their digits between the nodes and past the last', async () => {
+  // At these z the square is exact, and chi-square reaches the same tail by another method.
+  const line = 'max(seq(abs(2*normcdf(-z)/chi2cdf(z^2, 1).upper - 1), z, 0, 9, 1/256))';
+  expect(await valueOf(line)).toBeLessThan(2e-14);
+});
+
+test.each([
+  ['norminv(0.5 + 2^-40)', 'sqrt(2pi)*2^-40'],
+  ['norminv(0.975)', '1.959963984540054'],
+  ['norminv(1e-6)', '-4.753424308822899'],
+  ['norminv(1e-9)', '-5.9978070150076865'],
+])('%s is %s to the last digits', (line, answer) => expectAnswer(line, answer, 2e-15));
+
+test.each([
+  'normcdf(x, 1, 2)',
+  'tcdf(x, 4).upper',
+  'poisspdf(100x, 3)',
+  'finv(x, 2, 7)',
+  'normpdf(x, x^2, 3)',
+])('%s gives a list what it gives each of its values', async (call) => {
+  const overList = await valueOf([`f(x) = ${call}`, 'f(seq(k/100, k, 0, 100))']);
+  expect(overList).toEqual(await valueOf([`f(x) = ${call}`, 'seq(f(k/100), k, 0, 100)']));
+});

@@ -27,10 +27,10 @@ export function normalDensity(x: number, mean: number, sd: number): number {
   return (half / SQRT_TWO_PI / sd) * half;
 }
 
-/** The tails of |Z|: those at the nearest node, and the strip between by its Taylor series about the middle. */
-function foldedTails(z: number): Tails {
+/** A tail of |Z|: that at the nearest node, and the strip between by its Taylor series about the middle. */
+function foldedTail(z: number, side: keyof Tails): number {
   const size = z < 0 ? -z : z;
-  if (!(size < LAST_NODE)) return errorTails(size, 0.5);
+  if (!(size < LAST_NODE)) return errorTails(size, 0.5)[side];
   const index = (size * NODES_PER_UNIT + 0.5) | 0;
   const node = index / NODES_PER_UNIT;
   const known = (tailsAtNodes[index] ??= errorTails(node, 0.5));
@@ -42,20 +42,19 @@ function foldedTails(z: number): Tails {
   const series =
     1 + (w / 24) * (s - 1 + (w / 80) * ((s - 6) * s + 3 + (w / 168) * (((s - 15) * s + 45) * s - 15)));
   const strip = width * FOLDED_PEAK * exp(s / -2) * series;
-  return { lower: known.lower + strip, upper: known.upper - strip };
+  return side === 'upper' ? known.upper - strip : known.lower + strip;
 }
 
 export function normalTails(x: number, mean: number, sd: number): Tails {
   const z = standardise(x, mean, sd);
-  return unfoldTails(z, foldedTails(z));
+  return unfoldTails(z, foldedTail(z, 'upper'));
 }
 
 /** Steps by the inverse's own Taylor series, to the fourth power, so that one or two steps are enough. */
 function foldedQuantile(outside: number, start: number): number {
   for (let z = start; ;) {
-    const tails = foldedTails(z);
     const s = z * z;
-    const shortfall = outside < 0.5 ? tails.upper - outside : 1 - outside - tails.lower;
+    const shortfall = outside < 0.5 ? foldedTail(z, 'upper') - outside : 1 - outside - foldedTail(z, 'lower');
     const u = shortfall / (FOLDED_PEAK * exp(s / -2));
     z += u * (1 + (u / 2) * (z + (u / 3) * (2 * s + 1 + (u / 4) * z * (6 * s + 7))));
     if (u * u * (1 + s) < 1e-8) return z;
@@ -67,7 +66,11 @@ function standardQuantile(p: number): number {
   // Pólya's approximation.
   const start = sqrt((-PI / 2) * log(outside * (2 - outside))) || 0;
   if (outside < FAR_TAIL) {
-    return symmetricQuantile(p, { density: (z) => 2 * normalDensity(z, 0, 1), tails: foldedTails, start });
+    return symmetricQuantile(p, {
+      density: (z: number): number => 2 * normalDensity(z, 0, 1),
+      tails: (z: number): Tails => errorTails(z, 0.5),
+      start,
+    });
   }
   const size = foldedQuantile(outside, start);
   return p < 0.5 ? -size : size;

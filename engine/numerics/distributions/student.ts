@@ -29,7 +29,7 @@ export function studentDensity(t: number, df: number): number {
 }
 
 export function studentTails(t: number, df: number): Tails {
-  return df > NORMAL_FROM ? normalTails(t, 0, 1) : unfoldTails(t, foldedTails(t, df));
+  return df > NORMAL_FROM ? normalTails(t, 0, 1) : unfoldTails(t, foldedTails(t, df).upper);
 }
 
 export function studentQuantile(p: number, df: number): number {

@@ -3,9 +3,9 @@ import { positiveQuantile, type PositiveDistribution } from './quantile';
 
 // The normal and t distributions are worked through |X|, whose small lower tail keeps the digits near 0.
 
-/** The tails of X at x, from those of |X| at |x|. */
-export function unfoldTails(x: number, folded: Tails): Tails {
-  const outer = folded.upper / 2;
+/** The tails of X at x, from the chance that |X| is beyond |x|. */
+export function unfoldTails(x: number, outside: number): Tails {
+  const outer = outside / 2;
   return x < 0 ? { lower: outer, upper: 1 - outer } : { lower: 1 - outer, upper: outer };
 }
 
