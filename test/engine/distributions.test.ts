@@ -87,6 +87,7 @@ test('normal tails keep their digits between the nodes and past the last', async
 
 test.each([
   ['norminv(0.5 + 2^-40)', 'sqrt(2pi)*2^-40'],
+  ['norminv(0.5 - 2^-40 - 2^-54)', '-sqrt(2pi)*(2^-40 + 2^-54)'],
   ['norminv(0.975)', '1.959963984540054'],
   ['norminv(1e-6)', '-4.753424308822899'],
   ['norminv(1e-9)', '-5.9978070150076865'],

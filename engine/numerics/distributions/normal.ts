@@ -57,7 +57,8 @@ function foldedQuantile(outside: number, start: number): number {
     const shortfall = outside < 0.5 ? foldedTail(z, 'upper') - outside : 1 - outside - foldedTail(z, 'lower');
     const u = shortfall / (FOLDED_PEAK * exp(s / -2));
     z += u * (1 + (u / 2) * (z + (u / 3) * (2 * s + 1 + (u / 4) * z * (6 * s + 7))));
-    if (u * u * (1 + s) < 1e-8) return z;
+    // A step much larger than where it lands has cancelled digits, as it can for a p very near ½.
+    if (u * u * (1 + s) < 1e-8 && u * u <= 2 * z * z) return z;
   }
 }
 
