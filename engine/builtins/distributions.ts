@@ -1,15 +1,17 @@
 import { nearestWhole } from '../core/noise';
 import type { Environment } from '../core/settings';
-import type { Value } from '../core/value';
+import type { List, Value } from '../core/value';
+import type { Work } from '../core/work';
 import { chiSquareDensity, chiSquareQuantile, chiSquareTails } from '../numerics/distributions/chi-square';
 import { binomialMass, binomialTails, poissonMass, poissonTails } from '../numerics/distributions/counts';
 import { fisherDensity, fisherQuantile, fisherTails } from '../numerics/distributions/fisher';
 import { normalDensity, normalQuantile, normalTails } from '../numerics/distributions/normal';
 import { studentDensity, studentQuantile, studentTails } from '../numerics/distributions/student';
 import type { Tails } from '../numerics/special/tails';
+import { inStrides } from '../numerics/statistics/strides';
 import { finiteArgument, realArgument } from './arguments';
 import { roundDown } from './arithmetic/rounding';
-import { checked } from './arithmetic/warnings';
+import { OVERFLOW } from './arithmetic/warnings';
 import {
   countArgument,
   nonNegativeArgument,
@@ -21,6 +23,7 @@ import type { Arity, PlainWord, Word } from './word';
 
 const DEGREES = 'The degrees of freedom';
 const TAILS_FUEL = 40;
+const DENSITY_EFFORT = 0.5;
 const SEARCH_STEPS = 8;
 
 /** Takes a point and the distribution's parameters, of which there are one or two. */
@@ -103,47 +106,59 @@ const FAMILIES: readonly Family[] = [
   },
 ];
 
-type Applied<Result> = (args: readonly Value[], env: Environment) => Result;
+/** What a word gives at one point. */
+type Rule = (x: number, first: number, second: number, env: Environment) => number;
 
-/** Checks the arguments, then applies a formula that costs as much as finding the tails `effort` times. */
-function applying<Result>(
-  { first, second, slows }: Family,
-  formula: Formula<Result>,
-  effort: number,
-  atNaN: Result,
-): Applied<Result> {
-  const fuel = effort * TAILS_FUEL;
-  return (args, env) => {
-    const given = args[0];
-    const x = typeof given === 'number' ? given : realArgument(given, 'The first argument');
+function pointArgument(value: Value): number {
+  return realArgument(value, 'The first argument');
+}
+
+/** A word that checks its arguments, then applies a rule that costs as much as finding the tails `effort` times. */
+function wordFor(family: Family, suffix: string, rule: Rule, effort: number): PlainWord {
+  const { stem, arity, first, second, slows } = family;
+  const fuelFor = (a: number): number =>
+    effort * TAILS_FUEL * (slows && a > 1000 ? Math.min(Math.cbrt(a), 1000) : 1);
+
+  function run(args: readonly Value[], env: Environment): number {
+    const x = pointArgument(args[0]);
     const a = first(args[1]);
     const b = second ? second(args[2]) : 0;
-    env.spend(slows && a > 1000 ? fuel * Math.min(Math.cbrt(a), 1000) : fuel);
-    return x === x ? formula(x, a, b) : atNaN;
-  };
+    env.spend(fuelFor(a));
+    return rule(x, a, b, env);
+  }
+
+  function* overList(args: readonly Value[], env: Environment): Work<Value> {
+    const cells = (args[0] as List).concat();
+    const a = first(args[1]);
+    const b = second ? second(args[2]) : 0;
+    const fill = (start: number, end: number): void => {
+      for (let at = start; at < end; at++) {
+        const x = cells[at];
+        cells[at] = rule(typeof x === 'number' ? x : pointArgument(x), a, b, env);
+      }
+    };
+    yield* inStrides(cells.length, fill, fuelFor(a));
+    return cells;
+  }
+
+  return { kind: 'plain', name: stem + suffix, arity, maps: true, run, overList };
 }
 
 function wordsOf(family: Family): PlainWord[] {
-  const { stem, arity, density, tails, quantile } = family;
-  const shared = { kind: 'plain', arity, maps: true } as const;
-  const tailsAt = applying(family, tails, 1, { lower: NaN, upper: NaN });
-  const pdf: PlainWord = { ...shared, name: `${stem}pdf`, run: applying(family, density, 0, NaN) };
-  const cdf: PlainWord = {
-    ...shared,
-    name: `${stem}cdf`,
-    run: (args, env) => tailsAt(args, env).lower,
-    details: (args, env) => ({ upper: tailsAt(args, env).upper }),
-  };
+  const { density, tails, quantile } = family;
+  const pdf = wordFor(family, 'pdf', (x, a, b) => (x === x ? density(x, a, b) : NaN), DENSITY_EFFORT);
+  const lower = wordFor(family, 'cdf', (x, a, b) => (x === x ? tails(x, a, b).lower : NaN), 1);
+  const upper = wordFor(family, 'cdf', (x, a, b) => (x === x ? tails(x, a, b).upper : NaN), 1);
+  const cdf: PlainWord = { ...lower, details: (args, env) => ({ upper: upper.run(args, env) }) };
   if (!quantile) return [pdf, cdf];
 
-  const invert: Formula<number> = (p, a, b) => quantile(p < 1 ? p : 1, a, b);
-  const quantileAt = applying(family, invert, SEARCH_STEPS, NaN);
-  const inverse: Applied<Value> = (args, env) => {
-    const p = probabilityArgument(args[0], 'The probability');
-    const x = quantileAt(args, env);
-    return p === 0 || p === 1 ? x : checked(x, env, p);
+  const invert: Rule = (given, a, b, env) => {
+    const p = probabilityArgument(given, 'The probability');
+    const x = quantile(p, a, b);
+    if (x - x !== 0 && p > 0 && p < 1) env.warn(OVERFLOW);
+    return x;
   };
-  return [pdf, cdf, { ...shared, name: `${stem}inv`, run: inverse }];
+  return [pdf, cdf, wordFor(family, 'inv', invert, SEARCH_STEPS)];
 }
 
 export const DISTRIBUTION_WORDS: readonly Word[] = FAMILIES.flatMap(wordsOf);

@@ -29,6 +29,8 @@ export interface PlainWord {
   readonly details?: (args: readonly Value[], env: Environment) => Answer['details'];
   /** The evaluator maps it over arguments that are lists or matrices, so `run` sees only scalars. */
   readonly maps?: boolean;
+  /** Stands in for that mapping where the first argument is a list and each of the others is one number. */
+  readonly overList?: (args: readonly Value[], env: Environment) => Work<Value>;
   /** It gives one number whatever its arguments, so what is done with the result can stay in a closure. */
   readonly givesScalar?: boolean;
   readonly angular?: boolean;

@@ -2,7 +2,7 @@ import { realArgument } from '../../builtins/arguments';
 import { applyCellwise, WORD_STRETCH } from '../../builtins/cellwise';
 import { mapArguments, type UnaryRule } from '../../builtins/mapping';
 import type { PlainWord, ScalarWord, SlicedWord } from '../../builtins/word';
-import type { Answer, Value } from '../../core/value';
+import { isList, isScalar, type Answer, type Value } from '../../core/value';
 import type { Work } from '../../core/work';
 import { amountBefore } from '../../syntax/readings';
 import type { CallNode } from '../../syntax/tree';
@@ -54,10 +54,20 @@ export function compileScalarWord(compiler: Compiler, word: ScalarWord, node: Ca
 }
 
 /** A rule of single numbers, mapped over any arguments that are lists or matrices. */
-function applyMapped(compiler: Compiler, args: readonly Operand[], node: CallNode, rule: QuickRule): Operand {
+function applyMapped(
+  compiler: Compiler,
+  args: readonly Operand[],
+  node: CallNode,
+  rule: QuickRule,
+  overList?: PlainWord['overList'],
+): Operand {
   if (allAre(args, 'scalar')) return applyQuickly(compiler, args, node, true, rule);
   const map = (values: readonly Value[]): Value => mapArguments(values, rule, compiler.machine);
-  return perform(compiler, args, node, false, (values) => applyCellwise(map, values, WORD_STRETCH));
+  return perform(compiler, args, node, false, (values) =>
+    overList && isList(values[0]) && values.slice(1).every(isScalar)
+      ? overList(values, compiler.machine)
+      : applyCellwise(map, values, WORD_STRETCH),
+  );
 }
 
 export function compilePlainWord(
@@ -75,7 +85,7 @@ export function compilePlainWord(
       ? word.run
       : (values, env) =>
           delivery.take({ value: word.run(values, env), details: word.details?.(values, env) });
-  if (word.maps) return applyMapped(compiler, args, node, rule);
+  if (word.maps) return applyMapped(compiler, args, node, rule, delivery.picks ? undefined : word.overList);
   return (word.random ? runEachTime : applyQuickly)(compiler, args, node, word.givesScalar === true, rule);
 }
 
