@@ -20,7 +20,7 @@ interface TestResultProps {
 /** Only Welch's fractional degrees of freedom follow the display settings. */
 function degrees({ df, df1, df2 }: TestFigures): number | string {
   if (df !== undefined) return Number.isInteger(df) ? `${df}` : df;
-  return df1 === undefined ? 'none' : `${df1}, ${df2}`;
+  return df1 === undefined ? 'none' : `${df1} and ${df2}`;
 }
 
 export function TestResult({ outcome, request }: TestResultProps): ReactNode {
@@ -50,7 +50,7 @@ export function TestResult({ outcome, request }: TestResultProps): ReactNode {
         maxColumns={2}
         figures={[
           { label: report.statisticName, value: statistic },
-          { label: request.test === 'anova' ? 'df (between, within)' : 'df', value: degrees(figures) },
+          { label: 'df', value: degrees(figures) },
         ]}
       />
       {low !== undefined && high !== undefined && (

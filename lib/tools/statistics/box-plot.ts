@@ -39,5 +39,6 @@ export function describeOutliers(outliers: readonly number[]): string {
   if (outliers.length === 0) return `No outliers ${rule}`;
   const found = `${countOf(outliers.length, 'outlier')} ${rule}`;
   if (outliers.length > MOST_LISTED) return found;
-  return `${found}: ${joinWithAnd(outliers.map((x) => roughFigure(x, 15)))}`;
+  const listed = [...outliers].sort((a, b) => a - b).map((x) => roughFigure(x, 15));
+  return `${found}: ${joinWithAnd(listed)}`;
 }

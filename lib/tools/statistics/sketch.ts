@@ -25,9 +25,10 @@ function widened(bulk: Range, ends: readonly number[]): Range {
   return union([bulk, ...near.map((end) => ({ min: end - span / 20, max: end + span / 20 }))]);
 }
 
-function wholeSteps({ min, max }: Range): Steps {
-  const from = Math.ceil(min);
+/** A wide distribution skips counts, but never the one asked about. */
+function wholeSteps({ min, max }: Range, asked: number = Math.ceil(min)): Steps {
   const step = Math.ceil((max - min) / MOST_BARS);
+  const from = asked - step * Math.floor((asked - min) / step);
   return { from, step, count: Math.floor((max - from) / step) + 1 };
 }
 
@@ -35,8 +36,9 @@ export function sketchOf({ family, parameters }: Distribution, shades: readonly 
   const { bulk, discrete } = FAMILIES[family];
   const ends = shades.flatMap(({ from = NaN, to = NaN }) => [from, to]);
   const { min, max } = widened(drawable(bulk(parameters[0], parameters[1])), ends);
+  const endsInView = ends.filter((x) => x >= min && x <= max);
   const steps = discrete
-    ? wholeSteps({ min, max })
+    ? wholeSteps({ min, max }, endsInView[0])
     : { from: min, step: (max - min) / CURVE_STEPS, count: CURVE_STEPS + 1 };
   const margin = discrete ? 0.6 * steps.step : 0;
 
@@ -46,7 +48,7 @@ export function sketchOf({ family, parameters }: Distribution, shades: readonly 
     return [
       ...shades.map((shade): Layer => ({ kind: 'area', xs, ys, ...shade })),
       { kind: 'curve', xs, ys },
-      ...ends.filter((x) => x >= min && x <= max).map((x): Layer => ({ kind: 'guide', x })),
+      ...endsInView.map((x): Layer => ({ kind: 'guide', x })),
     ];
   }
 
