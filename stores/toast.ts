@@ -30,7 +30,7 @@ export function dismissAllToasts(): void {
  * `undo` gives a message if it is refused. Undoing brings back the offer that this one replaced, so a double tap
  * that deletes two rows can be taken back in full.
  */
-export function offerUndo(message: string, undo: () => string | undefined): void {
+export function offerUndo(message: string, undo: () => string | void): void {
   const label = 'Undo';
   const earlier = useToasts.getState().toasts.find(({ action }) => action?.label === label);
   const run = (): void => {

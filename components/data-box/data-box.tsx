@@ -10,7 +10,7 @@ import type { ListBox } from '@/lib/paste/shapes';
 import { rowNamedIn } from '@/lib/paste/unreadable';
 import { writeData } from '@/lib/paste/write-data';
 import { runInSlices } from '@/lib/slices';
-import { showToast } from '@/stores/toast';
+import { offerUndo } from '@/stores/toast';
 
 import { BoxActions } from './box-actions';
 import { DataField } from './data-field';
@@ -54,7 +54,7 @@ export function DataBox({
   const replace = (text: string): void => {
     onChangeText(text);
     if (isEmpty || text === value) return;
-    showToast({ message: `${label} replaced`, action: { label: 'Undo', run: () => onChangeText(value) } });
+    offerUndo(`${label} replaced`, () => onChangeText(value));
   };
 
   return (

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { PREVIEW_DELAY_MS } from '@/hooks/use-live-outcome';
 import { BLANK_GRAPH, type GraphForm } from '@/lib/graph/form';
 import { createDraft } from '@/stores/drafts';
-import { showToast } from '@/stores/toast';
+import { offerUndo } from '@/stores/toast';
 
 interface GraphDraft extends GraphForm {
   readonly tab: 'graph' | 'table';
@@ -22,11 +22,7 @@ export function setFunctions(functions: readonly string[]): void {
   const before = useGraphDraft.getState().functions;
   const dropped = before.find((text) => text.trim() !== '' && !functions.includes(text));
   setFields({ functions });
-  if (dropped === undefined) return;
-  showToast({
-    message: `Removed ${dropped}`,
-    action: { label: 'Undo', run: () => setFields({ functions: before }) },
-  });
+  if (dropped) offerUndo(`Removed ${dropped}`, () => setFields({ functions: before }));
 }
 
 /** A change by the keyboard, which is drawn once the typing pauses. */

@@ -3,7 +3,7 @@ import { MAX_GRID_SIDE } from '@/lib/paste/shapes';
 import { gridOf, isBlank, withBlock, type CellGrid } from '@/lib/tools/cell-grid';
 import type { MatrixForm, Side } from '@/lib/tools/matrix';
 import { createDraft } from '@/stores/drafts';
-import { showToast } from '@/stores/toast';
+import { offerUndo, showToast } from '@/stores/toast';
 
 const BLANK: CellGrid = { rows: 2, cols: 2, texts: {} };
 
@@ -21,8 +21,8 @@ export function typeInCell(side: Side, place: number, text: string): void {
 export function replaceGrid(side: Side, grid: CellGrid, message: string): void {
   const before = useMatrixDraft.getState()[side];
   useMatrixDraft.setState({ [side]: grid });
-  const undo = { label: 'Undo', run: (): void => useMatrixDraft.setState({ [side]: before }) };
-  showToast({ message, action: isBlank(before) ? undefined : undo });
+  if (isBlank(before)) showToast({ message });
+  else offerUndo(message, () => useMatrixDraft.setState({ [side]: before }));
 }
 
 /** Without a corner the block replaces the grid. False, after a message, where it can't be pasted. */

@@ -43,7 +43,8 @@ test('an empty clipboard changes nothing, and Clear asks first', async () => {
   await press('Cancel');
   expect(box()).toHaveDisplayValue('1 2');
   await press('Clear Data');
-  await press('Clear');
+  fireEvent.press(screen.getByLabelText('Clear'));
+  await settle();
   expect(box()).toHaveDisplayValue('');
 });
 
