@@ -8,7 +8,7 @@ export interface WordEntry {
   readonly description: string;
 }
 
-export interface ReservedWord extends WordEntry {
+interface ReservedWord extends WordEntry {
   /** A line that runs with no definitions and no earlier answer. */
   readonly example: string;
 }

@@ -1,4 +1,4 @@
-export type ThemeName = 'light' | 'dark' | 'high-contrast';
+type ThemeName = 'light' | 'dark' | 'high-contrast';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 export const CORNER = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 } as const;
@@ -26,7 +26,7 @@ export const TYPE_SCALE = {
   overline: { size: 12, leading: 1.35, weight: 'bold' },
 } as const;
 
-export interface Palette {
+interface Palette {
   readonly page: string;
   /** Headers, sheets and dialogs. */
   readonly surface: string;
@@ -48,7 +48,7 @@ export interface Palette {
 }
 
 /** The Calculator's display, which is dark in every theme. */
-export interface DisplayPalette {
+interface DisplayPalette {
   readonly gradient: readonly [string, string];
   readonly text: string;
   readonly muted: string;
@@ -61,7 +61,7 @@ export interface DisplayPalette {
   readonly caret: string;
 }
 
-export interface Accent {
+interface Accent {
   /** Fills, and text on the page, a card or `tint`. */
   readonly solid: string;
   /** Text on `solid`. */

@@ -1,6 +1,6 @@
 import type { IconName } from './icons';
 
-export interface Tip {
+interface Tip {
   readonly text: string;
   /** A line that runs with no definitions. */
   readonly example?: string;
@@ -137,7 +137,7 @@ export const TIP_PAGES: readonly TipPage[] = [
     tips: [
       { text: 'The "more" key lists every built-in and all your own definitions.' },
       {
-        text: 'On a hardware keyboard, Enter commits, Shift+Enter breaks the line, Up recalls earlier lines and Escape clears.',
+        text: 'On a hardware keyboard, Enter commits, Shift+Enter breaks the line, Tab finishes a name, Up recalls earlier lines and Escape clears.',
       },
     ],
   },

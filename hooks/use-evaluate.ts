@@ -6,12 +6,12 @@ import { useSettings } from '@/stores/settings';
 
 export const ActiveEngine = createContext<Engine | undefined>(undefined);
 
-export interface LineOptions extends Partial<EvaluateOptions> {
+interface LineOptions extends Partial<EvaluateOptions> {
   /** Names that this line alone may use, such as data that isn't saved. */
   readonly definitions?: readonly Definition[];
 }
 
-export type EvaluateLine = (line: string, options?: LineOptions) => Promise<Outcome>;
+type EvaluateLine = (line: string, options?: LineOptions) => Promise<Outcome>;
 
 function contextWith(extra: readonly Definition[]): Context {
   const context = currentContext();

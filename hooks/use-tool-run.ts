@@ -10,7 +10,7 @@ import { useSettings } from '@/stores/settings';
 
 import { useEvaluate } from './use-evaluate';
 
-export interface ToolResult<Request> {
+interface ToolResult<Request> {
   readonly request: Request;
   readonly outcome: Outcome;
 }

@@ -8,7 +8,7 @@ const FIGURE_WIDTH = 0.62;
 const GUTTER = 16;
 const SMALLEST_SIZE = 14;
 
-export interface MatrixFit {
+interface MatrixFit {
   readonly cellTexts: readonly string[];
   readonly fontSize: number;
 }

@@ -1,6 +1,6 @@
 import type { WordEntry } from '@/constants/reserved-words';
 
-export interface WordSection<Entry> {
+interface WordSection<Entry> {
   readonly title: string;
   readonly data: readonly Entry[];
 }

@@ -1,6 +1,6 @@
-import type { EvaluateOptions, EvaluationError, Outcome } from '@/engine';
+import type { EvaluateOptions, EvaluationError, NumberFormat, Outcome } from '@/engine';
 import { lineOf } from '@/lib/editor/edits';
-import { newId } from '@/lib/records';
+import { newId, type Settings } from '@/lib/records';
 
 import { commitOutcome } from './commit';
 import { createDraft } from './drafts';
@@ -20,17 +20,21 @@ export interface FailedLine {
 interface EnteredLines {
   /** The lines still being worked out, oldest first. Each waits for the one before it. */
   readonly queue: readonly Promise<Outcome>[];
-  readonly latest?: { readonly line: string; readonly outcome: Outcome };
+  readonly latest?: { readonly line: string; readonly outcome: Outcome; readonly format: NumberFormat };
   readonly failed: readonly FailedLine[];
 }
 
 export const useEnteredLines = createDraft<EnteredLines>({ queue: [], failed: [] });
 
-async function commitInTurn(line: string, evaluate: Evaluate, turn?: Promise<Outcome>): Promise<Outcome> {
-  // Read before waiting, so that the line runs in the unit that it was entered in.
-  const { angleUnit } = useSettings.getState();
+/** The line runs with the settings that it was entered under, however long it waits. */
+async function commitInTurn(
+  line: string,
+  evaluate: Evaluate,
+  { angleUnit, digits, notation }: Settings,
+  turn?: Promise<Outcome>,
+): Promise<Outcome> {
   await turn;
-  const outcome = await evaluate(line, { angleUnit });
+  const outcome = await evaluate(line, { angleUnit, digits, notation });
   const problem = outcome.ok ? commitOutcome(line.trim(), outcome, 'expr', angleUnit) : undefined;
   return problem ? { ok: false, error: { kind: 'limit', message: problem } } : outcome;
 }
@@ -42,7 +46,8 @@ function keepFailedLine(line: string, { message, span }: EvaluationError): void 
     useLine.setState(lineOf(line, Math.min(span?.end ?? Infinity, line.length)));
   } else {
     useEnteredLines.setState({ latest: undefined, failed: [...failed, { id: newId(), line, message }] });
-    showToast({ message: `An earlier line wasn't saved. ${message}`, tone: 'error' });
+    // An error's toast would stay, covering the very row that it speaks of.
+    showToast({ message: `An earlier line wasn't saved. ${message}` });
   }
 }
 
@@ -51,11 +56,15 @@ export async function enterLine(evaluate: Evaluate): Promise<Outcome | undefined
   const line = useLine.getState().text;
   if (line.trim() === '') return undefined;
   const { queue } = useEnteredLines.getState();
-  const commit = commitInTurn(line, evaluate, queue.at(-1));
+  const settings = useSettings.getState();
+  const commit = commitInTurn(line, evaluate, settings, queue.at(-1));
   useLine.setState(lineOf(''));
   useEnteredLines.setState({ queue: [...queue, commit] });
   const outcome = await commit;
-  useEnteredLines.setState((lines) => ({ queue: lines.queue.slice(1), latest: { line, outcome } }));
+  useEnteredLines.setState((lines) => ({
+    queue: lines.queue.slice(1),
+    latest: { line, outcome, format: settings },
+  }));
   if (!outcome.ok) keepFailedLine(line, outcome.error);
   return outcome;
 }

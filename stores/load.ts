@@ -76,7 +76,7 @@ export async function clearAllData(): Promise<boolean> {
   return (await saveChanges()) && failed.length === 0;
 }
 
-export interface Unloaded {
+interface Unloaded {
   readonly unread: readonly CollectionName[];
   readonly damaged: Partial<Record<CollectionName, string[]>>;
 }

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { isMatrix, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
 import { useTheme } from '@/hooks/use-theme';
-import { shortenResult } from '@/lib/history/limits';
+import { answerText } from '@/lib/result-text';
 
 import { DisplayText } from './display-text';
 import { MatrixAnswer } from './matrix-answer';
@@ -23,10 +23,6 @@ interface AnswerProps {
   /** The line has changed since. */
   readonly isStale: boolean;
   readonly width: number;
-}
-
-export function answerText({ text, unit }: Success): string {
-  return unit ? `${shortenResult(text)} ${unit}` : shortenResult(text);
 }
 
 /** Pressing it copies the whole value, however much of it is shown. */

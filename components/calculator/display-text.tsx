@@ -6,7 +6,7 @@ import { TYPEFACE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { MarkedText } from '@/lib/editor/error-place';
 
-export type Ink = 'text' | 'muted' | 'warning' | 'danger' | 'inverse';
+type Ink = 'text' | 'muted' | 'warning' | 'danger' | 'inverse';
 
 /** Text on the display, whose ground is dark in every theme. */
 export function DisplayText({

@@ -14,6 +14,7 @@ import { useLineInput } from './use-line-input';
 import { usePlatformEditor } from './use-platform-editor';
 
 const LEADING = 1.3;
+const PADDING = { top: 9, bottom: 2 };
 /** A line longer than this is set smaller, so that more of it stays in view. */
 const LONG_LINE = 28;
 const LONG_LINE_SHARE = 0.85;
@@ -37,6 +38,10 @@ export function LineEditor({ withSystemKeyboard }: { readonly withSystemKeyboard
   }, [isInFront]);
 
   const fontSize = editorSize * textScale * (isLong ? LONG_LINE_SHARE : 1);
+  const lineHeight = Math.round(fontSize * LEADING);
+  const padding = PADDING.top + PADDING.bottom;
+  // Whole rows only, so that none is cut through.
+  const maxHeight = editorMaxHeight - ((editorMaxHeight - padding) % lineHeight);
   return (
     <PlainInput
       ref={editor}
@@ -52,10 +57,7 @@ export function LineEditor({ withSystemKeyboard }: { readonly withSystemKeyboard
       cursorColor={display.caret}
       // iOS takes the caret's colour from this, and thins it for a selection; Android would not.
       selectionColor={Platform.OS === 'ios' ? display.caret : display.line}
-      style={[
-        styles.editor,
-        { fontSize, lineHeight: Math.round(fontSize * LEADING), maxHeight: editorMaxHeight },
-      ]}
+      style={[styles.editor, { fontSize, lineHeight, maxHeight }]}
       {...input}
     />
   );
@@ -65,8 +67,8 @@ const useStyles = themedStyles(({ display }) => ({
   editor: {
     minHeight: TOUCH_SIZE,
     paddingHorizontal: 0,
-    paddingTop: 9,
-    paddingBottom: 2,
+    paddingTop: PADDING.top,
+    paddingBottom: PADDING.bottom,
     borderRadius: 0,
     borderWidth: 0,
     outlineWidth: 0,

@@ -24,6 +24,7 @@ function detailText(value: Value, format: NumberFormat): string {
 
 /** What goes with a result: warnings and details, or an error's place and what to try. */
 export function ResultNotes({ stage, line = '', outcome }: Reading): ReactNode {
+  const { textScale } = useTheme();
   if (!outcome) return null;
   if (outcome.ok) {
     return (
@@ -49,7 +50,12 @@ export function ResultNotes({ stage, line = '', outcome }: Reading): ReactNode {
   return (
     <>
       {isEntered && span && span.end - span.start < line.trim().length && (
-        <MarkedLine text={errorPlace(line, span)} mark="error" variant="body" style={styles.note} />
+        <MarkedLine
+          text={errorPlace(line, span, textScale)}
+          mark="error"
+          variant="body"
+          style={styles.note}
+        />
       )}
       {showsHint && <DisplayText style={styles.note}>{hint}</DisplayText>}
       <DetailList details={details} />

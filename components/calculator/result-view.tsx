@@ -5,19 +5,25 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
 import { Row } from '@/components/ui/row';
 import { TYPE_SCALE } from '@/constants/theme';
-import type { Outcome } from '@/engine';
+import { isList, type Outcome } from '@/engine';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { useWidth } from '@/hooks/use-width';
+import { answerText } from '@/lib/result-text';
 
-import { Answer, answerText } from './answer';
+import { Answer } from './answer';
 import { DisplayText } from './display-text';
 import { Flagged, ResultNotes } from './result-notes';
 import { useCalculatorLayout } from './use-calculator-layout';
 import type { Reading } from './use-reading';
 
-/** Under an answer longer than this, a warning would be out of sight. */
 const LONG_ANSWER = 100;
+
+/** Under a long answer, a warning or a list's count would be out of sight. */
+function wouldHideNotes(outcome: Outcome): boolean {
+  if (!outcome.ok || outcome.value === undefined || outcome.text.length <= LONG_ANSWER) return false;
+  return outcome.warnings.length > 0 || isList(outcome.value);
+}
 
 function spoken(outcome: Outcome): string {
   return outcome.ok ? [answerText(outcome), ...outcome.warnings].join('. ') : outcome.error.message;
@@ -33,7 +39,7 @@ export const ResultView = memo(function ResultView(reading: Reading): ReactNode 
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [outcome]);
-  const notesComeFirst = outcome?.ok && outcome.text.length > LONG_ANSWER;
+  const notesComeFirst = outcome && wouldHideNotes(outcome);
   const isWorthSaying = stage === 'entered' || (stage === 'preview' && outcome?.ok);
   const isInFront = useIsFocused();
   useAnnouncement(outcome && isWorthSaying && isInFront ? spoken(outcome) : undefined);

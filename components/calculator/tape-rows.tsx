@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
 import { CORNER, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { shortenResult } from '@/lib/history/limits';
+import { shortenResult } from '@/lib/result-text';
 import type { HistoryEntry } from '@/lib/records';
 import { dismissFailedLine, type FailedLine } from '@/stores/entered-lines';
 import { insertIntoLine } from '@/stores/line';

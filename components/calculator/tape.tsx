@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
@@ -19,6 +19,8 @@ export const Tape = memo(function Tape(): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [height, setHeight] = useState(0);
   const showNewest = (): void => scroller.current?.scrollToEnd({ animated: false });
+  // A new entry that pushes out one of the same height changes no size.
+  useEffect(showNewest, [history]);
 
   return (
     <ScrollView

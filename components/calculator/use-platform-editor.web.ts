@@ -2,10 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
+import { applyCompletion, completionsAt } from '@/lib/editor/completion';
 import { applyEdit } from '@/lib/editor/edits';
+import type { Vocabulary } from '@/lib/editor/vocabulary';
 import { clearLine } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 import { recallLine } from '@/stores/recall';
+
+import { useVocabulary } from './use-vocabulary';
 
 /** Typing goes to the editor wherever the focus is, but a focused control keeps the keys that work it. */
 function isForEditor({ key, target, ctrlKey, metaKey }: KeyboardEvent): boolean {
@@ -15,9 +19,17 @@ function isForEditor({ key, target, ctrlKey, metaKey }: KeyboardEvent): boolean 
   return target === document.body && /^( |Enter|Arrow\w+)$/.test(key);
 }
 
+/** With no name to finish, Tab moves the focus as usual. */
+function completeCommand(vocabulary: Vocabulary): (() => void) | undefined {
+  const line = useLine.getState();
+  const [first] = completionsAt(line, vocabulary);
+  return first && ((): void => useLine.setState(applyCompletion(line, first)));
+}
+
 function commandFor(
   { key, shiftKey, isComposing }: KeyboardEvent,
   enter: () => void,
+  vocabulary: Vocabulary,
 ): (() => void) | undefined {
   if (isComposing) return undefined;
   const { text, selection } = useLine.getState();
@@ -27,6 +39,7 @@ function commandFor(
   if (shiftKey) return undefined;
   if (key === 'ArrowUp' && !before.includes('\n')) return () => recallLine('older');
   if (key === 'ArrowDown' && !after.includes('\n')) return () => recallLine('newer');
+  if (key === 'Tab') return completeCommand(vocabulary);
   if (key === 'Escape') return clearLine;
   return key === 'Enter' ? enter : undefined;
 }
@@ -37,6 +50,20 @@ function reportCaret({ target }: Event): void {
   useLine.setState({ selection: { start: target.selectionStart, end: target.selectionEnd } });
 }
 
+/** A browser follows the caret only when it moved the caret itself. A copy that ends there shows how far down it is. */
+function revealCaret(area: HTMLTextAreaElement): void {
+  const copy = area.cloneNode() as HTMLTextAreaElement;
+  copy.value = area.value.slice(0, area.selectionEnd);
+  copy.style.height = '0';
+  area.after(copy);
+  const { scrollHeight: caretBottom, clientHeight: rowHeight } = copy;
+  copy.remove();
+  area.scrollTop = Math.min(
+    caretBottom - rowHeight,
+    Math.max(area.scrollTop, caretBottom - area.clientHeight),
+  );
+}
+
 function fitToText(area: HTMLTextAreaElement): void {
   const { scrollTop } = area;
   const overflows = (): boolean => area.scrollHeight > area.clientHeight;
@@ -44,11 +71,13 @@ function fitToText(area: HTMLTextAreaElement): void {
   // Only text that fits can have become shorter than the area. One row needs no height, so no second layout.
   if (!overflows()) area.style.height = '';
   if (overflows()) area.style.height = `${area.scrollHeight}px`;
-  area.scrollTop = area.selectionEnd === area.value.length ? area.scrollHeight : scrollTop;
+  area.scrollTop = scrollTop;
+  if (overflows()) revealCaret(area);
 }
 
 /** What a browser's text area lacks: growing with its text, and the calculator's keyboard commands. */
 export function usePlatformEditor(editorRef: RefObject<TextInput | null>, enter: () => void): void {
+  const vocabulary = useVocabulary();
   useLayoutEffect(() => {
     // A screen that another one covers has no size to measure.
     if (editorRef.current instanceof HTMLTextAreaElement && editorRef.current.offsetParent)
@@ -62,7 +91,7 @@ export function usePlatformEditor(editorRef: RefObject<TextInput | null>, enter:
           if (!isForEditor(event)) return;
           editorRef.current?.focus();
         }
-        const command = commandFor(event, enter);
+        const command = commandFor(event, enter, vocabulary);
         if (!command) return;
         event.preventDefault();
         command();
@@ -73,6 +102,6 @@ export function usePlatformEditor(editorRef: RefObject<TextInput | null>, enter:
         document.removeEventListener('keydown', onKeyDown, true);
         document.removeEventListener('input', reportCaret);
       };
-    }, [editorRef, enter]),
+    }, [editorRef, enter, vocabulary]),
   );
 }

@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Outcome } from '@/engine';
 import { PREVIEW_DELAY_MS, useLiveOutcome, type LiveOutcome } from '@/hooks/use-live-outcome';
+import { useNumberFormat } from '@/hooks/use-number-format';
+import { reformat } from '@/lib/result-text';
 import { useEnteredLines } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 
@@ -30,9 +32,20 @@ function isStillRefused(entered: Outcome, previewed: Outcome | undefined): boole
   return !entered.ok && (entered.error.kind === 'limit' || !previewed?.ok);
 }
 
+/** The last entered line, with its outcome in the present number format. */
+function useLastEntered(): LiveOutcome | undefined {
+  const latest = useEnteredLines((lines) => lines.latest);
+  const format = useNumberFormat();
+  return useMemo(
+    () => latest && { line: latest.line, outcome: reformat(latest.outcome, latest.format, format) },
+    [latest, format],
+  );
+}
+
 export function useReading(): Reading {
   const text = useLine((line) => line.text);
-  const { queue, latest } = useEnteredLines();
+  const queue = useEnteredLines((lines) => lines.queue);
+  const latest = useLastEntered();
   // The line may use what an entered one defines, so its preview waits for the queue.
   const previewed = queue.length === 0 && text.trim() !== '' ? text : undefined;
   const live = useLiveOutcome(previewed);

@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLiveOutcome } from '@/hooks/use-live-outcome';
 import { themedStyles } from '@/hooks/use-theme';
 import { paramsOf, type DefinitionForm } from '@/lib/definitions/form';
-import { shortenResult } from '@/lib/history/limits';
+import { shortenResult } from '@/lib/result-text';
 
 interface ValuePreviewProps {
   /** What has the value: a name or a call. */

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { answerText } from '@/components/calculator/answer';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { FittedText } from '@/components/ui/fitted-text';
@@ -11,6 +10,7 @@ import { sendToCalculator } from '@/hooks/send-to-calculator';
 import { useLiveOutcome } from '@/hooks/use-live-outcome';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { joinWithAnd } from '@/lib/phrases';
+import { answerText } from '@/lib/result-text';
 import { useEngineContext } from '@/stores/context';
 
 interface SnippetProps {

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, RowValue } from '@/components/ui/list-row';
 import { Fill } from '@/components/ui/row';
 import { entryNotes } from '@/lib/history/labels';
-import { shortenResult } from '@/lib/history/limits';
+import { shortenResult } from '@/lib/result-text';
 import type { HistoryEntry } from '@/lib/records';
 
 import { TickBox } from './tick-box';

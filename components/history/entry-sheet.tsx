@@ -4,7 +4,7 @@ import { Accented } from '@/components/ui/accented';
 import { OptionCard } from '@/components/ui/option-card';
 import { Sheet } from '@/components/ui/sheet';
 import { copyText } from '@/hooks/feedback';
-import { shortenResult } from '@/lib/history/limits';
+import { shortenResult } from '@/lib/result-text';
 import type { HistoryEntry } from '@/lib/records';
 import { deleteEntry, setEntryPinned } from '@/stores/history';
 

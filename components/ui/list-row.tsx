@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { shortenResult } from '@/lib/history/limits';
+import { shortenResult } from '@/lib/result-text';
 
 import { AppText, type AppTextProps } from './app-text';
 import { useCardStyles } from './card';

@@ -47,7 +47,7 @@ export function ScrollPane({ children }: { readonly children: ReactNode }): Reac
     <View ref={frame} style={styles.frame} onLayout={() => scroller.reveal(followed.current)}>
       <ScrollView
         ref={scroll}
-        contentContainerStyle={PANE_CONTENT}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
@@ -64,6 +64,3 @@ const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1 },
   content: { gap: SPACE.lg, padding: SPACE.lg },
 });
-
-/** The same padding and gaps, for a virtualised list. */
-export const PANE_CONTENT = styles.content;

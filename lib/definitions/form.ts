@@ -18,7 +18,7 @@ export interface DefinitionForm {
 
 export type FormField = 'name' | 'params' | 'text';
 
-export interface FormProblem {
+interface FormProblem {
   readonly message: string;
   /** More typing could mend it, so it isn't an error until the form is saved. */
   readonly unfinished: boolean;

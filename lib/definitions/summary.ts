@@ -5,7 +5,7 @@ import { valueOfVariable } from './stored';
 import { countOf } from '../phrases';
 
 /** A definition as a row of a list shows it. */
-export interface DefinitionSummary {
+interface DefinitionSummary {
   readonly title: string;
   readonly text: string;
   readonly marks: readonly string[];

@@ -4,13 +4,15 @@ import { MAX_NAME_LENGTH, UNIT_CATEGORIES, type Unit } from '@/engine';
 import { beforeCaret, insertWord, lineOf, type Line } from './edits';
 import { OWN_GROUP, type Vocabulary } from './vocabulary';
 
-export type Completion = Pick<WordEntry, 'word' | 'signature'>;
+type Completion = Pick<WordEntry, 'word' | 'signature'>;
+type Name = Omit<WordEntry, 'description'>;
 
 const MOST_NAMES = 6;
 const NAME_AT_END = /[A-Za-z_][\w.]*$/;
 /** `2E` and `0xF` end in letters that belong to the number. */
 const NUMBER_AT_END = /(^|[^\w.])([\d.]+E|0x[\da-fA-F]*)$/;
 const CONVERSION_AT_END = /([^\s\d.)\]][^\s)\]]*)?\s+to\s+\w*$/;
+const DEFINITION_HEAD = /(?:^|[;\n]) *([A-Za-z_]\w*)(\([\w ,]*\))? *=(?!=)/g;
 
 const DISPLAY_FORMS = WORD_REFERENCE.filter(({ word }) => word.startsWith('to ')).map(({ word }) =>
   word.slice('to '.length),
@@ -39,11 +41,25 @@ function conversionTargets(source: string): string[] {
   return DISPLAY_FORMS;
 }
 
-function namesStartingWith(typed: string, vocabulary: Vocabulary): Completion[] {
+/** What the line itself has named before the caret: its definitions, and the parameters of the one being typed. */
+function namesInLine({ text, selection }: Line): Name[] {
+  const before = text.slice(0, selection.start);
+  return Array.from(before.matchAll(DEFINITION_HEAD)).flatMap((head) => {
+    const [, word, brackets = ''] = head;
+    const parameters = /[;\n]/.test(before.slice(head.index + 1)) ? [] : (brackets.match(/\w+/g) ?? []);
+    return [
+      { word, signature: word + brackets, group: OWN_GROUP },
+      ...parameters.map((name) => ({ word: name, signature: name, group: OWN_GROUP })),
+    ];
+  });
+}
+
+function namesStartingWith(typed: string, line: Line, vocabulary: Vocabulary): Completion[] {
   const start = typed.toLowerCase();
-  const rank = ({ word, group }: WordEntry): number =>
-    word.length + (group === OWN_GROUP ? 0 : MAX_NAME_LENGTH);
-  return Array.from(vocabulary.values())
+  const names = new Map<string, Name>(vocabulary);
+  for (const name of namesInLine(line)) names.set(name.word, name);
+  const rank = ({ word, group }: Name): number => word.length + (group === OWN_GROUP ? 0 : MAX_NAME_LENGTH);
+  return Array.from(names.values())
     .filter(
       ({ word, signature }) =>
         word.toLowerCase().startsWith(start) && signature !== typed && !word.includes(' '),
@@ -65,7 +81,7 @@ export function completionsAt(line: Line, vocabulary: Vocabulary): Completion[] 
       .map((word) => ({ word, signature: word }));
   }
   // One letter is nearly always a whole name, such as x, and would hide the signature of the call that it is in.
-  return typed.length < 2 ? [] : namesStartingWith(typed, vocabulary);
+  return typed.length < 2 ? [] : namesStartingWith(typed, line, vocabulary);
 }
 
 export function applyCompletion(line: Line, completion: Completion): Line {

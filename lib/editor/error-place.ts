@@ -15,11 +15,13 @@ function keepStart(text: string, length: number): string {
 }
 
 /** The part of a line around an error. Where something is missing, a gap is marked. */
-export function errorPlace(line: string, { start, end }: Span): MarkedText {
+export function errorPlace(line: string, { start, end }: Span, textScale: number = 1): MarkedText {
+  // Larger text leaves less room on the one row, and the mark takes more of it.
+  const context = Math.round(CONTEXT_LENGTH / textScale ** 2);
   const flat = line.replace(/\s/g, ' ');
   return {
-    before: start > CONTEXT_LENGTH ? `…${flat.slice(start - CONTEXT_LENGTH, start)}` : flat.slice(0, start),
+    before: start > context ? `…${flat.slice(start - context, start)}` : flat.slice(0, start),
     marked: keepStart(flat.slice(start, end), LONGEST_MARK) || '\u00A0\u00A0',
-    after: keepStart(flat.slice(end), CONTEXT_LENGTH),
+    after: keepStart(flat.slice(end), context),
   };
 }

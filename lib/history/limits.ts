@@ -1,19 +1,11 @@
 import type { HistoryEntry } from '../records';
+import { shortenResult } from '../result-text';
 import { collectionBytes, MAX_COLLECTION_BYTES, recordBytes } from '../storage/size';
 
 const MAX_HISTORY_ENTRIES = 5_000;
 // Unpinning an entry makes it a byte longer, and must always fit.
 const MAX_BYTES = MAX_COLLECTION_BYTES - MAX_HISTORY_ENTRIES;
 const MAX_INPUT_LENGTH = 2_000;
-const MAX_RESULT_LENGTH = 400;
-
-/** Ends at a space, or in a list at a comma, because half a number reads as another number. */
-export function shortenResult(text: string, limit: number = MAX_RESULT_LENGTH): string {
-  if (text.length <= limit) return text;
-  const start = text.slice(0, limit - 2);
-  const end = start.startsWith('[') ? start.lastIndexOf(',') + 1 : start.lastIndexOf(' ');
-  return `${end > limit / 4 ? start.slice(0, end) : start} …`;
-}
 
 /** Shortens an entry's texts, so that a few huge lines can't push the rest of history out. */
 export function shortenEntry(entry: HistoryEntry): HistoryEntry {
@@ -24,7 +16,7 @@ export function shortenEntry(entry: HistoryEntry): HistoryEntry {
   return { ...shortened, input: `${start}…`, inputCut: true };
 }
 
-export interface Pruned {
+interface Pruned {
   readonly entries: readonly HistoryEntry[];
   /** Entries went for lack of room, though fewer than the limit are left. */
   readonly forSize: boolean;

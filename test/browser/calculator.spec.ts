@@ -111,6 +111,36 @@ test('a hardware keyboard types, breaks, enters, recalls and clears, wherever th
   }
 });
 
+test('Tab finishes a name, and otherwise moves the focus', async ({ page }) => {
+  await openApp(page);
+  await page.keyboard.type('sq');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('81)');
+  await page.keyboard.press('Tab');
+  await expect(editor(page)).toHaveValue('sqrt(81)');
+  await expect(editor(page)).not.toBeFocused();
+});
+
+test('the newest entry stays in view once the tape is full', async ({ page }) => {
+  await openApp(page);
+  for (let n = 1; n <= 8; n++) {
+    await enter(page, `${n}+1`);
+    await expect(button(page, `Reuse ${n}+1 = ${n + 1}`)).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
+test('a long line scrolls to the place of its error', async ({ page }) => {
+  await openApp(page);
+  await enter(page, `${'1 + '.repeat(60)}q${' + 1'.repeat(60)}`);
+  await expect(result(page)).toContainText("Unknown name 'q'");
+  const [top, bottom] = await editor(page).evaluate(({ scrollTop, clientHeight, scrollHeight }) => [
+    scrollTop / scrollHeight,
+    (scrollTop + clientHeight) / scrollHeight,
+  ]);
+  expect(top).toBeLessThan(0.5);
+  expect(bottom).toBeGreaterThan(0.5);
+});
+
 test('lines typed behind a slow one are committed in order', async ({ page }) => {
   await openApp(page);
   await page.keyboard.type('s = sum(gcd(k, 1), k, 1, 200000)\ns + 1\n*2\n');

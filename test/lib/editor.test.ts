@@ -144,6 +144,10 @@ describe('completion', () => {
   it.each([
     ['2+sq|+1', '2+sqrt(|)+1'],
     ['sig|', 'Sigma|'],
+    ['fact(n) = n*fa|', 'fact(n) = n*fact(|)'],
+    ['area(radius) = pi*ra|', 'area(radius) = pi*radius|'],
+    ['area(radius) = 1; ra|', 'area(radius) = 1; rand()|'],
+    ['mass = 2\n3ma|', 'mass = 2\n3mass|'],
     ['5 km to |', '5 km to mi|'],
     ['0.5 to fr|', '0.5 to fraction|'],
   ])('finishes %s as %s', (before, after) => {
@@ -178,6 +182,11 @@ describe("an error's place", () => {
       marked: 'q',
       after: '+1+1+1+1+1+1…',
     });
+  });
+
+  it('keeps less at a large text size', () => {
+    const { before, after } = errorPlace('1+2+3+4+5+q+6+7+8+9', { start: 10, end: 11 }, 1.6);
+    expect([before, after]).toEqual(['…+4+5+', '+6+7+…']);
   });
 
   it('marks a gap where something is missing', () => {

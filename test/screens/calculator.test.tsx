@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { useHistory } from '@/stores/history';
+import { updateSettings } from '@/stores/settings';
 import { useVariables } from '@/stores/variables';
 
 import { createFakeEngine } from '../support/fake-engine';
@@ -149,6 +150,16 @@ describe('the Calculator', () => {
     await fill('Expression', 'sin(30)');
     await press('DEG', 'radio');
     expect(result()).toHaveTextContent('0.5');
+  });
+
+  it('rewrites the last answer for new digits, unless its line chose a form', async () => {
+    await launchApp();
+    await enter('2/3');
+    act(() => updateSettings({ digits: 4 }));
+    expect(result()).toHaveTextContent('0.6667');
+    await enter('255 to hex');
+    act(() => updateSettings({ notation: 'sci' }));
+    expect(result()).toHaveTextContent('0xFF');
   });
 
   it("completes a user's function and shows its signature", async () => {
