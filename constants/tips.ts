@@ -136,6 +136,7 @@ export const TIP_PAGES: readonly TipPage[] = [
     icon: 'keypad-outline',
     tips: [
       { text: 'The "more" key lists every built-in and all your own definitions.' },
+      { text: 'Inside a call, its arguments show under the result. Those marked ? can be left out.' },
       {
         text: 'On a hardware keyboard, Enter commits, Shift+Enter breaks the line, Tab finishes a name, Up recalls earlier lines and Escape clears.',
       },

@@ -22,6 +22,10 @@ describe('the word reference', () => {
     }
   });
 
+  it('puts no square bracket in a signature, since typing one makes a list', () => {
+    expect(WORD_REFERENCE.filter(({ signature }) => signature.includes('['))).toEqual([]);
+  });
+
   it('lists exactly the details that each word carries', async () => {
     for (const { word, signature, description, example } of WORD_REFERENCE) {
       if (!signature.endsWith(')')) continue;

@@ -158,8 +158,8 @@ describe('completion', () => {
 
 describe('signature hints', () => {
   it.each([
-    ['round(|', 'round(<x>, [places])'],
-    ['2round(1.5, |)', 'round(x, [<places>])'],
+    ['round(|', 'round(<x>, places?)'],
+    ['2round(1.5, |)', 'round(x, <places>?)'],
     ['sag(max(1, 2), (3|', 'sag(span, <load>)'],
     ['quantile([1, 2, |', 'quantile(<list>, p)'],
     ['atan2(1, |', 'atan2(y, <x>)'],
