@@ -6,12 +6,12 @@ import { Fill } from '@/components/ui/row';
 import { useLayout } from '@/hooks/use-layout';
 import { useWidth } from '@/hooks/use-width';
 
-import { Display } from './display';
+import { Display } from './display/display';
+import { useSystemKeyboard, type SystemKeyboard } from './editor/use-system-keyboard';
 import { HomeHeader } from './home-header';
-import { Keypad } from './keypad';
-import { Tape } from './tape';
+import { Keypad } from './keypad/keypad';
+import { Tape } from './tape/tape';
 import { useCalculatorLayout } from './use-calculator-layout';
-import { useSystemKeyboard, type SystemKeyboard } from './use-system-keyboard';
 import { WorkPane } from './work-pane';
 
 /** The keys keep their place at the bottom; the display grows upwards into what the tape gives up. */

@@ -9,7 +9,7 @@ import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { OWN_GROUP } from '@/lib/editor/vocabulary';
 
-import { Tape } from './tape';
+import { Tape } from './tape/tape';
 import { useVocabulary } from './use-vocabulary';
 import { WordRow } from './word-row';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { KeyGrid } from '@/components/calculator/key-grid';
+import { KeyGrid } from '@/components/calculator/keypad/key-grid';
 import { AppText } from '@/components/ui/app-text';
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
 import { Card } from '@/components/ui/card';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { KeyGrid } from '@/components/calculator/key-grid';
+import { KeyGrid } from '@/components/calculator/keypad/key-grid';
 import { OptionCard } from '@/components/ui/option-card';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DisplayGround } from '@/components/calculator/display-ground';
-import { DisplayText } from '@/components/calculator/display-text';
+import { DisplayGround } from '@/components/calculator/display/display-ground';
+import { DisplayText } from '@/components/calculator/display/display-text';
 import { AppText } from '@/components/ui/app-text';
 import { FittedText } from '@/components/ui/fitted-text';
 import { Section } from '@/components/ui/section';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScaledText } from '@/components/calculator/scaled-text';
+import { ScaledText } from '@/components/ui/scaled-text';
 import { ToolScreen } from '@/components/tool/tool-screen';
 import { Segmented } from '@/components/ui/segmented';
 import { SPACE } from '@/constants/theme';

@@ -4,20 +4,20 @@ import { View } from 'react-native';
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
 import { Icon } from '@/components/ui/icon';
 import { Fill, Row } from '@/components/ui/row';
+import { ScaledText } from '@/components/ui/scaled-text';
 import { Touchable } from '@/components/ui/touchable';
 import { CORNER, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
+import { LineEditor } from '../editor/line-editor';
+import type { SystemKeyboard } from '../editor/use-system-keyboard';
 import { AnglePill } from './angle-pill';
 import { DisplayGround } from './display-ground';
 import { HintStrip } from './hint-strip';
-import { LineEditor } from './line-editor';
 import { ResultView } from './result-view';
-import { ScaledText } from './scaled-text';
 import { useDisplayForms } from './use-display-forms';
 import { useReading } from './use-reading';
-import type { SystemKeyboard } from './use-system-keyboard';
 
 /** Two lines of a signature must fit beside the angle pill. */
 const MAX_STRIP_SCALE = 1.2;

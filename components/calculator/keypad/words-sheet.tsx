@@ -10,8 +10,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { SPACE } from '@/constants/theme';
 import { groupWords, searchWords } from '@/lib/word-search';
 
-import { useVocabulary } from './use-vocabulary';
-import { WordRow } from './word-row';
+import { useVocabulary } from '../use-vocabulary';
+import { WordRow } from '../word-row';
 
 const EVERY_GROUP = 'All';
 

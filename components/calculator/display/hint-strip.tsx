@@ -12,10 +12,10 @@ import { signatureAt } from '@/lib/editor/signature';
 import { joinWithAnd } from '@/lib/phrases';
 import { useLine } from '@/stores/line';
 
+import { useVocabulary } from '../use-vocabulary';
 import { DisplayText, MarkedLine } from './display-text';
 import type { DisplayForms } from './use-display-forms';
 import type { Reading } from './use-reading';
-import { useVocabulary } from './use-vocabulary';
 
 /** A form longer than this is offered by its name, so that the strip's edge cuts no number. */
 const LONGEST_FORM = { phone: 16, tablet: 36 };

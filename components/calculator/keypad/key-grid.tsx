@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ScaledText } from '@/components/ui/scaled-text';
 import type { KeyAction, KeyRows } from '@/constants/keypads';
 
-import { ScaledText } from './scaled-text';
+import { useCalculatorLayout } from '../use-calculator-layout';
 import { Key } from './key';
-import { useCalculatorLayout } from './use-calculator-layout';
 
 const MAX_LABEL_SCALE = 1.3;
 const MOST_WIDE_KEYS = 5;

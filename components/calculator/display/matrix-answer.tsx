@@ -1,14 +1,14 @@
 import { memo, type ReactNode } from 'react';
 
 import { MatrixGrid } from '@/components/ui/matrix-grid';
+import { ScaledText } from '@/components/ui/scaled-text';
 import { TYPE_SCALE } from '@/constants/theme';
 import type { Matrix } from '@/engine';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { useTheme } from '@/hooks/use-theme';
 import { fitMatrix } from '@/lib/matrix-fit';
 
-import { ScaledText } from './scaled-text';
-import { useCalculatorLayout } from './use-calculator-layout';
+import { useCalculatorLayout } from '../use-calculator-layout';
 
 /** The rows of a small matrix share this many times the size of a plain answer. */
 const HEIGHT_IN_ANSWERS = 1.3;

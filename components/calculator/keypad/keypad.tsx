@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
 import type { Choice } from '@/components/ui/choice';
 import { Fill } from '@/components/ui/row';
+import { ScaledText } from '@/components/ui/scaled-text';
 import { Segmented } from '@/components/ui/segmented';
 import { CAPITAL_LETTERS, CARET_KEYS, KEYPADS, type KeyAction, type KeypadName } from '@/constants/keypads';
 import { SPACE, TOUCH_SIZE } from '@/constants/theme';
@@ -13,10 +14,9 @@ import { createDraft } from '@/stores/drafts';
 import { clearLine } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 
-import { ScaledText } from './scaled-text';
+import { useEnter } from '../use-enter';
 import { Key } from './key';
 import { KeyGrid } from './key-grid';
-import { useEnter } from './use-enter';
 import { WordsSheet } from './words-sheet';
 
 const TABS: readonly Choice<KeypadName>[] = [

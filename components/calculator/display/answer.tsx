@@ -8,9 +8,9 @@ import { copyText } from '@/hooks/feedback';
 import { useTheme } from '@/hooks/use-theme';
 import { answerText } from '@/lib/result-text';
 
+import { useCalculatorLayout } from '../use-calculator-layout';
 import { DisplayText } from './display-text';
 import { MatrixAnswer } from './matrix-answer';
-import { useCalculatorLayout } from './use-calculator-layout';
 
 /** A longer answer is read as running text, not as a figure, so it starts from a smaller size. */
 const LONGEST_FIGURE = 60;

@@ -8,8 +8,8 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { useEnteredLines } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 
-import { useCalculatorLayout } from './use-calculator-layout';
-import { useEnter } from './use-enter';
+import { useCalculatorLayout } from '../use-calculator-layout';
+import { useEnter } from '../use-enter';
 import { useLineInput } from './use-line-input';
 import { usePlatformEditor } from './use-platform-editor';
 

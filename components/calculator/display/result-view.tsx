@@ -11,10 +11,10 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWidth } from '@/hooks/use-width';
 import { answerText } from '@/lib/result-text';
 
+import { useCalculatorLayout } from '../use-calculator-layout';
 import { Answer } from './answer';
 import { DisplayText } from './display-text';
 import { Flagged, ResultNotes } from './result-notes';
-import { useCalculatorLayout } from './use-calculator-layout';
 import type { Reading } from './use-reading';
 
 const LONG_ANSWER = 100;

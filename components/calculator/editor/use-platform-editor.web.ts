@@ -9,7 +9,7 @@ import { clearLine } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 import { recallLine } from '@/stores/recall';
 
-import { useVocabulary } from './use-vocabulary';
+import { useVocabulary } from '../use-vocabulary';
 
 /** Typing goes to the editor wherever the focus is, but a focused control keeps the keys that work it. */
 function isForEditor({ key, target, ctrlKey, metaKey }: KeyboardEvent): boolean {
