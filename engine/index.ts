@@ -1,15 +1,20 @@
 export * from './core/limits';
-export type { ErrorKind, EvaluationError, Span } from './core/refusal';
+export type { EvaluationError, Span } from './core/refusal';
 export type { AngleUnit, Notation, NumberFormat } from './core/settings';
-export { imaginaryPart, isComplex, isList, isMatrix, isScalar, realPart } from './core/value';
-export type { Complex, Details, List, Matrix, Scalar, Value } from './core/value';
+export { imaginaryPart, isList, isMatrix, realPart } from './core/value';
+export type { Details, List, Matrix, Scalar, Value } from './core/value';
 export type * from './runtime/contract';
 export { otherForms, type OtherForm } from './builtins/other-forms';
 export { valueFromText, valueToText } from './core/text/exact';
 export { formatValue } from './core/text/format';
 export { formatSignificant } from './core/text/number';
-export { UNIT_CATEGORIES, type Unit, type UnitCategory, type UnitCategoryName } from './numerics/units/table';
+export {
+  UNIT_CATEGORIES,
+  type Unit,
+  type UnitCategory,
+  type UnitCategoryName,
+} from './numerics/units/categories';
 export { evaluate } from './runtime/evaluate';
-export { inspectEquation, inspectExpression, type Inspection } from './runtime/inspect';
+export { inspectEquation, inspectExpression } from './runtime/inspect';
 export { checkName, RESERVED_WORDS } from './runtime/vocabulary';
 export { afterTurn } from './runtime/machine/turn';

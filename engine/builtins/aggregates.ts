@@ -10,12 +10,12 @@ import {
   type Scalar,
   type Value,
 } from '../core/value';
+import { checked, isFiniteScalar } from '../core/warnings';
 import { runToEnd, type Work } from '../core/work';
 import { createSeries } from '../numerics/series/accumulators';
 import { inStrides, listInStrides } from '../numerics/statistics/strides';
 import { totals } from '../numerics/statistics/total';
 import { refuseOrder } from './arithmetic/comparison';
-import { checked, isFiniteScalar } from './arithmetic/warnings';
 import { cellsOf } from './mapping';
 import type { SlicedWord } from './word';
 

@@ -1,5 +1,6 @@
 import type { Environment } from '../core/settings';
 import { complex, type Scalar, type Value } from '../core/value';
+import { checked } from '../core/warnings';
 import { modulus, squareRoot } from '../numerics/complex/arithmetic';
 import { argument, exponential, fromPolar } from '../numerics/complex/exponential';
 import { roundToPlaces } from '../numerics/real/decimal';
@@ -7,7 +8,6 @@ import { realArgument, wholeArgument } from './arguments';
 import { logToBase, naturalLog } from './arithmetic/logarithm';
 import { nthRoot } from './arithmetic/root';
 import { roundDown, roundTowardsZero, roundUp } from './arithmetic/rounding';
-import { checked } from './arithmetic/warnings';
 import type { UnaryRule } from './mapping';
 import type { Arity, PlainWord, ScalarWord, Word } from './word';
 

@@ -37,15 +37,25 @@ function* solveWord([start, ...bracket]: readonly Value[], env: Environment): Sa
   return { value: x, details: Object.defineProperty(details, 'error', { value: error }) };
 }
 
-function* integrateWord(args: readonly Value[], env: Environment): Sampler<Answer> {
+function* integrateWord(
+  args: readonly Value[],
+  env: Environment,
+  usesUnknown: () => boolean,
+): Sampler<Answer> {
   const from = boundArgument(args[0], 'The lower bound');
   const to = boundArgument(args[1], 'The upper bound');
   const tolerance = realArgument(args[2] ?? DEFAULT_TOLERANCE, 'The tolerance');
   if (!(tolerance > 0 && tolerance < 1))
     throw new Refusal('domain', 'The tolerance must be above 0 and below 1');
   if (from === to) return { value: 0, details: { error: 0, evaluations: 0 } };
-  const { value, error, evaluations } = yield* integrate(Math.min(from, to), Math.max(from, to), tolerance);
+  const { value, error, evaluations, blank } = yield* integrate(
+    Math.min(from, to),
+    Math.max(from, to),
+    tolerance,
+  );
   warnOfDoubt('The integral', { value, error }, env, tolerance);
+  if (blank && usesUnknown())
+    env.warn('The integrand was 0 at every sample. If it has a narrow peak, try bounds around that');
   return { value: from < to ? value : 0 - value, details: { error, evaluations } };
 }
 

@@ -1,10 +1,10 @@
 import type { Environment } from '../core/settings';
 import { imaginaryPart, realPart, type Scalar, type Value } from '../core/value';
+import { checked } from '../core/warnings';
 import { conjugate } from '../numerics/complex/arithmetic';
 import { argument, fromPolar } from '../numerics/complex/exponential';
 import { fromRadians } from '../numerics/real/angles';
 import { realArgument } from './arguments';
-import { checked } from './arithmetic/warnings';
 import type { Word } from './word';
 
 function arg(z: Scalar, env: Environment): number {

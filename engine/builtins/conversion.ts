@@ -1,15 +1,15 @@
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { complex, imaginaryPart, realPart, type Scalar, type Value } from '../core/value';
+import { checked } from '../core/warnings';
 import { cleanSum } from '../numerics/real/clean-sum';
 import { tidy } from '../numerics/real/decimal';
-import type { Unit } from '../numerics/units/table';
+import type { Unit } from '../numerics/units/categories';
 import { realArgument } from './arguments';
 import { add, addReals } from './arithmetic/sum';
-import { checked } from './arithmetic/warnings';
 import { mapBinary, mapUnary, type UnaryRule } from './mapping';
 
-export interface Quantity {
+interface Quantity {
   /** With its sign: negative for a term that is taken away. */
   readonly value: Value;
   readonly unit: Unit;

@@ -1,6 +1,7 @@
 import { nearestWhole } from '../core/noise';
 import type { Environment } from '../core/settings';
 import type { List, Value } from '../core/value';
+import { OVERFLOW } from '../core/warnings';
 import type { Work } from '../core/work';
 import { chiSquareDensity, chiSquareQuantile, chiSquareTails } from '../numerics/distributions/chi-square';
 import { binomialMass, binomialTails, poissonMass, poissonTails } from '../numerics/distributions/counts';
@@ -11,7 +12,6 @@ import type { Tails } from '../numerics/special/tails';
 import { inStrides } from '../numerics/statistics/strides';
 import { finiteArgument, realArgument } from './arguments';
 import { roundDown } from './arithmetic/rounding';
-import { OVERFLOW } from './arithmetic/warnings';
 import {
   countArgument,
   nonNegativeArgument,

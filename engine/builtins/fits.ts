@@ -2,6 +2,7 @@ import { MAX_MATRIX_SIDE } from '../core/limits';
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { isList, isMatrix, type Answer, type List, type Value } from '../core/value';
+import { checked } from '../core/warnings';
 import type { Work } from '../core/work';
 import { polynomialOf } from '../numerics/fit/horner';
 import { fitLogModel, type LogModel } from '../numerics/fit/log-fit';
@@ -10,7 +11,6 @@ import { polynomialRoots } from '../numerics/fit/roots';
 import { requireFinite } from '../numerics/matrix/checks';
 import { inStrides } from '../numerics/statistics/strides';
 import { dataArgument, listArgument, wholeArgument } from './arguments';
-import { checked } from './arithmetic/warnings';
 import type { SlicedWord, Word } from './word';
 
 const MAX_FIT_DEGREE = 10;

@@ -1,6 +1,7 @@
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { isList, type Answer, type List, type Value } from '../core/value';
+import { checked, OVERFLOW } from '../core/warnings';
 import type { Work } from '../core/work';
 import { correlation } from '../numerics/statistics/correlation';
 import { moments, type Moments } from '../numerics/statistics/moments';
@@ -10,7 +11,6 @@ import { inStrides, listInStrides } from '../numerics/statistics/strides';
 import { AGGREGATE_WORDS, aggregateWord } from './aggregates';
 import { dataArgument, listArgument } from './arguments';
 import { refuseOrder } from './arithmetic/comparison';
-import { checked, OVERFLOW } from './arithmetic/warnings';
 import { checkSameLength, probabilityArgument, sampleArgument } from './parameters';
 import type { Word } from './word';
 

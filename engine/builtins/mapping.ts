@@ -15,8 +15,8 @@ export type BinaryRule<Operand = Scalar> = (a: Operand, b: Operand, env: Environ
 
 type Collection = List | Matrix;
 
-export function cellsOf(collection: Collection): List {
-  return isList(collection) ? collection : collection.cells;
+export function cellsOf(value: Value): List {
+  return isList(value) ? value : isScalar(value) ? [value] : value.cells;
 }
 
 export function shapedLike(shape: Collection, cells: List): Collection {

@@ -10,6 +10,7 @@ import {
   type Matrix,
   type Value,
 } from '../core/value';
+import { OVERFLOW } from '../core/warnings';
 import { runToEnd, type Work } from '../core/work';
 import { allFinite, requireFinite, requireSquare } from '../numerics/matrix/checks';
 import { determinant } from '../numerics/matrix/determinant';
@@ -20,7 +21,7 @@ import { diagonalOf } from '../numerics/matrix/shape';
 import { identity, invert, solvePrecisely } from '../numerics/matrix/solve';
 import { listOf, matrixOfColumns, rowsOf, transpose } from '../numerics/matrix/vector';
 import { listArgument, matrixArgument, wholeArgument } from './arguments';
-import { OVERFLOW } from './arithmetic/warnings';
+import { cellsOf } from './mapping';
 import type { PlainWord, SlicedWord, Word } from './word';
 
 const DEFECTIVE = 'A repeated eigenvalue has too few independent eigenvectors, so one appears again';
@@ -47,10 +48,6 @@ function sideArgument(side: number): number {
   if (side > MAX_MATRIX_SIDE)
     throw new Refusal('limit', `A matrix is at most ${MAX_MATRIX_SIDE}×${MAX_MATRIX_SIDE}`);
   return side;
-}
-
-function cellsOf(value: Value): List {
-  return isList(value) ? value : isMatrix(value) ? value.cells : [value];
 }
 
 function warnOfOverflow(result: Value, args: readonly Value[], env: Environment): Value {

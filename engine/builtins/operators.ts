@@ -2,6 +2,7 @@ import { nearlyEqual } from '../core/noise';
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { isMatrix, isScalar, type Matrix, type Scalar, type Value } from '../core/value';
+import { checked } from '../core/warnings';
 import { isWork, type Work } from '../core/work';
 import { divideScalars, multiplyScalars, negateScalar, squareRoot } from '../numerics/complex/arithmetic';
 import { toRadians } from '../numerics/real/angles';
@@ -14,7 +15,6 @@ import { modulo, moduloOfPower, moduloOfReals } from './arithmetic/modulo';
 import { power, powerOfReals } from './arithmetic/power';
 import { divide, divideReals, multiply, multiplyReals } from './arithmetic/product';
 import { add, addReals, subtract, subtractReals } from './arithmetic/sum';
-import { checked } from './arithmetic/warnings';
 import { applyCellwise, OPERATOR_STRETCH, WORD_STRETCH } from './cellwise';
 import { mapArguments, mapBinary, type BinaryRule, type UnaryRule } from './mapping';
 

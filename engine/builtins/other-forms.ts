@@ -3,8 +3,8 @@ import type { AngleUnit, NumberFormat } from '../core/settings';
 import { formatValue } from '../core/text/format';
 import { formatEngineering } from '../core/text/number';
 import { isComplex, isScalar, type Value } from '../core/value';
+import { isFiniteScalar } from '../core/warnings';
 import { toFraction } from '../numerics/real/fraction';
-import { isFiniteScalar } from './arithmetic/warnings';
 import { FORM_WRITERS } from './forms';
 import { cellsOf } from './mapping';
 

@@ -2,7 +2,7 @@ import { MAX_LIST_LENGTH, MAX_SERIES_TERMS } from '../core/limits';
 import { nearestWhole, nearlyEqual } from '../core/noise';
 import { Refusal } from '../core/refusal';
 import type { Value } from '../core/value';
-import { decimalUnits, fewestPlaces, fromDecimal } from '../numerics/real/decimal';
+import { decimalUnits, fewestPlaces, LAST_EXACT_POWER, fromDecimal } from '../numerics/real/decimal';
 import { finiteArgument, wholeArgument } from './arguments';
 
 /** The values that an index takes: the nth is (first + n·stride)/scale, counting from 0. */
@@ -12,9 +12,6 @@ export interface Range {
   readonly scale: number;
   readonly count: number;
 }
-
-/** 10^22 is the last power of ten that a double holds exactly. */
-const MOST_PLACES = 22;
 
 function endOfSeries(value: Value, what: string): number {
   const whole = wholeArgument(value, what);
@@ -58,7 +55,7 @@ export function sequenceRange(fromValue: Value, toValue: Value, stepValue: Value
 
   // Short decimals count in whole units of their last place, so that -0.3 and three steps of 0.1 make 0.
   const places = Math.max(0, fewestPlaces(step), from === 0 ? 0 : fewestPlaces(from));
-  if (places <= MOST_PLACES) {
+  if (places <= LAST_EXACT_POWER) {
     const first = decimalUnits(from, places);
     const stride = decimalUnits(step, places);
     const isExact = Number.isSafeInteger(Math.abs(first) + count * Math.abs(stride));

@@ -1,8 +1,8 @@
+import { checked } from '../core/warnings';
 import { combinations, permutations } from '../numerics/special/counting';
 import { erf, erfc } from '../numerics/special/error-function';
 import { gamma } from '../numerics/special/gamma';
 import { logGamma } from '../numerics/special/log-gamma';
-import { checked } from './arithmetic/warnings';
 import { countArgument } from './parameters';
 import type { PlainWord, Word } from './word';
 

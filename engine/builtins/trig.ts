@@ -1,5 +1,6 @@
 import type { AngleUnit, Environment } from '../core/settings';
 import { complex, imaginaryPart, realPart, type Scalar, type Value } from '../core/value';
+import { checked, isFiniteScalar } from '../core/warnings';
 import {
   complexCosine,
   complexSine,
@@ -14,7 +15,6 @@ import {
 import { cosine, fromRadians, sine, tangent } from '../numerics/real/angles';
 import { snapToOne } from '../numerics/real/clean-sum';
 import { realArgument } from './arguments';
-import { checked, isFiniteScalar } from './arithmetic/warnings';
 import type { ScalarWord, Word } from './word';
 
 type RealFunction = (x: number) => number;

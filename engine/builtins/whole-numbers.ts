@@ -1,11 +1,11 @@
 import { Refusal } from '../core/refusal';
 import type { Environment } from '../core/settings';
 import { isScalar, type Answer, type Scalar, type Value } from '../core/value';
+import { checked } from '../core/warnings';
 import { STRIDE, type Work } from '../core/work';
 import { beginCommonDivisor, beginCommonMultiple, type Fold } from '../numerics/whole/common';
 import { isPrime, primalityFuel, primeFactors } from '../numerics/whole/primes';
 import { wholeArgument } from './arguments';
-import { checked } from './arithmetic/warnings';
 import { cellsOf, mapArguments } from './mapping';
 import type { SlicedWord, Word } from './word';
 

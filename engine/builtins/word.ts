@@ -58,8 +58,8 @@ export interface SamplingWord {
   readonly name: string;
   /** Counts the expression and the unknown too. */
   readonly arity: Arity;
-  /** `args` are those after the unknown. */
-  readonly run: (args: readonly Value[], env: Environment) => Sampler<Answer>;
+  /** `args` are those after the unknown. `usesUnknown` is false for an expression such as `0`. */
+  readonly run: (args: readonly Value[], env: Environment, usesUnknown: () => boolean) => Sampler<Answer>;
   /** `left = right` is sampled as left − right. */
   readonly takesEquation?: boolean;
   /** Warn when the expression uses an angular word in degree mode. */

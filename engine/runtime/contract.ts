@@ -23,7 +23,7 @@ export interface DatasetDefinition {
   readonly pairedY?: readonly number[];
 }
 
-export interface MatrixDefinition {
+interface MatrixDefinition {
   readonly kind: 'matrix';
   readonly name: string;
   readonly value: Matrix;

@@ -1,6 +1,6 @@
 import type { Refusal } from '../core/refusal';
+import type { Unit } from '../numerics/units/categories';
 import { findUnit, unknownUnit } from '../numerics/units/lookup';
-import type { Unit } from '../numerics/units/table';
 import { matchAt } from './characters';
 import { refuseAt } from './mistakes';
 import { noteInHindsight, type Reader } from './reader';

@@ -165,3 +165,17 @@ export function reservedWord(name: string, place: Span): Refusal {
 export function nestedTooDeep(place: Span): Refusal {
   return refuseAt(place, 'limit', 'A line nests at most 200 deep');
 }
+
+export function checkDoubleFactorial({ text, start, end }: Reader): void {
+  if (/^!(?!=)/.test(text.slice(end, end + 2)))
+    throw refuseAt({ start, end: end + 1 }, 'syntax', "'!!!' has no one meaning", 'Use brackets: (5!!)!');
+}
+
+export function strayDetail(place: Span, name: string): Refusal {
+  return refuseAt(
+    place,
+    'syntax',
+    `'.${name}' must come straight after a call`,
+    'For example, ttest(d, 5).p.',
+  );
+}

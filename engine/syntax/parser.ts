@@ -24,15 +24,16 @@ import { MAX_NESTING } from '../core/limits';
 import { parseConversion, parseTarget } from './conversion';
 import {
   checkAfterPercent,
+  checkDoubleFactorial,
   checkSideBySide,
   checkThousands,
   functionWithoutBrackets,
   missingOperand,
   nestedTooDeep,
-  refuseAt,
   reservedWord,
-  unexpectedToken,
+  strayDetail,
 } from './mistakes';
+import { closeBracket, nest, openBracket } from './nesting';
 import { kindOfName, noteInHindsight, type Reader } from './reader';
 import { markRelativePercentages, warnOfJoinedRow, warnOfSideBySide, withoutSigns } from './readings';
 import { advance } from './scanner';
@@ -85,10 +86,6 @@ function levelAfter(reader: Reader, left: Node): Level {
   return token === Token.OpenSquare && withoutSigns(left).kind === 'number'
     ? Level.Product
     : LEVEL_OF_TOKEN[token];
-}
-
-function nest(reader: Reader): void {
-  if (++reader.nesting > MAX_NESTING) throw nestedTooDeep(reader);
 }
 
 /** Reads what follows a prefix operator or `^`. With its brackets, as in `-(x)`, it counts as one level. */
@@ -151,14 +148,7 @@ function parsePostfix(reader: Reader, operand: Node): Node {
     const operands = [operand].concat(parseItems(reader, Token.CloseSquare));
     return { kind: 'index', start, end: reader.previousEnd, operands };
   }
-  if (token === Token.DoubleFactorial && /^!(?!=)/.test(reader.text.slice(end, end + 2))) {
-    throw refuseAt(
-      { start: place.start, end: end + 1 },
-      'syntax',
-      "'!!!' has no one meaning",
-      'Use brackets: (5!!)!',
-    );
-  }
+  if (token === Token.DoubleFactorial) checkDoubleFactorial(reader);
   advance(reader);
   if (token === Token.Percent) checkAfterPercent(reader);
   const symbol = POSTFIX_SYMBOLS[token];
@@ -169,12 +159,7 @@ function parsePostfix(reader: Reader, operand: Node): Node {
   }
   if (operand.kind === 'name' || operand.kind === 'call')
     return { kind: 'member', start, end, operand, name: word };
-  throw refuseAt(
-    place,
-    'syntax',
-    `'.${word}' must come straight after a call`,
-    'For example, ttest(d, 5).p.',
-  );
+  throw strayDetail(place, word);
 }
 
 function parseNumber(reader: Reader): Node {
@@ -187,9 +172,9 @@ function parseOperand(reader: Reader, floor: Level): Node {
   const { token, start } = reader;
   if (token === Token.Name || token === Token.Mod) return parseName(reader);
   if (token === Token.OpenRound) {
-    open(reader);
+    openBracket(reader);
     const operand = parseExpression(reader);
-    close(reader, Token.CloseRound);
+    closeBracket(reader, Token.CloseRound);
     return { kind: 'group', start, end: reader.previousEnd, operand };
   }
   if (token === Token.OpenSquare) {
@@ -256,7 +241,7 @@ function parseCall(reader: Reader, name: string, start: number): Node {
 /** Reads brackets and the expressions between them. `index` is in scope in the first of those. */
 function parseItems(reader: Reader, closer: Token, index?: string): Node[] {
   const { bound } = reader;
-  open(reader);
+  openBracket(reader);
   if (index) reader.bound = [...bound, index];
   const items = reader.token === closer ? [] : [parseExpression(reader)];
   while (reader.token === Token.Comma) {
@@ -266,21 +251,6 @@ function parseItems(reader: Reader, closer: Token, index?: string): Node[] {
     items.push(parseExpression(reader));
   }
   reader.bound = bound;
-  close(reader, closer);
+  closeBracket(reader, closer);
   return items;
-}
-
-function open(reader: Reader): void {
-  nest(reader);
-  reader.brackets++;
-  advance(reader);
-}
-
-function close(reader: Reader, closer: Token): void {
-  const bracket = closer === Token.CloseRound ? ')' : ']';
-  reader.nesting--;
-  reader.brackets--;
-  if (reader.token === closer) advance(reader);
-  else if (reader.token === Token.End) reader.unclosed += bracket;
-  else throw unexpectedToken(reader, bracket);
 }

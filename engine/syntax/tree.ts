@@ -1,5 +1,5 @@
 import type { Span } from '../core/refusal';
-import type { Unit } from '../numerics/units/table';
+import type { Unit } from '../numerics/units/categories';
 
 /** `+%` and `-%` add or take a percentage of the left side, as in `200 + 10%`. */
 type ArithmeticSymbol = '+' | '-' | '+%' | '-%' | '*' | '/' | 'mod' | '^';

@@ -25,6 +25,7 @@ test.each([
   ['sin(x)^2 + cos(x)^2, x, 1', 0],
   ['max(x, 0), x, -1e-20', 0],
   ['floor(x), x, 1e6 + 0.5', 0],
+  ['floor(x)/7, x, 3e7 + 0.5', 0],
   ['0.45ceil(x), x, 7e7 + 0.5', 0],
   ['round(x, 2), x, 12345.678', 0],
 ])('diff(%s) is exactly %d', async (args, slope) => expect(await valueOf(`diff(${args})`)).toBe(slope));

@@ -26,7 +26,6 @@ test.each([
   ['1/cbrt(x - 1), x, 0, 9', '4.5'],
   ['ln(abs(x - 1)), x, 0, 3', '2ln(2) - 3'],
   ['(1 - cos(x))/x^2, x, 0, 0.01', '0.005 - 1e-6/72'],
-  ['floor(x), x, 0, 1', '0'],
   ['floor(x), x, 0, 20', '190'],
   ['x + (mod(x, 1) < 0.1), x, 0, 10', '51'],
   ['abs(sin(x)), x, 0, 10pi', '20'],
@@ -90,4 +89,13 @@ test('a long nested integral can be cancelled', async () => {
     timeoutMs: 30_000,
   });
   expect(error.kind).toBe('cancelled');
+});
+
+test('finds a needle at a round place, and warns where every sample is 0', async () => {
+  await expectAnswer('integrate(normpdf(x, 700, 0.01), x, 0, 1e4)', '1');
+  expect((await successOf('integrate(normpdf(x, 712.3, 0.001), x, 0, 1e4)')).warnings).toEqual([
+    expect.stringContaining('0 at every sample'),
+  ]);
+  expect(await valueOf('integrate(floor(x), x, 0, 1)')).toBe(0);
+  await expectAnswer('integrate(0, x, -1e6, 1e6)', '0');
 });

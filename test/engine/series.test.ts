@@ -14,6 +14,7 @@ test.each([
   ['sum(1/k^4, k, 1, inf)', 'pi^4/90'],
   ['sum(0.999^k, k, 0, inf)', '1000'],
   ['sum(1/(k(k + 1)), k, 1000, inf)', '0.001'],
+  ['sum(1/(k + 800)^2, k, 1, inf)', 'pi^2/6 - sum(1/k^2, k, 1, 800)'],
   ['sum(cos(2pi k/3)/k, k, 1, inf)', '-ln(3)/2'],
   ['sum(cos(k)/k^2, k, 1, inf)', 'pi^2/6 - pi/2 + 1/4'],
   ['sum(i^k/k, k, 1, inf)', '-ln(1 - i)'],
@@ -64,3 +65,14 @@ test('settles for fewer digits at the cap', () =>
 test('a refusal carries the partial result after a million terms', async () => {
   expect((await errorOf('sum(2k - 1, k, 1, inf)', PATIENT)).details).toEqual({ partial: 1e12, terms: 1e6 });
 });
+
+test.each([
+  ['sum(inf, k, 1, 3)', []],
+  ['prod(-inf, k, 1, 3)', []],
+  ['sum(1/k, k, 0, 3)', ['Division by zero']],
+  ['1/0; sum(1e308, k, 1, 3)', ['Division by zero', 'Overflow']],
+  ['prod(k, k, 1, 200)', ['Overflow']],
+  ['sum((-1)^k*inf, k, 1, 3)', ['no defined value']],
+])('%s warns only of what happened', async (line, parts) =>
+  expect((await successOf(line)).warnings).toEqual(parts.map((part) => expect.stringContaining(part))),
+);

@@ -79,3 +79,27 @@ test("works inside a user's function, and follows the angle unit", async () => {
     '30',
   );
 });
+
+test.each([
+  'x - floor(x) = 1, x, 2.5',
+  'x + floor(x) = 1, x, 0.5',
+  'mod(x, pi) = pi, x, 2',
+  '1/ln(x), x, 0.5',
+  'exp(-1/(x - 2)^2), x, 3',
+])('solve(%s) only tends to a root, and is refused', async (args) =>
+  expect((await errorOf(`solve(${args})`)).message).toBe('No convergence'),
+);
+
+test.each([
+  ['solve(x + floor(x) = 2, x, 1.5)', '1'],
+  ['solve(mod(x, pi), x, 3.5)', 'pi'],
+  ['solve(integrate(1/sqrt(t), t, 0, x) = 4, x, 1)', '4'],
+])('%s has a root beside its jump or pole', (line, answer) => expectAnswer(line, answer));
+
+test("a loan's tiny rate is within its stated error", async () => {
+  for (let rate = 2e-7; rate < 1e-4; rate *= 1.2) {
+    const payment = (9000 * rate) / -Math.expm1(-48 * Math.log1p(rate));
+    const { value, details } = await successOf(`solve(9000r/(1 - (1 + r)^-48) = ${payment}, r, 0.01)`);
+    expect(Math.abs(Number(value) - rate)).toBeLessThan(Math.max(Number(details.error), 1e-9 * rate));
+  }
+});

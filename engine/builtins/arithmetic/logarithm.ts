@@ -2,6 +2,7 @@ import { nearestWhole, nearlyEqual } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar } from '../../core/value';
+import { LOGARITHM_OF_ZERO } from '../../core/warnings';
 import { logarithm } from '../../numerics/complex/exponential';
 import { snapToOne } from '../../numerics/real/clean-sum';
 import { divide } from './product';
@@ -10,7 +11,7 @@ const { log, log10, log2 } = Math;
 
 export function naturalLog(z: Scalar, env: Environment): Scalar {
   if (typeof z !== 'number' || z < 0) return logarithm(z);
-  if (z === 0) env.warn('The logarithm of zero is infinite');
+  if (z === 0) env.warn(LOGARITHM_OF_ZERO);
   return log(snapToOne(z));
 }
 

@@ -1,11 +1,11 @@
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import { describeValue, isList, type List, type Matrix, type Value } from '../../core/value';
+import { isFiniteScalar, OVERFLOW } from '../../core/warnings';
 import type { Work } from '../../core/work';
 import { matrixPower } from '../../numerics/matrix/power';
 import { multiplyMatrices } from '../../numerics/matrix/product';
 import { wholeArgument } from '../arguments';
-import { isFiniteScalar, OVERFLOW } from './warnings';
 
 function isFiniteMatrix(matrix: Matrix): boolean {
   return matrix.cells.every(isFiniteScalar);

@@ -2,13 +2,13 @@ import { nearestWhole, nearlyEqual } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import type { Scalar, Value } from '../../core/value';
+import { checked, DIVISION_BY_ZERO } from '../../core/warnings';
 import { cleanSum } from '../../numerics/real/clean-sum';
 import { decimalUnits, fromDecimal, lastPlace, tidy } from '../../numerics/real/decimal';
 import { multiplyModulo, powerModulo } from '../../numerics/whole/modular';
 import { realArgument } from '../arguments';
 import { mapBinary } from '../mapping';
 import { power, powerOfReals } from './power';
-import { checked, DIVISION_BY_ZERO } from './warnings';
 
 const { abs, round } = Math;
 const { isSafeInteger, MAX_SAFE_INTEGER } = Number;

@@ -2,13 +2,13 @@ import { nearestWhole } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Environment } from '../../core/settings';
 import { realPart, type Scalar } from '../../core/value';
+import { checked, DIVISION_BY_ZERO } from '../../core/warnings';
 import { modulus, multiplyScalars, squareRoot } from '../../numerics/complex/arithmetic';
 import { argument, exponential, fromPolar, logarithm, wholePower } from '../../numerics/complex/exponential';
 import { powerOfTen } from '../../numerics/real/decimal';
 import { toFraction } from '../../numerics/real/fraction';
 import { positiveRoot } from '../../numerics/real/root';
 import { cleanProduct } from './product';
-import { checked, DIVISION_BY_ZERO } from './warnings';
 
 const { exp, pow, E } = Math;
 const { MAX_SAFE_INTEGER } = Number;

@@ -1,8 +1,8 @@
 import { isNoise } from '../../core/noise';
 import type { Environment } from '../../core/settings';
 import { complex, type Scalar } from '../../core/value';
+import { checked, DIVISION_BY_ZERO } from '../../core/warnings';
 import { divideScalars, multiplyScalars } from '../../numerics/complex/arithmetic';
-import { checked, DIVISION_BY_ZERO } from './warnings';
 
 /** How many roundings a long product may be excused. */
 const MOST_ROUNDINGS = 100;

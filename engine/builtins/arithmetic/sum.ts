@@ -1,8 +1,8 @@
 import type { Environment } from '../../core/settings';
 import { complex, imaginaryPart, realPart, type Scalar } from '../../core/value';
+import { checked } from '../../core/warnings';
 import { negateScalar } from '../../numerics/complex/arithmetic';
 import { cleanSum } from '../../numerics/real/clean-sum';
-import { checked } from './warnings';
 
 // The margin below is positive and finite only if nothing overflowed and no leading digit cancelled: the terms
 // add up, or one is over 2.6 times the other.

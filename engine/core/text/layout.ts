@@ -15,7 +15,7 @@ export function layOutScalar(z: Scalar, write: (x: number) => string): string {
 }
 
 /** Puts brackets and commas round the texts of the cells of a list or matrix. */
-export function bracket(shape: List | Matrix, cells: readonly string[]): string {
+function bracket(shape: List | Matrix, cells: readonly string[]): string {
   if (isList(shape)) return `[${cells.join(', ')}]`;
   const { rows, cols } = shape;
   const lines = Array.from({ length: rows }, (_, row) =>

@@ -1,12 +1,10 @@
-import { nearlyEqual } from '../../core/noise';
 import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
 import { roughly, shortDecimalNear } from '../decimals';
 import type { Estimate } from '../doubt';
 import { differenceSteps, type Step } from './richardson';
 import { chooseRun, FINEST_STAIR, isKinked, ROUNDING, shrinks, type Run } from './runs';
-
-const SHORT_DIGITS = 11;
+import { hasRealStairs } from './stairs';
 
 /** How much f changes within a distance of x. */
 function riseWithin(distance: number, steps: readonly Step[]): number {
@@ -21,18 +19,6 @@ function isLevel(x: number, f: number, steps: readonly Step[]): boolean {
   const lastDigits = 1e-13 * Math.abs(f);
   // Only rounding ever moves `sin(x)^2 + cos(x)^2`, but it hides a true slope of `tanh(x)` at 15.
   return last.rise < lastDigits ? riseWithin(scale, steps) < lastDigits : last.h > 1e-9 * scale;
-}
-
-/**
- * The stairs that rounding makes, as in `1 - cos(x)` at 1e-4, are at long decimals. Those of `floor(x)` and
- * `round(x, 2)` are at short ones, and are real however small beside x.
- */
-function hasRealStairs(f: number, steps: readonly Step[]): boolean {
-  const stair = steps.findLast(({ rise }) => rise !== 0);
-  if (!stair || stair.rise < FINEST_STAIR * Math.abs(f)) return false;
-  return [f - stair.behind, f, f + stair.ahead].every((height) =>
-    nearlyEqual(height, Number(height.toPrecision(SHORT_DIGITS))),
-  );
 }
 
 /** A jump at x is lost in wide steps, but no step is too narrow to cross it. */
@@ -62,7 +48,7 @@ export function* derivative(x: number): Sampler<Estimate> {
   const f = yield x;
   if (!Number.isFinite(f)) throw refuse('The function has no finite real value there.');
   const steps = yield* differenceSteps(x, f);
-  const hasStairs = hasRealStairs(f, steps);
+  const hasStairs = yield* hasRealStairs(x, f, steps);
   if (jumps(x, f, steps, hasStairs)) throw refuse('The function jumps there. Try a point to one side.');
   const run = chooseRun(x, steps, hasStairs);
   if (run && !run.flat) {

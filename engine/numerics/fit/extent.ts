@@ -2,7 +2,7 @@ import type { Work } from '../../core/work';
 import { fromDecimal } from '../real/decimal';
 import { inStrides } from '../statistics/strides';
 
-export interface Extent {
+interface Extent {
   min: number;
   max: number;
 }

@@ -1,8 +1,8 @@
 import { nearlyEqual } from '../../core/noise';
 import { complex, imaginaryPart, realPart, type List, type Scalar } from '../../core/value';
 import { modulus } from '../complex/arithmetic';
-import { productError, sumError } from '../matrix/rounding';
 import { hasComplex } from '../matrix/vector';
+import { productError, sumError } from '../real/error-free';
 
 // Coefficients are highest power first. Beside Horner's rule runs a second one over what rounding dropped,
 // so the value is as if worked in twice the precision (Graillat, Langlois and Louvet).

@@ -1,6 +1,6 @@
 import { Refusal } from '../../core/refusal';
 import type { Work } from '../../core/work';
-import { unitScale } from '../matrix/rounding';
+import { unitScale } from '../real/error-free';
 import { inStrides } from '../statistics/strides';
 import { extentOf, roundMiddle } from './extent';
 import { addPoints, emptyTriangle, meanOfY, spreadOf, zeros, type Frame, type Triangle } from './givens';
@@ -19,7 +19,7 @@ export interface Fit {
   readonly standardErrors?: number[];
 }
 
-export interface PolynomialFit extends Fit {
+interface PolynomialFit extends Fit {
   /** The size of the terms in powers of x, over the size of y: what their sum loses to cancellation. */
   readonly cancellation: number;
   /** The standard error of the fitted value at an x. */
@@ -55,7 +55,7 @@ function spreads(triangle: Triangle, shift: number): number[] {
  * Whether the rounding of y explains a coefficient, whose power reaches `reach` over the data. The line
  * through (1, 0.1), (2, 0.2), (3, 0.3) has intercept 0, not 2e-17.
  */
-function isNoise(coefficient: number, reach: number, spread: number): boolean {
+function isOnlyRounding(coefficient: number, reach: number, spread: number): boolean {
   const size = Math.abs(coefficient);
   return size * reach < 1e-16 || (size * reach < 1e-12 && size < 2 * Number.EPSILON * spread);
 }
@@ -77,11 +77,11 @@ function unscaled(coefficients: readonly number[], { xScale, yScale }: Frame): n
 /** Rids the centred coefficients of noise in place, and gives those of the powers of x, as clean. */
 function cleanedAndExpanded(centred: WideList, triangle: Triangle, shift: number, reach: number): number[] {
   spreads(triangle, 0).forEach((spread, power) => {
-    if (isNoise(centred.high[power], 1, spread)) centred.high[power] = centred.low[power] = 0;
+    if (isOnlyRounding(centred.high[power], 1, spread)) centred.high[power] = centred.low[power] = 0;
   });
   const spread = spreads(triangle, shift);
   return expand(centred, shift).map((each, power) =>
-    isNoise(each, reach ** power, spread[power]) ? 0 : each,
+    isOnlyRounding(each, reach ** power, spread[power]) ? 0 : each,
   );
 }
 

@@ -1,9 +1,9 @@
 import { imaginaryPart, realPart, type List, type Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
 import { conjugate, divideScalars, modulus, multiplyScalars, subtractScalars } from '../complex/arithmetic';
-import { unitScale } from '../matrix/rounding';
-import { ascending, centroid, distance, mergeRepeats, withoutSpecks } from '../matrix/spectrum';
+import { ascending, centroid, distance, mergeRepeats, withoutSpecks } from '../complex/spectrum';
 import { hasComplex } from '../matrix/vector';
+import { unitScale } from '../real/error-free';
 import { aberthRoots, derivativeOf } from './aberth';
 import { complexHorner, polynomialOf } from './horner';
 

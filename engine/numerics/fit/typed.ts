@@ -1,13 +1,10 @@
-import { productError } from '../matrix/rounding';
-import { decimalUnits, fewestPlaces, powerOfTen } from '../real/decimal';
-
-/** 10^22 is the last power of ten that a double holds exactly. */
-const MOST_PLACES = 22;
+import { decimalUnits, fewestPlaces, LAST_EXACT_POWER, powerOfTen } from '../real/decimal';
+import { productError } from '../real/error-free';
 
 function remainderOf(x: number): number {
   if (Number.isInteger(x)) return 0;
   const places = fewestPlaces(x);
-  if (!(places <= MOST_PLACES)) return NaN;
+  if (!(places <= LAST_EXACT_POWER)) return NaN;
   const power = powerOfTen(places);
   return (decimalUnits(x, places) - x * power - productError(x, power)) / power;
 }

@@ -2,7 +2,7 @@ import { Refusal } from '../../core/refusal';
 import type { Sampler } from '../../core/work';
 import { roughly } from '../decimals';
 import { isSingular } from './axis';
-import { finelyCombedPart, finitePart } from './finite-part';
+import { finelyCombedPart, finitePart, roundlyCombedPart } from './finite-part';
 import { infinitePart, SWEEPS } from './infinite-part';
 import type { Panel } from './panel';
 import { canSubdivide, subdivide } from './subdivide';
@@ -13,10 +13,12 @@ const ROUNDING = 1e-15;
 /** Any looser, and a pole between the nodes could pass for error. */
 const LOOSEST_TOLERANCE = 1e-4;
 
-export interface Integral {
+interface Integral {
   readonly value: number;
   readonly error: number;
   readonly evaluations: number;
+  /** Every sample was 0. */
+  readonly blank: boolean;
 }
 
 type Range = readonly [from: number, to: number];
@@ -51,7 +53,7 @@ function* lookAt([from, to]: Range, look: number): Sampler<Panel[]> {
   if (to === Infinity) return yield* infinitePart(from, 1, SWEEPS[look]);
   if (from === -Infinity) return yield* infinitePart(to, -1, SWEEPS[look]);
   if (look === 0) return yield* finitePart(from, to);
-  return look === 1 ? yield* finelyCombedPart(from, to) : [];
+  return yield* (look === 1 ? finelyCombedPart : roundlyCombedPart)(from, to);
 }
 
 /** Splits at 0, where integrands so often peak or break, and looks closer at a part that shows only 0. */
@@ -121,5 +123,5 @@ export function* integrate(from: number, to: number, tolerance: number): Sampler
     });
   }
   const bound = Math.max(error, ROUNDING * mass);
-  return { value: Math.abs(value) <= bound ? 0 : value, error: bound, evaluations };
+  return { value: Math.abs(value) <= bound ? 0 : value, error: bound, evaluations, blank: isBlank(panels) };
 }

@@ -24,7 +24,7 @@ export interface Panel {
   readonly isFinal?: boolean;
 }
 
-export interface Approach {
+interface Approach {
   /** The integral over the first such panel, as known after each halving. */
   readonly totals: readonly number[];
   /** Halvings since extrapolation last improved on the error; absent until it has. */

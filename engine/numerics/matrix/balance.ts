@@ -1,6 +1,6 @@
 import type { Matrix } from '../../core/value';
 import type { Work } from '../../core/work';
-import { unitScale } from './rounding';
+import { unitScale } from '../real/error-free';
 import { largestSize, lengthOf, rowsOf, scaleEntries, scaleVector, sizesOf, type Vector } from './vector';
 
 /** B = scale · D⁻¹·A·D, for a diagonal D of powers of two. */

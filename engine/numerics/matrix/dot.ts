@@ -1,6 +1,6 @@
 import { nearlyEqual } from '../../core/noise';
 import { complex, type List, type Scalar } from '../../core/value';
-import { productError, sumError } from './rounding';
+import { productError, sumError } from '../real/error-free';
 import { setEntry, vectorOf, type Vector } from './vector';
 
 type RealDot = (a: readonly number[], b: readonly number[]) => number;

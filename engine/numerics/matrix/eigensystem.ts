@@ -1,14 +1,14 @@
 import type { List, Matrix } from '../../core/value';
 import type { Work } from '../../core/work';
+import { unitScale } from '../real/error-free';
 import { balance } from './balance';
 import { eigenvalues, snappedToWhole } from './eigenvalues';
 import { CLOSE, dropSpecks, eigenvectors, facingForward, type Eigenvectors } from './eigenvectors';
-import { unitScale } from './rounding';
 import { isHermitian, isTriangular } from './shape';
 import { symmetricPairs, type SymmetricPair } from './symmetric';
 import { hasComplex, largestSize, rowsOf, scaleVector, vectorOf } from './vector';
 
-export interface Eigensystem extends Eigenvectors {
+interface Eigensystem extends Eigenvectors {
   readonly values: List;
 }
 

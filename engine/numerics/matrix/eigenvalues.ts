@@ -1,6 +1,7 @@
 import { complex, imaginaryPart, realPart, type Matrix, type Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
 import { addScalars, divideScalars, modulus, multiplyScalars, subtractScalars } from '../complex/arithmetic';
+import { ascending, centroid, distance, mergeRepeats, withoutSpecks } from '../complex/spectrum';
 import { balance, type Balanced } from './balance';
 import { reduceColumn } from './hessenberg';
 import { nullSpace, shifted } from './null-space';
@@ -8,7 +9,6 @@ import { hessenbergEigenvalues } from './qr-iteration';
 import { isSingular } from './sensitivity';
 import { diagonalOf, isHermitian, isTriangular } from './shape';
 import { invert } from './solve';
-import { ascending, centroid, distance, mergeRepeats, withoutSpecks } from './spectrum';
 import { copyVector, vectorOf, type Vector } from './vector';
 
 // These are relative to the balanced matrix's norm.

@@ -1,12 +1,12 @@
 import { complex, type List, type Matrix, type Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
 import { conjugate, multiplyScalars } from '../complex/arithmetic';
+import { distance, isSame } from '../complex/spectrum';
 import type { Balanced } from './balance';
 import { dotProducts, noiseFreeDot } from './dot';
 import { axisVector } from './lu';
 import { nullSpace, shifted } from './null-space';
 import { isHermitian } from './shape';
-import { distance, isSame } from './spectrum';
 import {
   largestSize,
   lengthOf,

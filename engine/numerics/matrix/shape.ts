@@ -1,6 +1,6 @@
 import type { Matrix, Scalar } from '../../core/value';
 import { conjugate } from '../complex/arithmetic';
-import { isSame } from './spectrum';
+import { isSame } from '../complex/spectrum';
 
 // Each of these takes a square matrix.
 

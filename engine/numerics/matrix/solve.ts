@@ -1,10 +1,10 @@
 import { Refusal } from '../../core/refusal';
 import type { List, Matrix } from '../../core/value';
 import type { Work } from '../../core/work';
+import { unitScale } from '../real/error-free';
 import { residual } from './dot';
 import { equilibrate } from './equilibrate';
 import { axisVector, factorise, substitute, type Factors } from './lu';
-import { unitScale } from './rounding';
 import { mayLoseDigits, noiseLevels, sensitivity } from './sensitivity';
 import {
   copyVector,

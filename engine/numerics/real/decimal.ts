@@ -7,7 +7,7 @@ const { floor, log10, round } = Math;
 const DECIMAL_DIGITS = 15;
 const NOT_DECIMAL = NaN;
 /** 10^22 is the last power of ten that a double holds exactly. */
-const LAST_EXACT_POWER = 22;
+export const LAST_EXACT_POWER = 22;
 const SMALLEST_POWER = -324;
 const LARGEST_POWER = 308;
 /** Parsed, because `10 ** n` is a bit out on some engines. */

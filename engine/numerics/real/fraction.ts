@@ -1,6 +1,6 @@
 import { nearlyEqual } from '../../core/noise';
 
-export interface Fraction {
+interface Fraction {
   readonly numerator: number;
   readonly denominator: number;
 }

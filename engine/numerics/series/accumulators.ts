@@ -12,5 +12,5 @@ export function createSeries(
   peek: Peek = () => NaN,
 ): SeriesAccumulator {
   if (operation === 'sum') return infinite ? createInfiniteSum(from, peek) : createFiniteSum(env);
-  return infinite ? createInfiniteProduct(from, peek) : createFiniteProduct();
+  return infinite ? createInfiniteProduct(from, peek) : createFiniteProduct(env);
 }

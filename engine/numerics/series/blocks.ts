@@ -1,6 +1,6 @@
 import { complex, type Scalar } from '../../core/value';
 import { modulus, subtractScalars } from '../complex/arithmetic';
-import { extrapolate, isSettling } from './extrapolation';
+import { extrapolate, isSettling, wynnEpsilon, wynnRho } from './extrapolation';
 import { fadesSteadily } from './waves';
 
 /** With each block twice the last, signs that repeat every 2, 3, 4, 5, 6, 8, 10 or 12 terms fit whole. */
@@ -26,8 +26,10 @@ export function blockEndAfter(index: number): number {
 function limitOf(blocks: readonly Block[], part: 're' | 'im', tolerance: number): number {
   const totals = blocks.map((block) => block[part]);
   const last = totals[totals.length - 1];
-  const estimate = extrapolate(totals);
-  if (estimate && estimate.error <= tolerance) return estimate.value;
+  for (const method of [wynnEpsilon, wynnRho]) {
+    const estimate = extrapolate(totals, 0, method);
+    if (estimate && estimate.error <= tolerance) return estimate.value;
+  }
   return totals.slice(-5).every((total) => Math.abs(total - last) <= tolerance / 1000) ? last : NaN;
 }
 

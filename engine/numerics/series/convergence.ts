@@ -29,7 +29,7 @@ export interface Verdict {
   readonly blocks: readonly Block[];
 }
 
-export interface WatchedSum {
+interface WatchedSum {
   /** True once the verdict is known. */
   add(term: Scalar): boolean;
   verdict(): Verdict;

@@ -27,13 +27,13 @@ function lastThree(column: readonly number[]): Estimate {
   return { value, error: Math.max(a, b, value) - Math.min(a, b, value) };
 }
 
-/** Wynn's epsilon algorithm. Each even column removes one more geometric part of the remainder. */
-export function wynnEpsilon(totals: readonly number[]): Estimate {
+/** The steadiest even column of one of Wynn's tables, which differ only in their numerators. */
+function bestOfTable(totals: readonly number[], numerator: (order: number, at: number) => number): Estimate {
   let before = totals.map(() => 0);
   let column = totals.slice();
   let best = lastThree(column);
   for (let order = 1; column.length > 3; order++) {
-    const next = differences(column).map((step, at) => before[at + 1] + 1 / step);
+    const next = differences(column).map((step, at) => before[at + 1] + numerator(order, at) / step);
     before = column;
     column = next;
     if (order % 2 === 1) continue;
@@ -43,8 +43,22 @@ export function wynnEpsilon(totals: readonly number[]): Estimate {
   return best;
 }
 
+/** Each even column removes one more geometric part of the remainder. */
+export function wynnEpsilon(totals: readonly number[]): Estimate {
+  return bestOfTable(totals, () => 1);
+}
+
+/** For totals at n, 2n, 4n… terms whose remainder is a ratio of polynomials, as that of `1/(k + 1000)^2` nearly is. */
+export function wynnRho(totals: readonly number[]): Estimate {
+  return bestOfTable(totals, (order, at) => 2 ** (at + order) - 2 ** at);
+}
+
 /** The limit of totals that approach one regularly. `blur` is their steps' relative rounding. */
-export function extrapolate(totals: readonly number[], blur?: number): Estimate | undefined {
+export function extrapolate(
+  totals: readonly number[],
+  blur: number = 0,
+  method: typeof wynnEpsilon = wynnEpsilon,
+): Estimate | undefined {
   const recent = totals.slice(-TOTALS_USED);
-  return isSettling(differences(recent), blur) ? wynnEpsilon(recent) : undefined;
+  return isSettling(differences(recent), blur) ? method(recent) : undefined;
 }

@@ -1,6 +1,7 @@
 import { nearlyEqual } from '../../core/noise';
 import type { Environment } from '../../core/settings';
-import { complex, type Answer, type Complex, type Scalar } from '../../core/value';
+import { complex, type Answer, type Scalar } from '../../core/value';
+import { checked, isFiniteScalar } from '../../core/warnings';
 import type { SeriesAccumulator } from '../../core/work';
 import { modulus, multiplyScalars } from '../complex/arithmetic';
 import { roughly } from '../decimals';
@@ -33,10 +34,14 @@ export function createFiniteSum(env?: Environment): SeriesAccumulator {
   let firstSize = 0;
   let terms = 0;
   let imaginary: SeriesAccumulator | undefined;
+  let nonFinite: Scalar = 0;
 
-  function addImaginary({ re, im }: Complex): number {
-    (imaginary ??= createFiniteSum()).add(im);
-    return re;
+  /** Takes note of a term that is complex or not finite, and gives its real part. */
+  function noteUnusual(term: Scalar): number {
+    if (!isFiniteScalar(term)) nonFinite = term;
+    if (typeof term === 'number') return term;
+    (imaginary ??= createFiniteSum()).add(term.im);
+    return term.re;
   }
 
   function addTerms(term: () => Scalar, index: { v: unknown }, first: number, last: number): void {
@@ -48,13 +53,17 @@ export function createFiniteSum(env?: Environment): SeriesAccumulator {
       index.v = k;
       const value = term();
       let x = +value;
-      // Only NaN, which a complex number also converts to, fails this.
-      if (!(x >= x) && typeof value !== 'number') x = +addImaginary(value);
+      let magnitude = x < 0 ? -x : x;
+      // A complex number converts to NaN, so it fails this too.
+      if (!(magnitude <= 1e308)) {
+        x = +noteUnusual(value);
+        magnitude = x < 0 ? -x : x;
+      }
       const after = total + x;
       const added = after - total;
       lost += total - (after - added) + (x - added);
       total = after;
-      bulk += x < 0 ? -x : x;
+      bulk += magnitude;
     }
     sum = total;
     carry += lost;
@@ -78,7 +87,7 @@ export function createFiniteSum(env?: Environment): SeriesAccumulator {
     const isExact = carry === 0 && Number.isInteger(sum) && Number.isSafeInteger(size);
     if (env && !isExact && size < Infinity)
       warnOfCancellation(value, size, size > 10 * terms * terms * firstSize, env);
-    return { value, details: { terms } };
+    return { value: env ? checked(value, env, nonFinite) : value, details: { terms } };
   }
 
   return { add, addRange, finish };
@@ -87,16 +96,20 @@ export function createFiniteSum(env?: Environment): SeriesAccumulator {
 const SHELF = 2 ** 500;
 
 /** Keeps powers of two aside, since `prod(k/1000, k, 1, 2700)` passes through 1e-433 on its way to 2e-6. */
-export function createFiniteProduct(): SeriesAccumulator {
+export function createFiniteProduct(env?: Environment): SeriesAccumulator {
   let real = 1;
   let shelves = 0;
   let others: Scalar = 1;
+  let nonFinite: Scalar = 0;
   let terms = 0;
 
   function add(factor: Scalar): boolean {
     terms++;
-    if (typeof factor !== 'number') others = multiplyScalars(others, factor);
-    else real *= factor;
+    if (typeof factor === 'number' && factor - factor === 0) real *= factor;
+    else {
+      others = multiplyScalars(others, factor);
+      if (!isFiniteScalar(factor)) nonFinite = factor;
+    }
     const size = real < 0 ? -real : real;
     if (size > SHELF && size < Infinity) {
       real /= SHELF;
@@ -112,7 +125,8 @@ export function createFiniteProduct(): SeriesAccumulator {
     let total = real;
     // Four shelves span all of the doubles.
     for (let left = Math.min(Math.abs(shelves), 4); left > 0; left--) total *= SHELF ** Math.sign(shelves);
-    return { value: multiplyScalars(total, others), details: { terms } };
+    const value = multiplyScalars(total, others);
+    return { value: env ? checked(value, env, nonFinite) : value, details: { terms } };
   }
 
   return { add, finish };

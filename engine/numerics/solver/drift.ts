@@ -1,42 +1,35 @@
 import type { Sampler } from '../../core/work';
 
-// Half-lengths, relative to the root.
-const CHORDS = [3e-2, 1e-3, 3e-5, 1e-6, 3e-8];
-const SHORTEST_CHORD = 1e-12;
+// Half-lengths of chords across the root, relative to it.
+const WITHIN_A_TOOTH = 1e-13;
+const ACROSS_TEETH = 2e-8;
+const LONG = 0.05;
+const LONGEST = 0.5;
 
-/** Two misses are a small sample of the rounding. */
-const MARGIN = 10;
+const SAMPLES = 8;
+/** The samples may not have met the tip of a tooth. */
+const MARGIN = 2;
 
-interface Chord {
-  readonly slope: number;
-  /** How far from x it crosses 0. */
-  readonly miss: number;
-}
-
-function* chordAcross(x: number, share: number): Sampler<Chord> {
+function* slopeAcross(x: number, share: number): Sampler<number> {
   const before = yield x - share * x;
-  const after = yield x + share * x;
-  const slope = (after - before) / (2 * share * x);
-  return { slope, miss: Math.abs((after + before) / (2 * slope)) };
-}
-
-function areAlike(a: Chord, b: Chord, ratio: number): boolean {
-  return a.slope / b.slope < ratio && a.slope / b.slope > 1 / ratio;
+  return ((yield x + share * x) - before) / (2 * share * x);
 }
 
 /**
- * How far rounding inside f may have moved a root that looks sharp, as for a loan at a rate near 1e-6. Close
- * by, f has quite the wrong slope; and where chords would close in on a true root, they keep missing this one.
+ * How far rounding inside f may have moved a root that looks sharp. For a loan at a rate near 1e-6, it makes f
+ * a fine saw whose teeth are far steeper than the true line. Their height over that line's slope is the drift.
  */
 export function* driftOf(x: number): Sampler<number> {
-  const shortest = yield* chordAcross(x, SHORTEST_CHORD);
-  let longer: Chord | undefined;
-  for (const share of CHORDS) {
-    const chord = yield* chordAcross(x, share);
-    if (areAlike(chord, shortest, 10)) break;
-    if (longer && areAlike(chord, longer, 2) && chord.miss > longer.miss / 20)
-      return MARGIN * Math.max(chord.miss, longer.miss);
-    longer = chord;
+  const steepness = (yield* slopeAcross(x, WITHIN_A_TOOTH)) / (yield* slopeAcross(x, ACROSS_TEETH));
+  if (!(Math.abs(steepness) > 10)) return 0;
+  const slope = yield* slopeAcross(x, LONG);
+  // `cbrt(x - 2)` is steeper close by too, but follows no line.
+  if (!(Math.abs((yield* slopeAcross(x, LONGEST)) / slope - 1) < 0.5)) return 0;
+  let drift = 0;
+  for (let at = 1; at <= SAMPLES; at++) {
+    const offset = ACROSS_TEETH * Math.sin(at) * x;
+    drift = Math.max(drift, Math.abs((yield x + offset) / slope - offset));
   }
-  return 0;
+  // Any more is a pole close by, as beside the far roots of `tan(x) = x`.
+  return drift < LONGEST * Math.abs(x) ? MARGIN * drift : 0;
 }

@@ -5,6 +5,8 @@ import { verify, type Flank } from './verify';
 
 const SHARP = 1e-14;
 const LEVEL_BISECTIONS = 30;
+/** A flank that ends this many times higher than the other has jumped. */
+const JUMP = 1e8;
 
 export interface Polished extends Point {
   /** How far from x the true root may be. */
@@ -43,9 +45,15 @@ function errorOf([left, right]: readonly Flank[]): number {
   return crosses(left.end, right.end) ? blur : blur / 100;
 }
 
+/** `x - floor(x)` comes as close to 1 as can be, and then jumps. Beside a jump, only an exact zero counts. */
+function isOnlyALimit({ f }: Point, flanks: readonly Flank[]): boolean {
+  const heights = flanks.map(({ end }) => Math.abs(end.f));
+  return f !== 0 && Math.max(...heights) > JUMP * Math.min(...heights);
+}
+
 /**
  * Picks the best of the numbers that f can't tell apart: a far shorter decimal, else the middle one. Gives
- * nothing where f has no value at that decimal, as `(x^2 - 1)/(x - 1) = 2` has none at 1.
+ * nothing where f only tends to 0 there, as `(x^2 - 1)/(x - 1) - 2` does at 1.
  */
 export function* polish(
   found: Point,
@@ -60,8 +68,9 @@ export function* polish(
   const x = shortDecimalNear(root.x, Math.min(blur / 4, errorOf(flanks) + sharp));
   if (x !== undefined && x === confine(x, problem)) {
     const short = { x, f: yield x };
-    if (Number.isNaN(short.f)) return undefined;
+    if (Number.isNaN(short.f) || isOnlyALimit(short, flanks)) return undefined;
     if (!isCloser(root, short)) return { ...short, error: 0 };
   }
+  if (isOnlyALimit(root, flanks)) return undefined;
   return { ...root, error: errorOf((isCloser(root, found) && (yield* verify(root))) || flanks) };
 }

@@ -10,7 +10,7 @@ import { isOnSawtooth } from './sawtooth';
 import { survey } from './survey';
 import { verify } from './verify';
 
-export interface Root extends Polished {
+interface Root extends Polished {
   readonly iterations: number;
 }
 

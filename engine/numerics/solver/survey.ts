@@ -22,7 +22,7 @@ function surveyPlaces({ guess, lower, upper }: Problem): Float64Array {
 }
 
 /** Where to look next: a point to start Newton's method from, or a change of sign. */
-export type Lead = Point | Crossing;
+type Lead = Point | Crossing;
 
 function nearestFirst<Kind extends Lead>(leads: Kind[], guess: number): Kind[] {
   const place = (lead: Lead): number => ('x' in lead ? lead.x : (lead[0].x + lead[1].x) / 2);

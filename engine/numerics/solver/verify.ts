@@ -2,7 +2,7 @@ import type { Sampler } from '../../core/work';
 import { scaleOf, type Point } from './problem';
 
 const RISE = 100;
-const STRIDE = 4;
+const WIDEN = 4;
 
 // How far from a root, relative to its size, |f| may take to rise a hundredfold. The more evidence there is
 // that f reaches 0, the more room it gets.
@@ -32,7 +32,7 @@ function* walkOut(root: Point, direction: number): Sampler<Flank | undefined> {
   let blur = 0;
   let signChanges = 0;
   const nearest = 2 * Number.EPSILON * Math.abs(root.x) || 1e-60;
-  for (let distance = nearest; distance <= farthest; distance *= STRIDE) {
+  for (let distance = nearest; distance <= farthest; distance *= WIDEN) {
     const x = root.x + direction * distance;
     const f = yield x;
     const size = Math.abs(f);
@@ -45,7 +45,7 @@ function* walkOut(root: Point, direction: number): Sampler<Flank | undefined> {
     if (size > RISE * floor) return { end: { x, f }, blur, signChanges };
   }
   // `sign(x - 1)` and `nroot(x - 1, 9)` hardly rise, but are 0 at one point alone.
-  const isSharp = root.f === 0 && zeros <= STRIDE * nearest && signChanges === 1;
+  const isSharp = root.f === 0 && zeros <= WIDEN * nearest && signChanges === 1;
   return isSharp ? { end: root, blur: zeros, signChanges } : undefined;
 }
 

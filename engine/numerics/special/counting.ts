@@ -1,4 +1,4 @@
-import { productError, sumError } from '../matrix/rounding';
+import { productError, sumError } from '../real/error-free';
 
 const { MAX_SAFE_INTEGER, MAX_VALUE } = Number;
 /** Keeps the running product far enough from overflow for `productError`. */

@@ -1,4 +1,4 @@
-import { productError } from '../matrix/rounding';
+import { productError } from '../real/error-free';
 import { incompleteGamma } from './incomplete-gamma';
 import { fromLower, fromUpper, type Tails } from './tails';
 

@@ -1,4 +1,4 @@
-import { productError } from '../matrix/rounding';
+import { productError } from '../real/error-free';
 import { gamma } from './gamma';
 import { SQRT_TWO_PI, STIRLING_FROM, stirlingSeries } from './stirling';
 

@@ -1,6 +1,6 @@
 import { nearlyEqual } from '../../core/noise';
 import type { Work } from '../../core/work';
-import { unitScale } from '../matrix/rounding';
+import { unitScale } from '../real/error-free';
 import { difference, differences } from './differences';
 import { inStrides } from './strides';
 import { totals, type Totals } from './total';

@@ -1,5 +1,5 @@
 import { Refusal } from '../../core/refusal';
-import { UNIT_CATEGORIES, type Unit } from './table';
+import { UNIT_CATEGORIES, type Unit } from './categories';
 
 /** One key for `m²`, `m^2` and `m2`; for `N·m` and `N*m`; for `µm` and `um`. */
 function keyOf(spelling: string): string {

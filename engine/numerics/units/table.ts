@@ -1,30 +1,10 @@
-export interface Unit {
-  /** How a line spells it. */
-  readonly id: string;
-  /** What is shown after a number. */
-  readonly symbol: string;
-  readonly name: string;
-  /** The name of its category. */
-  readonly category: string;
-  /** Its size in the SI unit of its category; in bits, for data. */
-  readonly factor: number;
-  /** For a temperature: how many of its degrees lie between absolute zero and its own zero. */
-  readonly offset?: number;
-  readonly otherSpellings: readonly string[];
-}
-
-export interface UnitCategory {
-  readonly name: UnitCategoryName;
-  readonly units: readonly Unit[];
-}
-
 /** A name of one word is a spelling too, as is its plural. */
-type Row = readonly [
+export type Row = readonly [
   id: string,
   name: string,
   factor: number,
   otherSpellings?: string,
-  more?: Partial<Pick<Unit, 'symbol' | 'offset'>>,
+  more?: { readonly symbol?: string; readonly offset?: number },
 ];
 
 // Each of these is exact by definition.
@@ -48,7 +28,7 @@ const MILLIMETRE_OF_MERCURY = 133.322387415;
 const BTU = 1055.05585262;
 const ELECTRONVOLT = 1.602176634e-19;
 
-const ROWS = {
+export const ROWS = {
   Length: [
     ['nm', 'Nanometre', 1e-9],
     ['µm', 'Micrometre', 1e-6, 'micron microns'],
@@ -242,21 +222,3 @@ const ROWS = {
     ['TiB', 'Tebibyte', 8 * 2 ** 40],
   ],
 } satisfies Record<string, readonly Row[]>;
-
-export type UnitCategoryName = keyof typeof ROWS;
-
-function unitOf([id, name, factor, otherSpellings, more]: Row, category: string): Unit {
-  return {
-    id,
-    symbol: id,
-    name,
-    category,
-    factor,
-    otherSpellings: otherSpellings?.match(/\S+/g) ?? [],
-    ...more,
-  };
-}
-
-export const UNIT_CATEGORIES: readonly UnitCategory[] = (Object.keys(ROWS) as UnitCategoryName[]).map(
-  (name) => ({ name, units: ROWS[name].map((row) => unitOf(row, name)) }),
-);

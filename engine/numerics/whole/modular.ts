@@ -1,7 +1,6 @@
-const { floor } = Math;
+import { productError } from '../real/error-free';
 
-/** 2^27 + 1, which splits a double into halves whose products are exact (Dekker). */
-const SPLITTER = 134217729;
+const { floor } = Math;
 
 export function greatestCommonDivisor(a: number, b: number): number {
   while (b !== 0) {
@@ -10,15 +9,6 @@ export function greatestCommonDivisor(a: number, b: number): number {
     b = rest;
   }
   return a;
-}
-
-/** What rounding took from `product`, the double nearest to a × b. */
-function roundingOf(a: number, b: number, product: number): number {
-  const aHigh = SPLITTER * a - (SPLITTER * a - a);
-  const bHigh = SPLITTER * b - (SPLITTER * b - b);
-  const aLow = a - aHigh;
-  const bLow = b - bHigh;
-  return aHigh * bHigh - product + aHigh * bLow + aLow * bHigh + aLow * bLow;
 }
 
 /** a + b modulo n, for a and b below n, with no intermediate past n. */
@@ -40,7 +30,7 @@ export function multiplyModulo(a: number, b: number, n: number): number {
   if (product < 9e15) return product % n;
   const quotient = floor(product / n);
   const multiple = quotient * n;
-  const roundings = roundingOf(a, b, product) - roundingOf(quotient, n, multiple);
+  const roundings = productError(a, b) - productError(quotient, n);
   return addModulo(reduce(product - multiple, n), reduce(roundings, n), n);
 }
 

@@ -1,5 +1,6 @@
 import { Refusal } from '../../core/refusal';
 import { describeValue, isScalar, type Value } from '../../core/value';
+import { mentionsOf } from '../../syntax/mentions';
 import type { CallNode, Node } from '../../syntax/tree';
 import { findUserOf } from '../functions';
 import { dropGuard, isExcused, raiseGuard } from '../machine/guards';
@@ -17,6 +18,10 @@ export interface Term extends Block {
 
 /** About what a refusal costs to throw and catch. */
 const SAMPLE_COST = 16;
+
+export function termMentions(node: CallNode, name: string): boolean {
+  return mentionsOf(node.operands[0], []).uses.some((use) => use.name === name);
+}
 
 function warnIfHidden(compiler: Compiler, name: string, callsBefore: number): void {
   if (compiler.called.length === callsBefore || !findDefinition(compiler.workspace, name)) return;

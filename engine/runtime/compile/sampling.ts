@@ -1,14 +1,14 @@
-import { OVERFLOW } from '../../builtins/arithmetic/warnings';
 import type { SamplingWord } from '../../builtins/word';
 import { Refusal } from '../../core/refusal';
 import type { Answer } from '../../core/value';
+import { OVERFLOW } from '../../core/warnings';
 import type { Sampler } from '../../core/work';
 import { withoutBrackets, type CallNode, type Node } from '../../syntax/tree';
 import { insist, type Step } from '../machine/machine';
 import { costOf, failing, read, readInto, type Operand } from '../machine/operand';
 import { placeOf, type Compiler } from './compiler';
 import type { Delivery } from './details';
-import { compileSample, compileTerm } from './loops';
+import { compileSample, compileTerm, termMentions } from './loops';
 import { compileAll, linkSteps, liveCell, liveState, stepAt } from './steps';
 
 /** One run of a method. */
@@ -73,7 +73,10 @@ export function compileSampling(
       machine.fuel -= result.cost + METHOD_COST;
       const run = search.v;
       run.overflowsSeen = machine.overflows > run.overflowsSeen ? machine.overflows : Infinity;
-      const request = run.sampler.next(sample);
+      // At 0, `1/ln(x)` comes to 0 only by way of Infinity, which makes no root.
+      const isLimit = sample === 0 && word.takesEquation && machine.mutedAtPole === machine.muted + 1;
+      machine.mutedAtPole = 0;
+      const request = run.sampler.next(isLimit ? NaN : sample);
       if (request.done) return finish(request.value);
       index.v = request.value;
       return body;
@@ -85,7 +88,7 @@ export function compileSampling(
     return stepAt(place, () => {
       machine.fuel -= costOf(args);
       search.v = {
-        sampler: word.run(readInto([], args), machine),
+        sampler: word.run(readInto([], args), machine, () => termMentions(node, node.binds as string)),
         overflowsBefore: machine.overflows,
         overflowsSeen: -1,
       };

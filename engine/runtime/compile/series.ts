@@ -1,12 +1,11 @@
 import { cleanProduct } from '../../builtins/arithmetic/product';
-import { isFiniteScalar, OVERFLOW } from '../../builtins/arithmetic/warnings';
 import { applyOperator, BINARY_OPERATORS } from '../../builtins/operators';
 import { seriesRange } from '../../builtins/ranges';
 import { Refusal } from '../../core/refusal';
 import { describeValue, isScalar, type Answer, type Scalar, type Value } from '../../core/value';
+import { isFiniteScalar, OVERFLOW } from '../../core/warnings';
 import { createSeries } from '../../numerics/series/accumulators';
 import type { Peek } from '../../numerics/series/outlook';
-import { mentionsOf } from '../../syntax/mentions';
 import type { CallNode } from '../../syntax/tree';
 import type { Machine } from '../machine/machine';
 import { closure, failing, read, type Cell, type Operand } from '../machine/operand';
@@ -14,6 +13,7 @@ import { SERIES_ARGUMENTS } from '../vocabulary';
 import { findBinding, placeOf, type Compiler } from './compiler';
 import { compileCountedLoop, type Pass } from './counted-loop';
 import type { Delivery } from './details';
+import { termMentions } from './loops';
 import { hold } from './steps';
 import { perform } from './tasks';
 
@@ -24,10 +24,6 @@ interface SeriesPass extends Pass {
   total: Value;
   readonly overflowsBefore: number;
   readonly warningsBefore: number;
-}
-
-function termMentions(node: CallNode, name: string): boolean {
-  return mentionsOf(node.operands[0], []).uses.some((use) => use.name === name);
 }
 
 /** `sum(a, b, c, d)` could be four values, or a series whose term doesn't use its index. */
@@ -118,10 +114,8 @@ function endSeries(machine: Machine, pass: SeriesPass): Answer {
   const answer = pass.collector.finish(overflowed);
   if (!isScalar(pass.total)) return { ...answer, value: pass.total };
   const total = answer.value as Scalar;
-  if (!isFiniteScalar(total) && !Number.isNaN(total)) {
-    // An infinite term has warned already; otherwise the total overflowed.
-    if (warnings.length === 0) machine.warn(OVERFLOW);
-  } else if (pass.infinite && warnings.includes(OVERFLOW, pass.warningsBefore)) {
+  if (pass.infinite && !isFiniteScalar(total)) machine.warn(OVERFLOW);
+  else if (pass.infinite && warnings.includes(OVERFLOW, pass.warningsBefore)) {
     // The accumulator was told of the overflow, and found that the series had converged before it.
     warnings.splice(warnings.indexOf(OVERFLOW), 1);
   }

@@ -1,7 +1,7 @@
-import { OVERFLOW } from '../../builtins/arithmetic/warnings';
 import { Refusal, type Span } from '../../core/refusal';
 import type { AngleUnit, Environment } from '../../core/settings';
 import type { Details } from '../../core/value';
+import { DIVISION_BY_ZERO, LOGARITHM_OF_ZERO, OVERFLOW } from '../../core/warnings';
 import type { Work } from '../../core/work';
 import type { Frame } from './frames';
 import type { Guard } from './guards';
@@ -31,6 +31,8 @@ export interface Machine extends Environment {
   mutedWarnings: number;
   /** Muted or not. */
   overflows: number;
+  /** What `muted` was at the latest 1/0 or ln(0), which tells a sample's own from those of a method inside it. */
+  mutedAtPole: number;
 
   /** A complex constant has been met. The fast paths would only slow such a line down, so they are left out. */
   expectsComplex: boolean;
@@ -47,6 +49,7 @@ export function insist({ warnings }: Machine, message: string): void {
 
 function warn(this: Machine, message: string): void {
   if (message === OVERFLOW) this.overflows++;
+  if (message === DIVISION_BY_ZERO || message === LOGARITHM_OF_ZERO) this.mutedAtPole = this.muted;
   if (this.muted > 0) this.mutedWarnings++;
   else insist(this, message);
 }
@@ -62,6 +65,7 @@ export function createMachine(angleUnit: AngleUnit): Machine {
     muted: 0,
     mutedWarnings: 0,
     overflows: 0,
+    mutedAtPole: 0,
     expectsComplex: false,
     fuel: TANK,
     memoRoom: MOST_REMEMBERED_CALLS,

@@ -72,6 +72,7 @@ test("a conversion in a branch that isn't taken doesn't warn", () =>
 
 test('an overflow warns if it is in every sample, and not if it is in some', async () => {
   expect((await successOf('integrate(x^200/200!, x, 0, 30)')).warnings).toEqual([
+    expect.stringContaining('0 at every sample'),
     expect.stringContaining('Overflow'),
   ]);
   expect((await successOf('integrate(1/(1 + exp(x)), x, 0, inf)')).warnings).toEqual([]);

@@ -184,3 +184,8 @@ describe('slices', () => {
     expect(await valueOf(line, PATIENT)).toBe(2.5e9);
   });
 });
+
+test('remembers calls whose arguments are equal lists', async () => {
+  const lucas = 'lucas(n) = if(n < 2, 2 - n, lucas(n - 1) + lucas(n - 2))';
+  expect(await valueOf([lucas, 'lucas([45, 5, 20])'])).toEqual([2537720636, 11, 15127]);
+});

@@ -1,6 +1,6 @@
 import { complex, imaginaryPart, realPart, type Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
-import { addScalars, divideScalars, modulus } from '../complex/arithmetic';
+import { addScalars, divideScalars, modulus } from './arithmetic';
 
 // What eigenvalues and the roots of a polynomial share.
 

@@ -1,7 +1,8 @@
-import type { Environment } from '../../core/settings';
-import { imaginaryPart, realPart, type Scalar } from '../../core/value';
+import type { Environment } from './settings';
+import { imaginaryPart, realPart, type Scalar } from './value';
 
 export const DIVISION_BY_ZERO = 'Division by zero';
+export const LOGARITHM_OF_ZERO = 'The logarithm of zero is infinite';
 export const OVERFLOW = 'Overflow: a number beyond 1.8e308 became Infinity';
 const UNDEFINED = 'An operation on Infinity has no defined value, so it gave NaN';
 
