@@ -1,11 +1,11 @@
 import type { Matrix, Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
 import { modulus, multiplyScalars } from '../complex/arithmetic';
+import { withoutSpecks } from '../complex/spectrum';
 import { residual } from './dot';
 import { equilibrate, type Scales } from './equilibrate';
 import { axisVector, factorise, substitute, type Factors } from './lu';
 import { mayLoseDigits, sensitivity } from './sensitivity';
-import { withoutSpecks } from './spectrum';
 import { entry, rowsOf, subtractMultiple, vectorOf, type Vector } from './vector';
 
 function pivotProduct({ rows, sign }: Factors): Scalar {
@@ -17,9 +17,11 @@ function pivotProduct({ rows, sign }: Factors): Scalar {
 /** Adds exponents, because the product of the scales can overflow where the determinant doesn't. */
 function unscaled(value: Scalar, { rowScales, columnScales }: Scales): Scalar {
   const { log2, round } = Math;
-  const scales = rowScales.concat(columnScales);
   let exponent = 0;
-  for (let at = 0; at < scales.length; at++) if (scales[at] !== 1) exponent -= log2(scales[at]);
+  for (let at = 0; at < rowScales.length; at++) {
+    exponent -= log2(rowScales[at]);
+    if (columnScales[at] !== 1) exponent -= log2(columnScales[at]);
+  }
   const half = round(exponent / 2);
   return multiplyScalars(multiplyScalars(value, 2 ** half), 2 ** (round(exponent) - half));
 }

@@ -29,9 +29,23 @@ export function pivotRow(rows: readonly Vector[], col: number, from: number): nu
 /** Clears the column under a diagonal entry, leaving the multipliers in its place. */
 export function eliminateBelow(rows: readonly Vector[], step: number): void {
   const pivot = rows[step];
+  if (!pivot.im) return eliminateReals(rows, step);
   for (let row = step + 1, end = rows.length; row < end; row++) {
     const target = rows[row];
     subtractMultiple(target, pivot, divideEntry(target, pivot, step), step + 1);
+  }
+}
+
+/** The same with no calls, which on Hermes cost as much as a short row does. */
+function eliminateReals(rows: readonly Vector[], step: number): void {
+  const source = rows[step].re;
+  const pivot = +source[step];
+  const next = +step + 1;
+  const width = +source.length;
+  for (let row = next, end = +rows.length; row < end; row++) {
+    const target = rows[row].re;
+    const factor = (target[step] = target[step] / pivot + 0);
+    if (factor !== 0) for (let at = next; at < width; at++) target[at] -= factor * source[at];
   }
 }
 

@@ -1,8 +1,8 @@
 import { complex, imaginaryPart, realPart, type List, type Matrix, type Scalar } from '../../core/value';
 
 /**
- * A row or column that a method may change in place. Real ones have no `im`, and only the loops in this
- * file tell the two apart, so each method is written once and real matrices pay nothing for it.
+ * A row or column that a method may change in place. Real ones have no `im`, and only the innermost
+ * loops tell the two apart, so each method is written once and real matrices pay nothing for it.
  * Vectors that meet in one loop are all real or all complex.
  */
 export interface Vector {
@@ -99,7 +99,16 @@ export function largestAt({ re, im }: Vector, from: number): number {
 }
 
 export function largestSize(v: Vector): number {
-  return sizeAt(v, largestAt(v, 0));
+  if (v.im) return sizeAt(v, largestAt(v, 0));
+  const { re } = v;
+  let most = 0;
+  let least = 0;
+  for (let at = re.length - 1; at >= 0; at--) {
+    const part = re[at];
+    if (part > most) most = part;
+    else if (part < least) least = part;
+  }
+  return most >= -least ? most : -least;
 }
 
 export function scaleVector({ re, im }: Vector, factor: number): void {
