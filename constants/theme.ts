@@ -128,7 +128,7 @@ const PALETTES: Record<ThemeName, Palette> = {
     line: '#FFFFFF',
     strongLine: '#FFFFFF',
     text: '#FFFFFF',
-    muted: '#E5E5E5',
+    muted: '#B8B8B8',
     success: '#6EFFA8',
     successTint: '#000000',
     warning: '#FFC266',
