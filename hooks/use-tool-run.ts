@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { Context, Outcome } from '@/engine';
 import type { Settings } from '@/lib/records';
-import { createFieldReader, FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
+import { createFieldReader, FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tools/form';
 import { currentContext, useEngineContext } from '@/stores/context';
 import type { Draft } from '@/stores/drafts';
 import { useSettings } from '@/stores/settings';

@@ -1,6 +1,6 @@
 import type { Success } from '@/engine';
 import type { HistoryKind } from '@/lib/records';
-import type { ToolRequest } from '@/lib/tool-form';
+import type { ToolRequest } from '@/lib/tools/form';
 
 import { commitOutcome } from './commit';
 import { deleteDataset, saveDataset } from './datasets';

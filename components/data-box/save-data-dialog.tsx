@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { freeName } from '@/lib/data-in-line';
+import { freeName } from '@/lib/tools/data-in-line';
 import type { BoxData, BoxKind } from '@/lib/paste/shapes';
 import { nameProblem } from '@/stores/names';
 import { saveData } from '@/stores/saved-data';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { NameDialog } from '@/components/data-box/name-dialog';
 import { Button } from '@/components/ui/button';
-import { freeName } from '@/lib/data-in-line';
+import { freeName } from '@/lib/tools/data-in-line';
 import { saveFunction } from '@/stores/functions';
 import { nameProblem } from '@/stores/names';
 import { showToast } from '@/stores/toast';

@@ -5,7 +5,7 @@ import { useEvaluate } from '@/hooks/use-evaluate';
 import type { SlicedResult } from '@/hooks/use-sliced';
 import type { Calculator } from '@/lib/graph/form';
 import { SLICE_MS } from '@/lib/slices';
-import { createFieldReader } from '@/lib/tool-form';
+import { createFieldReader } from '@/lib/tools/form';
 import { useEngineContext } from '@/stores/context';
 import { useSettings } from '@/stores/settings';
 

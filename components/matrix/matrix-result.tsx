@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { formatValue, isMatrix, otherForms, type List, type Success } from '@/engine';
 import { copyText } from '@/hooks/feedback';
 import { useNumberFormat } from '@/hooks/use-number-format';
-import type { ToolRequest } from '@/lib/tool-form';
+import type { ToolRequest } from '@/lib/tools/form';
 import { describeEigenvalues, OPERATIONS, storable, type Operation } from '@/lib/tools/matrix';
 
 import { Eigenvectors } from './eigenvectors';

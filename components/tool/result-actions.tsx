@@ -5,7 +5,7 @@ import { copyText } from '@/hooks/feedback';
 import { sendToCalculator } from '@/hooks/send-to-calculator';
 import { joinWithAnd } from '@/lib/phrases';
 import type { HistoryKind } from '@/lib/records';
-import type { ToolRequest } from '@/lib/tool-form';
+import type { ToolRequest } from '@/lib/tools/form';
 import { showToast } from '@/stores/toast';
 import { saveToolResult, useIsSaved } from '@/stores/tool-results';
 

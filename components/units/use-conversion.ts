@@ -4,7 +4,7 @@ import { useEvaluate } from '@/hooks/use-evaluate';
 import { PREVIEW_DELAY_MS } from '@/hooks/use-live-outcome';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import type { Outcome } from '@/engine';
-import { createFieldReader } from '@/lib/tool-form';
+import { createFieldReader } from '@/lib/tools/form';
 import { convert, type ConversionState, type UnitsForm } from '@/lib/tools/units';
 import { useEngineContext } from '@/stores/context';
 import { useSettings } from '@/stores/settings';

@@ -1,7 +1,7 @@
 import { inspectExpression, type Context, type EvaluationError } from '@/engine';
 
 import type { UserFunction, Variable } from '../records';
-import { describeError } from '../tool-form';
+import { describeError } from '../tools/form';
 
 export type DefinitionKind = 'variable' | 'function';
 export type DefinitionRecord = Variable | UserFunction;

@@ -1,6 +1,6 @@
 import type { CurveLayer, Range } from '@/lib/plot/layers';
 import { curveLine, curvePoints, NOISE, tabulated, tabulateLine } from '@/lib/plot/sampling';
-import { describeError, FieldProblem } from '@/lib/tool-form';
+import { describeError, FieldProblem } from '@/lib/tools/form';
 import { withoutLeftSide } from '@/lib/tools/textbook';
 
 import { checked, curveName, type Calculator, type Checked } from './form';

@@ -1,5 +1,5 @@
 import type { Outcome } from '@/engine';
-import { FieldProblem, type FieldReader } from '@/lib/tool-form';
+import { FieldProblem, type FieldReader } from '@/lib/tools/form';
 
 export const MOST_FUNCTIONS = 4;
 

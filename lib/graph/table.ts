@@ -1,6 +1,6 @@
 import { formatValue, type NumberFormat } from '@/engine';
 import { tabulated, tabulateLine } from '@/lib/plot/sampling';
-import { describeError, FieldProblem } from '@/lib/tool-form';
+import { describeError, FieldProblem } from '@/lib/tools/form';
 
 import { heightAt, type Curve } from './curves';
 import type { Feature } from './features';

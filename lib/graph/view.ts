@@ -2,7 +2,7 @@ import type { AngleUnit } from '@/engine';
 import type { Point, Range } from '@/lib/plot/layers';
 import { curveHeights, FARTHEST, isTooNarrow, union, withMargin } from '@/lib/plot/ranges';
 import { decadeAbove, roundStep, snap } from '@/lib/plot/ticks';
-import { FieldProblem } from '@/lib/tool-form';
+import { FieldProblem } from '@/lib/tools/form';
 
 import type { Drawing } from './curves';
 import type { Calculator, ViewFields } from './form';

@@ -1,6 +1,6 @@
 import { inspectExpression, isList, type Outcome } from '@/engine';
 import type { Range } from '@/lib/plot/layers';
-import { describeError } from '@/lib/tool-form';
+import { describeError } from '@/lib/tools/form';
 
 interface Prediction {
   readonly y?: number;

@@ -2,7 +2,7 @@ import { valueToText } from '@/engine';
 import type { Range } from '@/lib/plot/layers';
 import { extentOf } from '@/lib/plot/ranges';
 import { runInSlices } from '@/lib/slices';
-import type { FieldReader, ToolRequest } from '@/lib/tool-form';
+import type { FieldReader, ToolRequest } from '@/lib/tools/form';
 
 export type Model = 'linear' | 'polynomial' | 'exponential' | 'power' | 'logarithmic';
 

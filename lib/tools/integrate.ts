@@ -1,7 +1,7 @@
 import type { Range } from '@/lib/plot/layers';
 import { drawable } from '@/lib/plot/ranges';
 import { tabulateLine, type Steps } from '@/lib/plot/sampling';
-import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
+import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tools/form';
 
 import { constantWarning, withoutDifferential, withoutLeftSide } from './textbook';
 

@@ -8,7 +8,7 @@ import {
   type Outcome,
 } from '@/engine';
 import type { BoxData } from '@/lib/paste/shapes';
-import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
+import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tools/form';
 
 import { describePlace, isBlank, placesOf, type CellGrid } from './cell-grid';
 

@@ -2,7 +2,7 @@ import { MAX_SERIES_TERMS } from '@/engine';
 import { countOf } from '@/lib/phrases';
 import type { Points } from '@/lib/plot/layers';
 import { tabulateLine } from '@/lib/plot/sampling';
-import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
+import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tools/form';
 
 import { constantWarning } from './textbook';
 

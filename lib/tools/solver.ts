@@ -2,7 +2,7 @@ import { checkName, inspectEquation, type Context } from '@/engine';
 import { clamp } from '@/lib/plot/canvas';
 import type { Range } from '@/lib/plot/layers';
 import { withMargin } from '@/lib/plot/ranges';
-import { FieldProblem, type FieldReader, type NumberEntry, type ToolRequest } from '@/lib/tool-form';
+import { FieldProblem, type FieldReader, type NumberEntry, type ToolRequest } from '@/lib/tools/form';
 
 export interface SolverForm {
   readonly equation: string;

@@ -1,6 +1,6 @@
 import { CATEGORY_PRESETS } from '@/constants/unit-categories';
 import { inspectExpression, type Outcome, type Success, type Unit, type UnitCategory } from '@/engine';
-import { describeError, FieldProblem, type FieldReader } from '@/lib/tool-form';
+import { describeError, FieldProblem, type FieldReader } from '@/lib/tools/form';
 
 export interface UnitChoice {
   readonly category: UnitCategory;

@@ -1,5 +1,5 @@
 import { INTEGRAL_EXAMPLES, SERIES_EXAMPLES, SOLVER_EXAMPLES } from '@/constants/calculus-examples';
-import { createFieldReader } from '@/lib/tool-form';
+import { createFieldReader } from '@/lib/tools/form';
 import { BLANK_INTEGRAL_FORM, integralRange, prepareIntegral, probeLine } from '@/lib/tools/integrate';
 import { BLANK_SERIES_FORM, partialResults, prepareSeries, termsLine } from '@/lib/tools/series';
 import { BLANK_SOLVER_FORM, prepareSolver } from '@/lib/tools/solver';

@@ -1,5 +1,5 @@
 import type { Definition } from '@/engine';
-import { createDataPlacer } from '@/lib/data-in-line';
+import { createDataPlacer } from '@/lib/tools/data-in-line';
 
 import { valueOf } from '../support/engine';
 

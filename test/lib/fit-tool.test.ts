@@ -1,4 +1,4 @@
-import { createFieldReader } from '@/lib/tool-form';
+import { createFieldReader } from '@/lib/tools/form';
 import { prepareFit } from '@/lib/tools/fit';
 import { bodyOf, equationOf, preciseCurve } from '@/lib/tools/fit-formula';
 

@@ -6,7 +6,7 @@ import { checked, withFunction } from '@/lib/graph/form';
 import { findSuspects } from '@/lib/graph/suspects';
 import { buildTable } from '@/lib/graph/table';
 import { automaticX, automaticY, pan, readRange, tappedX, USUAL_RANGE, zoom } from '@/lib/graph/view';
-import { createFieldReader } from '@/lib/tool-form';
+import { createFieldReader } from '@/lib/tools/form';
 
 import { outcomeOf } from '../support/engine';
 

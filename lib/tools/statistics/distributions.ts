@@ -1,4 +1,4 @@
-import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
+import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tools/form';
 import { roughFigure } from '@/lib/tools/rough-figure';
 
 import {

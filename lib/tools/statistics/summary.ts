@@ -1,4 +1,4 @@
-import type { FieldReader, ToolRequest } from '@/lib/tool-form';
+import type { FieldReader, ToolRequest } from '@/lib/tools/form';
 
 export interface SummaryRequest extends ToolRequest {
   readonly values: readonly number[];

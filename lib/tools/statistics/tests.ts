@@ -1,6 +1,6 @@
 import { MAX_ALPHA, MIN_ALPHA } from '@/engine';
 import { countOf } from '@/lib/phrases';
-import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tool-form';
+import { FieldProblem, type FieldReader, type ToolRequest } from '@/lib/tools/form';
 
 import {
   BLANK_TEST_FORM,

@@ -9,9 +9,9 @@ import {
 } from '@/engine';
 
 import { createDataPlacer, type DataInLine } from './data-in-line';
-import { readOnce } from './paste/recent';
-import type { BoxData, ListBox } from './paste/shapes';
-import { runInSlices } from './slices';
+import { readOnce } from '../paste/recent';
+import type { BoxData, ListBox } from '../paste/shapes';
+import { runInSlices } from '../slices';
 
 /** What a tool's form comes to. */
 export interface ToolRequest {
