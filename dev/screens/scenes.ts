@@ -75,9 +75,8 @@ test('History', async ({ page }) => {
   await openApp(page, '/history', FULL);
   await slowDown(page);
   for (let round = 0; round < ROUNDS; round++) {
-    await page.getByRole('searchbox').focus();
+    await page.getByRole('searchbox').fill('1');
     for (const [key, newlyShown] of [
-      ['1', ''],
       ['2', '4912'],
       ['3', '4123'],
       ['4', '1234'],
@@ -88,8 +87,8 @@ test('History', async ({ page }) => {
         await timeEvent(page, 'keydown', () => page.keyboard.press(key), row),
       );
     }
-    await page.getByRole('searchbox').clear();
   }
+  await page.getByRole('searchbox').clear();
   await button(page, 'Actions for 4998+1').hover();
   for (let step = 0; step < 8 * ROUNDS; step++) {
     const scroll = (): Promise<void> => page.mouse.wheel(0, 600);
@@ -103,8 +102,8 @@ test('Graph', async ({ page }) => {
   await slowDown(page);
   for (let round = 0; round < ROUNDS; round++) {
     for (const [zoom, ticks] of [
-      ['Zoom in', '024'],
-      ['Zoom out', '0510'],
+      ['Zoom in', '012345'],
+      ['Zoom out', '101520'],
     ]) {
       laps.add('Graph redraw', await timePress(button(page, zoom), labelled('Graph of', ticks)));
     }

@@ -15,27 +15,32 @@ export async function slowDown(page: Page): Promise<void> {
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
 }
 
-/** Runs in the page. Milliseconds from the next `trigger` event, or else from navigation, until the sight is painted. */
-async function watch({ selector, text = '', trigger }: Sight & { trigger?: string }): Promise<number> {
-  const start = await new Promise<number>((resolve) => {
-    if (trigger)
-      addEventListener(trigger, (event) => resolve(event.timeStamp), { capture: true, once: true });
-    else resolve(0);
-  });
+/** Runs in the page. It times from the next `trigger` event, or else from navigation, until the sight is painted. */
+function watch({ selector, text = '', trigger }: Sight & { trigger?: string }): { ms: Promise<number> } {
   const matches = (element: HTMLInputElement): boolean =>
     (element.value || element.textContent).includes(text) && element.checkVisibility();
-  do await new Promise(requestAnimationFrame);
-  while (![...document.querySelectorAll<HTMLInputElement>(selector)].some(matches));
-  // A message posted during a frame arrives once that frame is painted.
-  const { port1, port2 } = new MessageChannel();
-  port2.postMessage(null);
-  await new Promise((resolve) => (port1.onmessage = resolve));
-  return performance.now() - start;
+
+  const untilPainted = async (start: number): Promise<number> => {
+    do await new Promise(requestAnimationFrame);
+    while (![...document.querySelectorAll<HTMLInputElement>(selector)].some(matches));
+    // A message posted during a frame arrives once that frame is painted.
+    const { port1, port2 } = new MessageChannel();
+    port2.postMessage(null);
+    await new Promise((resolve) => (port1.onmessage = resolve));
+    return performance.now() - start;
+  };
+
+  if (!trigger) return { ms: untilPainted(0) };
+  const event = new Promise<Event>((resolve) =>
+    addEventListener(trigger, resolve, { capture: true, once: true }),
+  );
+  return { ms: event.then(({ timeStamp }) => untilPainted(timeStamp)) };
 }
 
 export async function timeLaunch(page: Page, sight: Sight): Promise<number> {
   await page.goto('/', { waitUntil: 'commit' });
-  return page.evaluate(watch, sight);
+  const running = await page.evaluateHandle(watch, sight);
+  return running.evaluate(({ ms }) => ms);
 }
 
 export async function timeEvent(
@@ -44,9 +49,9 @@ export async function timeEvent(
   act: () => Promise<void>,
   sight: Sight,
 ): Promise<number> {
-  const elapsed = page.evaluate(watch, { ...sight, trigger });
+  const armed = await page.evaluateHandle(watch, { ...sight, trigger });
   await page.waitForTimeout(HOLD_MS);
-  await act();
+  const [elapsed] = await Promise.all([armed.evaluate(({ ms }) => ms), act()]);
   return elapsed;
 }
 
