@@ -12,9 +12,9 @@ import {
 } from '../core/value';
 import { checked, isFiniteScalar } from '../core/warnings';
 import { runToEnd, type Work } from '../core/work';
-import { createSeries } from '../numerics/series/accumulators';
-import { inStrides, listInStrides } from '../numerics/statistics/strides';
+import { createFiniteProduct } from '../numerics/series/finite';
 import { totals } from '../numerics/statistics/total';
+import { inStrides, listInStrides } from '../numerics/strides';
 import { refuseOrder } from './arithmetic/comparison';
 import { cellsOf } from './mapping';
 import type { SlicedWord } from './word';
@@ -70,11 +70,11 @@ function total(figure: 'sum' | 'mean'): Aggregate {
 }
 
 function* product(list: List, env: Environment): Work<Scalar> {
-  const { add, finish } = createSeries('product', false);
+  const { add, finish } = createFiniteProduct(env);
   yield* inStrides(list.length, (start, end) => {
     for (let at = start; at < end; at++) add(list[at]);
   });
-  return checkedAgainst(list, finish().value as Scalar, env);
+  return finish().value as Scalar;
 }
 
 /** The furthest in a direction, of `first` and a stretch of the list. A NaN anywhere makes it NaN. */

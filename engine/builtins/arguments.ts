@@ -45,7 +45,7 @@ export function matrixArgument(value: Value, what: string): Matrix {
   return value;
 }
 
-function allFinite(list: List, start: number, end: number): boolean {
+function allFiniteReals(list: List, start: number, end: number): boolean {
   for (let at = start; at < end; at++) {
     const x = list[at];
     if (typeof x !== 'number' || x - x !== 0) return false;
@@ -59,7 +59,7 @@ export function* dataArgument(value: Value, what: string): Work<readonly number[
   if (list.length === 0) throw new Refusal('domain', `${what} is empty`);
   for (let start = 0; start < list.length; start += STRIDE) {
     const end = Math.min(start + STRIDE, list.length);
-    if (!allFinite(list, start, end))
+    if (!allFiniteReals(list, start, end))
       throw new Refusal('domain', `${what} must hold only finite real numbers`);
     yield end - start;
   }

@@ -9,7 +9,7 @@ import { fisherDensity, fisherQuantile, fisherTails } from '../numerics/distribu
 import { normalDensity, normalQuantile, normalTails } from '../numerics/distributions/normal';
 import { studentDensity, studentQuantile, studentTails } from '../numerics/distributions/student';
 import type { Tails } from '../numerics/special/tails';
-import { inStrides } from '../numerics/statistics/strides';
+import { inStrides } from '../numerics/strides';
 import { finiteArgument, realArgument } from './arguments';
 import { roundDown } from './arithmetic/rounding';
 import {

@@ -9,7 +9,7 @@ import { fitLogModel, type LogModel } from '../numerics/fit/log-fit';
 import { fitPolynomial, type Fit } from '../numerics/fit/polynomial-fit';
 import { polynomialRoots } from '../numerics/fit/roots';
 import { requireFinite } from '../numerics/matrix/checks';
-import { inStrides } from '../numerics/statistics/strides';
+import { inStrides } from '../numerics/strides';
 import { dataArgument, listArgument, wholeArgument } from './arguments';
 import type { SlicedWord, Word } from './word';
 

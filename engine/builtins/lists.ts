@@ -7,7 +7,7 @@ import { correlation } from '../numerics/statistics/correlation';
 import { moments, type Moments } from '../numerics/statistics/moments';
 import { sorted } from '../numerics/statistics/order';
 import { quantiles } from '../numerics/statistics/quantiles';
-import { inStrides, listInStrides } from '../numerics/statistics/strides';
+import { inStrides, listInStrides } from '../numerics/strides';
 import { AGGREGATE_WORDS, aggregateWord } from './aggregates';
 import { dataArgument, listArgument } from './arguments';
 import { refuseOrder } from './arithmetic/comparison';

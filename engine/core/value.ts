@@ -46,6 +46,11 @@ export function isScalar(value: Value): value is Scalar {
   return typeof value === 'number' || 'im' in value;
 }
 
+export function hasComplex(cells: List): boolean {
+  for (let at = cells.length - 1; at >= 0; at--) if (typeof cells[at] !== 'number') return true;
+  return false;
+}
+
 export function realPart(z: Scalar): number {
   return typeof z === 'number' ? z : z.re;
 }

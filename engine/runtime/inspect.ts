@@ -14,7 +14,7 @@ interface Inspected {
   readonly closedText: string;
 }
 
-export type Inspection = Inspected | Failure;
+type Inspection = Inspected | Failure;
 
 const BUILT_INS_ONLY = createWorkspace({ definitions: new Map() });
 

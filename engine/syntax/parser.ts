@@ -37,15 +37,8 @@ import { closeBracket, nest, openBracket } from './nesting';
 import { kindOfName, noteInHindsight, type Reader } from './reader';
 import { markRelativePercentages, warnOfJoinedRow, warnOfSideBySide, withoutSigns } from './readings';
 import { advance } from './scanner';
-import { KEYWORDS, Level, LEVEL_OF_TOKEN, SYMBOL_OF_TOKEN, Token } from './tokens';
+import { KEYWORDS, Level, LEVEL_OF_TOKEN, POSTFIX_SYMBOLS, SYMBOL_OF_TOKEN, Token } from './tokens';
 import type { BinarySymbol, NameNode, Node, UnarySymbol } from './tree';
-
-const POSTFIX_SYMBOLS: Partial<Record<Token, UnarySymbol>> = {
-  [Token.Factorial]: '!',
-  [Token.DoubleFactorial]: '!!',
-  [Token.Percent]: '%',
-  [Token.Degree]: '°',
-};
 
 export function parseExpression(reader: Reader): Node {
   const hasUnits = reader.hindsight !== null && reader.hindsight.get(reader.start) === 'units';

@@ -1,5 +1,5 @@
 import { Char } from './characters';
-import type { BinarySymbol } from './tree';
+import type { BinarySymbol, UnarySymbol } from './tree';
 
 /** Numbered, because Hermes compares numbers much faster than strings. */
 export enum Token {
@@ -113,3 +113,10 @@ for (const [token, characters, level, symbol] of OPERATORS) {
 export const TOKEN_OF_ASCII = Array.from({ length: Char.LastAscii + 1 }, (_, code) =>
   TOKEN_OF_CHARACTER.get(code),
 );
+
+export const POSTFIX_SYMBOLS: Partial<Record<Token, UnarySymbol>> = {
+  [Token.Factorial]: '!',
+  [Token.DoubleFactorial]: '!!',
+  [Token.Percent]: '%',
+  [Token.Degree]: '°',
+};

@@ -131,3 +131,16 @@ describe('for any matrix', () => {
       SEEDED,
     ));
 });
+
+test('a determinant has the same bits at an everyday scale as at a tiny one', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: 1, max: 10 }).chain((size) => digitGrid(size, size)),
+      async (rows) => {
+        const define = `A = ${literal(rows)}/3.7`;
+        const tiny = Number(await valueOf([define, 'det(A/2^40)']));
+        expect(await valueOf([define, 'det(A)'])).toBe(tiny * 2 ** (40 * rows.length));
+      },
+    ),
+    { ...SEEDED, numRuns: 300 },
+  ));

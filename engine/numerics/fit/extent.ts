@@ -1,6 +1,6 @@
 import type { Work } from '../../core/work';
 import { fromDecimal } from '../real/decimal';
-import { inStrides } from '../statistics/strides';
+import { inStrides } from '../strides';
 
 interface Extent {
   min: number;

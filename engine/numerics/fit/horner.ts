@@ -1,7 +1,6 @@
 import { nearlyEqual } from '../../core/noise';
-import { complex, imaginaryPart, realPart, type List, type Scalar } from '../../core/value';
+import { complex, hasComplex, imaginaryPart, realPart, type List, type Scalar } from '../../core/value';
 import { modulus } from '../complex/arithmetic';
-import { hasComplex } from '../matrix/vector';
 import { productError, sumError } from '../real/error-free';
 
 // Coefficients are highest power first. Beside Horner's rule runs a second one over what rounding dropped,

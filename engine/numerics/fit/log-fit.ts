@@ -1,6 +1,6 @@
 import { Refusal } from '../../core/refusal';
 import type { Work } from '../../core/work';
-import { inStrides } from '../statistics/strides';
+import { inStrides } from '../strides';
 import { extentOf, roundMiddle } from './extent';
 import { fitPolynomial, type Fit } from './polynomial-fit';
 

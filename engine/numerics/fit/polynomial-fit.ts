@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/refusal';
 import type { Work } from '../../core/work';
 import { unitScale } from '../real/error-free';
-import { inStrides } from '../statistics/strides';
+import { inStrides } from '../strides';
 import { extentOf, roundMiddle } from './extent';
 import { addPoints, emptyTriangle, meanOfY, spreadOf, zeros, type Frame, type Triangle } from './givens';
 import { expand, refine, type WideList } from './refine';

@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/refusal';
 import type { Work } from '../../core/work';
 import { productError, SPLITTER, sumError } from '../real/error-free';
-import { inStrides } from '../statistics/strides';
+import { inStrides } from '../strides';
 import { firstSolution, solveNormal, zeros, type Frame, type Triangle } from './givens';
 import { decimalRemainders } from './typed';
 

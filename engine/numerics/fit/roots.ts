@@ -1,8 +1,7 @@
-import { imaginaryPart, realPart, type List, type Scalar } from '../../core/value';
+import { hasComplex, imaginaryPart, realPart, type List, type Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
 import { conjugate, divideScalars, modulus, multiplyScalars, subtractScalars } from '../complex/arithmetic';
 import { ascending, centroid, distance, mergeRepeats, withoutSpecks } from '../complex/spectrum';
-import { hasComplex } from '../matrix/vector';
 import { unitScale } from '../real/error-free';
 import { aberthRoots, derivativeOf } from './aberth';
 import { complexHorner, polynomialOf } from './horner';

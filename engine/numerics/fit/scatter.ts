@@ -1,5 +1,5 @@
 import type { Work } from '../../core/work';
-import { inStrides } from '../statistics/strides';
+import { inStrides } from '../strides';
 import type { Frame } from './givens';
 import type { Refined } from './refine';
 

@@ -5,6 +5,7 @@ import { withoutSpecks } from '../complex/spectrum';
 import { residual } from './dot';
 import { equilibrate, type Scales } from './equilibrate';
 import { axisVector, factorise, substitute, type Factors } from './lu';
+import { plainDeterminant } from './plain-determinant';
 import { mayLoseDigits, sensitivity } from './sensitivity';
 import { entry, rowsOf, subtractMultiple, vectorOf, type Vector } from './vector';
 
@@ -17,11 +18,7 @@ function pivotProduct({ rows, sign }: Factors): Scalar {
 /** Adds exponents, because the product of the scales can overflow where the determinant doesn't. */
 function unscaled(value: Scalar, { rowScales, columnScales }: Scales): Scalar {
   const { log2, round } = Math;
-  let exponent = 0;
-  for (let at = 0; at < rowScales.length; at++) {
-    exponent -= log2(rowScales[at]);
-    if (columnScales[at] !== 1) exponent -= log2(columnScales[at]);
-  }
+  const exponent = rowScales.concat(columnScales).reduce((sum, scale) => sum - log2(scale), 0);
   const half = round(exponent / 2);
   return multiplyScalars(multiplyScalars(value, 2 ** half), 2 ** (round(exponent) - half));
 }
@@ -50,7 +47,7 @@ function* roundingCorrection(m: Matrix, factors: Factors): Work<Scalar> {
   return correction ? pivotProduct(correction) : 0;
 }
 
-export function* determinant(m: Matrix): Work<Scalar> {
+function* guardedDeterminant(m: Matrix): Work<Scalar> {
   const rows = rowsOf(m);
   const scales = equilibrate(rows);
   const factors = factorise(rows);
@@ -61,6 +58,12 @@ export function* determinant(m: Matrix): Work<Scalar> {
     if (!(yield* sensitivity(factors))) return 0;
     product = multiplyScalars(product, yield* roundingCorrection(m, factors));
   }
-  const value = unscaled(withoutSpecks(product, 1e-14 * modulus(product)), scales);
+  return unscaled(withoutSpecks(product, 1e-14 * modulus(product)), scales);
+}
+
+export function* determinant(m: Matrix): Work<Scalar> {
+  const plain = plainDeterminant(m);
+  yield m.rows * m.cells.length;
+  const value = plain === plain ? plain : yield* guardedDeterminant(m);
   return typeof value === 'number' && m.cells.every(Number.isInteger) ? Math.round(value) : value;
 }

@@ -1,7 +1,7 @@
 import type { List, Matrix, Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
+import { pivotRow } from './elimination';
 import { equilibrate } from './equilibrate';
-import { pivotRow } from './lu';
 import { isSingular } from './sensitivity';
 import { solvePrecisely } from './solve';
 import {

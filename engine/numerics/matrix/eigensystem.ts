@@ -1,4 +1,4 @@
-import type { List, Matrix } from '../../core/value';
+import { hasComplex, type List, type Matrix } from '../../core/value';
 import type { Work } from '../../core/work';
 import { unitScale } from '../real/error-free';
 import { balance } from './balance';
@@ -6,7 +6,7 @@ import { eigenvalues, snappedToWhole } from './eigenvalues';
 import { CLOSE, dropSpecks, eigenvectors, facingForward, type Eigenvectors } from './eigenvectors';
 import { isHermitian, isTriangular } from './shape';
 import { symmetricPairs, type SymmetricPair } from './symmetric';
-import { hasComplex, largestSize, rowsOf, scaleVector, vectorOf } from './vector';
+import { largestSize, rowsOf, scaleVector, vectorOf } from './vector';
 
 interface Eigensystem extends Eigenvectors {
   readonly values: List;

@@ -104,6 +104,8 @@ export function* eigenvectors(m: Matrix, balanced: Balanced, values: List): Work
   const close = isHermitian(m) ? (CLOSE * balanced.norm) / balanced.scale : 0;
   const found: Vector[] = [];
   const columns: List[] = [];
+  const neighboursOf = (value: Scalar): Vector[] =>
+    close > 0 ? found.filter((_, at) => distance(values[at], value) < close) : [];
   let defective = false;
   while (columns.length < m.cols) {
     const value = values[columns.length];
@@ -114,8 +116,7 @@ export function* eigenvectors(m: Matrix, balanced: Balanced, values: List): Work
       columns.push(...columns.slice(mirror).map((column) => column.map(conjugate)));
       continue;
     }
-    const neighbours = close > 0 ? found.filter((_, at) => distance(values[at], value) < close) : [];
-    const basis = eigenspace(balanced, value, count, neighbours);
+    const basis = eigenspace(balanced, value, count, neighboursOf(value));
     found.push(...basis);
     defective ||= basis.length < count;
     for (let copy = 0; copy < count; copy++)

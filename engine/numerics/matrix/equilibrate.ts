@@ -7,7 +7,7 @@ export interface Scales {
 }
 
 /** A column with an entry this large is near enough to 1 as it is. */
-const NEAR_ONE = 1 / 8;
+export const NEAR_ONE = 1 / 8;
 
 function columnScale(rows: readonly Vector[], col: number): number {
   let largest = 0;
@@ -22,16 +22,12 @@ function columnScale(rows: readonly Vector[], col: number): number {
 
 /** Scales rows, then columns, to largest entries near 1, so that picofarads behave as whole numbers do. */
 export function equilibrate(rows: readonly Vector[]): Scales {
-  const rowScales: number[] = [];
-  for (let row = 0; row < rows.length; row++) {
-    const scale = (rowScales[row] = unitScale(largestSize(rows[row])));
-    if (scale !== 1) scaleVector(rows[row], scale);
-  }
-  const columnScales: number[] = [];
-  let changed = false;
-  for (let col = 0, end = rows[0].re.length; col < end; col++) {
-    if ((columnScales[col] = columnScale(rows, col)) !== 1) changed = true;
-  }
-  if (changed) rows.forEach((row) => scaleEntries(row, columnScales));
+  const rowScales = rows.map((row) => {
+    const scale = unitScale(largestSize(row));
+    if (scale !== 1) scaleVector(row, scale);
+    return scale;
+  });
+  const columnScales = rows[0].re.map((_, col) => columnScale(rows, col));
+  if (columnScales.some((scale) => scale !== 1)) rows.forEach((row) => scaleEntries(row, columnScales));
   return { rowScales, columnScales };
 }

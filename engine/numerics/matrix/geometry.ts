@@ -1,8 +1,8 @@
-import type { List, Scalar } from '../../core/value';
+import { hasComplex, type List, type Scalar } from '../../core/value';
 import type { Work } from '../../core/work';
 import { conjugate, negateScalar } from '../complex/arithmetic';
 import { dotProducts, noiseFreeDot } from './dot';
-import { hasComplex, lengthOf, vectorOf } from './vector';
+import { lengthOf, vectorOf } from './vector';
 
 const BLOCK = 512;
 

@@ -1,4 +1,4 @@
-import { pivotRow } from './lu';
+import { pivotRow } from './elimination';
 import { divideEntry, sizeAt, subtractKnown, subtractMultiple, swap, vectorOf, type Vector } from './vector';
 
 /**

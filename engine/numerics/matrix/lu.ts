@@ -1,4 +1,5 @@
-import { divideEntry, sizeAt, subtractKnown, subtractMultiple, swap, type Vector } from './vector';
+import { eliminateBelow, pivotRow } from './elimination';
+import { divideEntry, sizeAt, subtractKnown, swap, type Vector } from './vector';
 
 /** P·A = L·U. */
 export interface Factors {
@@ -8,45 +9,6 @@ export interface Factors {
   readonly order: readonly number[];
   /** The determinant of P. */
   readonly sign: number;
-}
-
-/** The row, at or after `from`, with the largest entry in a column. */
-export function pivotRow(rows: readonly Vector[], col: number, from: number): number {
-  let best = from;
-  let largest = 0;
-  for (let row = from, end = rows.length; row < end; row++) {
-    const candidate = rows[row];
-    const part = candidate.re[col];
-    const size = candidate.im ? sizeAt(candidate, col) : part < 0 ? -part : part;
-    if (size > largest) {
-      largest = size;
-      best = row;
-    }
-  }
-  return best;
-}
-
-/** Clears the column under a diagonal entry, leaving the multipliers in its place. */
-export function eliminateBelow(rows: readonly Vector[], step: number): void {
-  const pivot = rows[step];
-  if (!pivot.im) return eliminateReals(rows, step);
-  for (let row = step + 1, end = rows.length; row < end; row++) {
-    const target = rows[row];
-    subtractMultiple(target, pivot, divideEntry(target, pivot, step), step + 1);
-  }
-}
-
-/** The same with no calls, which on Hermes cost as much as a short row does. */
-function eliminateReals(rows: readonly Vector[], step: number): void {
-  const source = rows[step].re;
-  const pivot = +source[step];
-  const next = +step + 1;
-  const width = +source.length;
-  for (let row = next, end = +rows.length; row < end; row++) {
-    const target = rows[row].re;
-    const factor = (target[step] = target[step] / pivot + 0);
-    if (factor !== 0) for (let at = next; at < width; at++) target[at] -= factor * source[at];
-  }
 }
 
 /** Gaussian elimination with partial pivoting, in place. Gives nothing where a pivot is exactly 0. */

@@ -1,5 +1,6 @@
 import { imaginaryPart, realPart, type Scalar } from '../../core/value';
-import { axisVector, eliminateBelow, pivotRow, substituteBack } from './lu';
+import { eliminateBelow, pivotRow } from './elimination';
+import { axisVector, substituteBack } from './lu';
 import { copyVector, entry, largestAt, setEntry, sizeAt, swap, type Vector } from './vector';
 
 /** Among entries of at most 1, a pivot this large is plainly not rounding error. */

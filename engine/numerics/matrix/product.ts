@@ -1,6 +1,6 @@
-import type { Matrix } from '../../core/value';
+import { hasComplex, type Matrix } from '../../core/value';
 import { dotProducts, NOISY_SHARE, noiseFreeDot } from './dot';
-import { hasComplex, rowsOf, transpose } from './vector';
+import { rowsOf, transpose } from './vector';
 
 /** The textbook loop over real cells, for two rows and two columns at a time, which halves the reads. */
 function plainProduct(a: readonly number[], b: readonly number[], rows: number, cols: number): number[] {

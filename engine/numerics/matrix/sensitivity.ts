@@ -8,9 +8,9 @@ import { largestSize, rowsOf, sizeAt, sizesOf, subtractMultiple, vectorOf, type 
 /** At this sensitivity, rounding the entries is enough to move the determinant to 0. */
 const SINGULAR = 1e15;
 /** Below this growth, plain elimination keeps about 13 digits. */
-const HARMLESS_GROWTH = 1e3;
+export const HARMLESS_GROWTH = 1e3;
 /** A right-hand side with no pattern, so that no dependence between rows holds for it too. */
-const PROBE = Array.from({ length: MAX_MATRIX_SIDE }, (_, at) => Math.sin((at + 1) ** 2));
+export const PROBE = Array.from({ length: MAX_MATRIX_SIDE }, (_, at) => Math.sin((at + 1) ** 2));
 
 /** A quick test that spares most matrices the safeguards: does one solution come out large? */
 export function mayLoseDigits(factors: Factors): boolean {

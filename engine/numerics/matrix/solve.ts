@@ -1,5 +1,5 @@
 import { Refusal } from '../../core/refusal';
-import type { List, Matrix } from '../../core/value';
+import { hasComplex, type List, type Matrix } from '../../core/value';
 import type { Work } from '../../core/work';
 import { unitScale } from '../real/error-free';
 import { residual } from './dot';
@@ -9,7 +9,6 @@ import { mayLoseDigits, noiseLevels, sensitivity } from './sensitivity';
 import {
   copyVector,
   entry,
-  hasComplex,
   largestSize,
   listOf,
   matrixOfColumns,

@@ -1,4 +1,12 @@
-import { complex, imaginaryPart, realPart, type List, type Matrix, type Scalar } from '../../core/value';
+import {
+  complex,
+  hasComplex,
+  imaginaryPart,
+  realPart,
+  type List,
+  type Matrix,
+  type Scalar,
+} from '../../core/value';
 
 /**
  * A row or column that a method may change in place. Real ones have no `im`, and only the innermost
@@ -8,11 +16,6 @@ import { complex, imaginaryPart, realPart, type List, type Matrix, type Scalar }
 export interface Vector {
   readonly re: number[];
   readonly im: number[] | undefined;
-}
-
-export function hasComplex(cells: List): boolean {
-  for (let at = cells.length - 1; at >= 0; at--) if (typeof cells[at] !== 'number') return true;
-  return false;
 }
 
 export function vectorOf(cells: List, withImaginary: boolean, from = 0, to = cells.length): Vector {
@@ -99,16 +102,7 @@ export function largestAt({ re, im }: Vector, from: number): number {
 }
 
 export function largestSize(v: Vector): number {
-  if (v.im) return sizeAt(v, largestAt(v, 0));
-  const { re } = v;
-  let most = 0;
-  let least = 0;
-  for (let at = re.length - 1; at >= 0; at--) {
-    const part = re[at];
-    if (part > most) most = part;
-    else if (part < least) least = part;
-  }
-  return most >= -least ? most : -least;
+  return sizeAt(v, largestAt(v, 0));
 }
 
 export function scaleVector({ re, im }: Vector, factor: number): void {

@@ -7,8 +7,8 @@ import type { Peek } from './outlook';
 export function createSeries(
   operation: 'sum' | 'product',
   infinite: boolean,
-  from: number = 1,
-  env?: Environment,
+  from: number,
+  env: Environment,
   peek: Peek = () => NaN,
 ): SeriesAccumulator {
   if (operation === 'sum') return infinite ? createInfiniteSum(from, peek) : createFiniteSum(env);

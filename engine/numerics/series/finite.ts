@@ -96,7 +96,7 @@ export function createFiniteSum(env?: Environment): SeriesAccumulator {
 const SHELF = 2 ** 500;
 
 /** Keeps powers of two aside, since `prod(k/1000, k, 1, 2700)` passes through 1e-433 on its way to 2e-6. */
-export function createFiniteProduct(env?: Environment): SeriesAccumulator {
+export function createFiniteProduct(env: Environment): SeriesAccumulator {
   let real = 1;
   let shelves = 0;
   let others: Scalar = 1;
@@ -125,8 +125,7 @@ export function createFiniteProduct(env?: Environment): SeriesAccumulator {
     let total = real;
     // Four shelves span all of the doubles.
     for (let left = Math.min(Math.abs(shelves), 4); left > 0; left--) total *= SHELF ** Math.sign(shelves);
-    const value = multiplyScalars(total, others);
-    return { value: env ? checked(value, env, nonFinite) : value, details: { terms } };
+    return { value: checked(multiplyScalars(total, others), env, nonFinite), details: { terms } };
   }
 
   return { add, finish };

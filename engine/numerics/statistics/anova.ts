@@ -5,7 +5,7 @@ import { gapBetween, moments, type Moments } from './moments';
 
 const GROUP_FUEL = 200;
 
-export type AnovaResult = Readonly<Record<'statistic' | 'df1' | 'df2' | 'p', number>>;
+type AnovaResult = Readonly<Record<'statistic' | 'df1' | 'df2' | 'p', number>>;
 
 /** One-way analysis of variance of two or more groups, none of them empty. */
 export function* oneWayAnova(samples: readonly (readonly number[])[]): Work<AnovaResult> {

@@ -3,8 +3,8 @@ import { Refusal } from '../../core/refusal';
 import type { Work } from '../../core/work';
 import { chiSquareTails } from '../distributions/chi-square';
 import { normalQuantile, normalTails } from '../distributions/normal';
+import { listInStrides } from '../strides';
 import { pValue, type Interval, type TestOptions, type TestResult } from './hypothesis';
-import { listInStrides } from './strides';
 import { totals } from './total';
 
 function surplus(observed: number, expected: number): number {

@@ -1,6 +1,6 @@
 import type { Work } from '../../core/work';
 import { decimalSum, decimalUnits, fromDecimal, lastPlace } from '../real/decimal';
-import { inStrides, listInStrides } from './strides';
+import { inStrides, listInStrides } from '../strides';
 
 /** Reading a value as a decimal costs this many passes of a simple loop. */
 const DECIMAL_FUEL = 8;

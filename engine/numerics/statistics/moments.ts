@@ -1,19 +1,19 @@
 import { nearlyEqual } from '../../core/noise';
 import type { Work } from '../../core/work';
 import { unitScale } from '../real/error-free';
+import { inStrides } from '../strides';
 import { difference, differences } from './differences';
-import { inStrides } from './strides';
 import { totals, type Totals } from './total';
 
 /** A mean in two parts, so that the gap between two close means keeps its digits. */
-export interface Centre {
+interface Centre {
   /** An offset common to the data, or 0. */
   readonly origin: number;
   /** The mean less the origin. */
   readonly shift: number;
 }
 
-export interface Centred extends Totals, Centre {
+interface Centred extends Totals, Centre {
   /** The data less the origin. */
   readonly values: readonly number[];
   /** A power of two that keeps squared deviations clear of overflow and underflow. */

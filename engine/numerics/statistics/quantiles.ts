@@ -1,8 +1,8 @@
 import { nearestWhole, nearlyEqual } from '../../core/noise';
 import type { Work } from '../../core/work';
 import { tidy } from '../real/decimal';
+import { listInStrides } from '../strides';
 import { sortedAround } from './order';
-import { listInStrides } from './strides';
 
 function interpolate(values: readonly number[], position: number): number {
   const place = Math.floor(position);

@@ -1,6 +1,6 @@
 import type { Work } from '../../core/work';
 import { roundToPlaces } from '../real/decimal';
-import { inStrides, listInStrides } from './strides';
+import { inStrides, listInStrides } from '../strides';
 
 /** Scaled by this, even the longest list of the largest numbers has a finite sum. */
 const SHRINK = 2 ** -20;

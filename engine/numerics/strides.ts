@@ -1,4 +1,4 @@
-import { STRIDE, type Work } from '../../core/work';
+import { STRIDE, type Work } from '../core/work';
 
 const CALL_FUEL = 4;
 
