@@ -115,5 +115,5 @@ export function describeEigenvalues(values: List, format: NumberFormat): string 
       parts.push(re === 0 ? `±${size}` : `${formatValue(re, format)}\u00a0±\u00a0${size}`);
     }
   }
-  return parts.join(parts.join('').length > ONE_LINE ? '\n' : ', ');
+  return parts.join(parts.join('').length > ONE_LINE ? ',\n' : ', ');
 }
