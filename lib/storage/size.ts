@@ -1,6 +1,6 @@
 import { eachRange, runInSlices } from '@/lib/slices';
 
-/** Android can't read back a value over about 2 MB. */
+/** On Android, a write of more than about 2 MB succeeds and every later read of it fails. */
 export const MAX_COLLECTION_BYTES = 1_800_000;
 
 export const SHARING_COLLECTIONS = [
