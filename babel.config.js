@@ -1,3 +1,5 @@
+const EXPO_OPTIONS = { worklets: false, reanimated: false };
+
 // A browser runs worklets as plain functions, so it needn't be sent their source text too, and Reanimated's
 // own code works there without the plugin.
 const WEB_WORKLETS = {
@@ -6,10 +8,16 @@ const WEB_WORKLETS = {
 };
 const PHONE_WORKLETS = { plugins: ['react-native-worklets/plugin'] };
 
+// The router imports these packages' indexes, which would load every component at launch, used or not.
+const WEB_INDEXES = {
+  include: (file) => /react-native-(web[\\/]dist|screens[\\/]lib[\\/]module)[\\/]index\.js$/.test(file),
+  presets: [['babel-preset-expo', { ...EXPO_OPTIONS, lazyImports: () => true }]],
+};
+
 module.exports = (api) => {
   const isWeb = api.caller((caller) => caller?.platform === 'web');
   return {
-    presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
-    overrides: [isWeb ? WEB_WORKLETS : PHONE_WORKLETS],
+    presets: [['babel-preset-expo', EXPO_OPTIONS]],
+    overrides: isWeb ? [WEB_WORKLETS, WEB_INDEXES] : [PHONE_WORKLETS],
   };
 };

@@ -14,6 +14,9 @@ import { loadStores, useSaveFailed } from '@/stores/load';
 import { ChosenTheme } from './chosen-theme';
 import { FONTS_SETTLED } from './fonts';
 
+/** Work that can wait leaves this long for the first frame to be drawn. */
+const FIRST_FRAME_MS = 100;
+
 interface AppRootProps {
   readonly storage: KeyValueStorage;
   readonly engine: Engine;
@@ -29,9 +32,10 @@ export function AppRoot({ storage, engine }: AppRootProps): ReactNode {
   }, [storage]);
 
   useEffect(() => {
-    if (!ready) return;
+    if (!ready) return undefined;
     hideSplash();
-    measureAhead(useHistory.getState().records);
+    const timer = setTimeout(() => measureAhead(useHistory.getState().records), FIRST_FRAME_MS);
+    return () => clearTimeout(timer);
   }, [ready]);
 
   if (!ready) return null;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KEEP_FOCUS } from '@/components/ui/browser-props';
@@ -14,7 +14,7 @@ import { LineEditor } from '../editor/line-editor';
 import type { SystemKeyboard } from '../editor/use-system-keyboard';
 import { AnglePill } from './angle-pill';
 import { DisplayGround } from './display-ground';
-import { HintStrip } from './hint-strip';
+import { HintStrip, type HintStripProps } from './hint-strip';
 import { ResultView } from './result-view';
 import { useDisplayForms } from './use-display-forms';
 import { useReading } from './use-reading';
@@ -64,15 +64,21 @@ function Readout(): ReactNode {
   return (
     <>
       <ResultView {...reading} outcome={forms.shown} />
-      <Row {...KEEP_FOCUS}>
-        <ScaledText maxScale={MAX_STRIP_SCALE}>
-          <AnglePill />
-          <HintStrip stage={reading.stage} forms={forms} />
-        </ScaledText>
-      </Row>
+      <Footer stage={reading.stage} forms={forms} />
     </>
   );
 }
+
+const Footer = memo(function Footer(hints: HintStripProps): ReactNode {
+  return (
+    <Row {...KEEP_FOCUS}>
+      <ScaledText maxScale={MAX_STRIP_SCALE}>
+        <AnglePill />
+        <HintStrip {...hints} />
+      </ScaledText>
+    </Row>
+  );
+});
 
 const useStyles = themedStyles(({ display }) => ({
   card: { flexShrink: 1, marginHorizontal: SPACE.sm, marginVertical: 6 },

@@ -27,7 +27,7 @@ interface Offer {
   readonly onPress: () => void;
 }
 
-interface HintStripProps {
+export interface HintStripProps {
   readonly stage: Reading['stage'];
   readonly forms: DisplayForms;
 }

@@ -4,12 +4,12 @@ import type { TextInput } from 'react-native';
 
 import { applyCompletion, completionsAt } from '@/lib/editor/completion';
 import { applyEdit } from '@/lib/editor/edits';
-import type { Vocabulary } from '@/lib/editor/vocabulary';
+import { buildVocabulary } from '@/lib/editor/vocabulary';
+import { currentContext } from '@/stores/context';
 import { clearLine } from '@/stores/entered-lines';
 import { useLine } from '@/stores/line';
 import { recallLine } from '@/stores/recall';
-
-import { useVocabulary } from '../use-vocabulary';
+import { useSettings } from '@/stores/settings';
 
 /** Typing goes to the editor wherever the focus is, but a focused control keeps the keys that work it. */
 function isForEditor({ key, target, ctrlKey, metaKey }: KeyboardEvent): boolean {
@@ -20,8 +20,9 @@ function isForEditor({ key, target, ctrlKey, metaKey }: KeyboardEvent): boolean 
 }
 
 /** With no name to finish, Tab moves the focus as usual. */
-function completeCommand(vocabulary: Vocabulary): (() => void) | undefined {
+function completeCommand(): (() => void) | undefined {
   const line = useLine.getState();
+  const vocabulary = buildVocabulary(currentContext().definitions, useSettings.getState());
   const [first] = completionsAt(line, vocabulary);
   return first && ((): void => useLine.setState(applyCompletion(line, first)));
 }
@@ -29,7 +30,6 @@ function completeCommand(vocabulary: Vocabulary): (() => void) | undefined {
 function commandFor(
   { key, shiftKey, isComposing }: KeyboardEvent,
   enter: () => void,
-  vocabulary: Vocabulary,
 ): (() => void) | undefined {
   if (isComposing) return undefined;
   const { text, selection } = useLine.getState();
@@ -39,7 +39,7 @@ function commandFor(
   if (shiftKey) return undefined;
   if (key === 'ArrowUp' && !before.includes('\n')) return () => recallLine('older');
   if (key === 'ArrowDown' && !after.includes('\n')) return () => recallLine('newer');
-  if (key === 'Tab') return completeCommand(vocabulary);
+  if (key === 'Tab') return completeCommand();
   if (key === 'Escape') return clearLine;
   return key === 'Enter' ? enter : undefined;
 }
@@ -77,7 +77,6 @@ function fitToText(area: HTMLTextAreaElement): void {
 
 /** What a browser's text area lacks: growing with its text, and the calculator's keyboard commands. */
 export function usePlatformEditor(editorRef: RefObject<TextInput | null>, enter: () => void): void {
-  const vocabulary = useVocabulary();
   useLayoutEffect(() => {
     // A screen that another one covers has no size to measure.
     if (editorRef.current instanceof HTMLTextAreaElement && editorRef.current.offsetParent)
@@ -91,7 +90,7 @@ export function usePlatformEditor(editorRef: RefObject<TextInput | null>, enter:
           if (!isForEditor(event)) return;
           editorRef.current?.focus();
         }
-        const command = commandFor(event, enter, vocabulary);
+        const command = commandFor(event, enter);
         if (!command) return;
         event.preventDefault();
         command();
@@ -102,6 +101,6 @@ export function usePlatformEditor(editorRef: RefObject<TextInput | null>, enter:
         document.removeEventListener('keydown', onKeyDown, true);
         document.removeEventListener('input', reportCaret);
       };
-    }, [editorRef, enter, vocabulary]),
+    }, [editorRef, enter]),
   );
 }
