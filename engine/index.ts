@@ -17,4 +17,4 @@ export {
 export { evaluate } from './runtime/evaluate';
 export { inspectEquation, inspectExpression } from './runtime/inspect';
 export { checkName, RESERVED_WORDS } from './runtime/vocabulary';
-export { afterTurn } from './runtime/machine/turn';
+export { afterTurn, SLICE_MS } from './runtime/machine/turn';

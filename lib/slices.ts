@@ -1,9 +1,8 @@
-import { afterTurn } from '@/engine';
+import { afterTurn, SLICE_MS } from '@/engine';
 
 /** Work that may be long. It yields wherever it can be paused to let a frame draw. */
 export type Sliced<Result> = Generator<void, Result, void>;
 
-export const SLICE_MS = 8;
 const ITEMS_A_STEP = 512;
 
 /** Hands over the indices below `count` as short ranges, pausing between them. */

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { afterTurn } from '@/engine';
+import { afterTurn, SLICE_MS } from '@/engine';
 import { useEvaluate } from '@/hooks/use-evaluate';
 import type { SlicedResult } from '@/hooks/use-sliced';
 import type { Calculator } from '@/lib/graph/form';
-import { SLICE_MS } from '@/lib/slices';
 import { createFieldReader } from '@/lib/tools/form';
 import { useEngineContext } from '@/stores/context';
 import { useSettings } from '@/stores/settings';

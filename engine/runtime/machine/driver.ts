@@ -3,10 +3,7 @@ import { Refusal } from '../../core/refusal';
 import type { EvaluateOptions } from '../contract';
 import { recover } from './guards';
 import { TANK, type Machine, type Step } from './machine';
-import { afterTurn } from './turn';
-
-/** Half a frame at 60 Hz, which leaves the other half for drawing. */
-const SLICE_MS = 8;
+import { afterTurn, SLICE_MS } from './turn';
 
 /** Runs steps until the fuel is spent, and returns the next one. */
 function burnTank(machine: Machine, first: Step): Step | undefined {

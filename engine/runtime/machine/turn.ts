@@ -1,3 +1,6 @@
+/** How long work runs between turns: half a frame at 60 Hz, which leaves the other half for drawing. */
+export const SLICE_MS = 8;
+
 /** On iOS no timer fires while one task follows another, so now and then a turn must wait for a timer itself. */
 const TURNS_PER_TIMER = 12;
 let turns = 0;
